@@ -1,0 +1,5 @@
+export const BRAND = {
+  name: 'Aaiye',
+  membership: 'Aaiye Khaas',
+  ownEvents: 'Aaiye Presents',
+} as const;

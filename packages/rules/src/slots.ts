@@ -1,0 +1,66 @@
+import { isOpenOn, type OpeningSpan } from './hours';
+import {
+  addDays,
+  type Day,
+  dayOf,
+  daysBetween,
+  instantAt,
+  MINUTES_PER_DAY,
+  minutesOf,
+  type Time,
+} from './time';
+
+export const BOOKING_HORIZON_DAYS = 30;
+
+export interface Timetable {
+  hours: readonly OpeningSpan[];
+  slots: readonly Time[];
+}
+
+/** One slot on one date. The date is the day on which the slot's opening span began. */
+export interface Sitting {
+  date: Day;
+  slot: Time;
+  startsAt: Date;
+}
+
+export type SlotRefusal = 'not_offered' | 'outside_hours' | 'started' | 'too_far_ahead';
+
+/** When a slot begins on a date, or null if the restaurant is shut then. */
+function startOf(hours: readonly OpeningSpan[], date: Day, slot: Time): Date | null {
+  const minute = minutesOf(slot);
+  if (isOpenOn(hours, date, minute)) return instantAt(date, minute);
+  // Where the next day's own hours cover the moment it belongs to that day, or its seats
+  // could be sold once under each date.
+  const isAfterMidnight =
+    isOpenOn(hours, date, minute + MINUTES_PER_DAY) && !isOpenOn(hours, addDays(date, 1), minute);
+  return isAfterMidnight ? instantAt(date, minute + MINUTES_PER_DAY) : null;
+}
+
+/** The sitting that a diner would book, or why it can't be booked. Seats are not counted here. */
+export function findSitting(
+  timetable: Timetable,
+  date: Day,
+  slot: Time,
+  now: Date,
+): Sitting | SlotRefusal {
+  if (daysBetween(dayOf(now), date) > BOOKING_HORIZON_DAYS) return 'too_far_ahead';
+  if (!timetable.slots.includes(slot)) return 'not_offered';
+  const startsAt = startOf(timetable.hours, date, slot);
+  if (!startsAt) return 'outside_hours';
+  return startsAt > now ? { date, slot, startsAt } : 'started';
+}
+
+/** A date's sittings that can still be booked, earliest first. */
+export function sittingsOn(timetable: Timetable, date: Day, now: Date): Sitting[] {
+  return timetable.slots
+    .map((slot) => findSitting(timetable, date, slot, now))
+    .filter((found) => typeof found !== 'string')
+    .sort((a, b) => a.startsAt.getTime() - b.startsAt.getTime());
+}
+
+/** Every date that may hold a bookable sitting. Yesterday's may still run after midnight. */
+export function bookableDates(now: Date): Day[] {
+  const today = dayOf(now);
+  return Array.from({ length: BOOKING_HORIZON_DAYS + 2 }, (_, index) => addDays(today, index - 1));
+}

@@ -1,0 +1,96 @@
+import { BOOKING_STATUSES, MAX_NOTE_LENGTH, MAX_PARTY_SIZE } from '@aaiye/rules/booking';
+import { z } from 'zod';
+
+import { endpoint } from './endpoint';
+import { byId, day, id, instant, text, time, wholeNumber } from './fields';
+import { pageOf, pageQuery } from './page';
+import { restaurantFields } from './restaurant';
+
+export const partySize = wholeNumber(1, MAX_PARTY_SIZE);
+
+export const bookingRequest = z.object({
+  restaurantId: id,
+  date: day,
+  slot: time,
+  partySize,
+  note: text(0, MAX_NOTE_LENGTH).nullish(),
+});
+export type BookingRequest = z.infer<typeof bookingRequest>;
+
+/** What the diner and the staff both see of a booking. */
+export const bookingFields = z.object({
+  id,
+  userId: id,
+  restaurantId: id,
+  date: day.describe("The day on which the slot's opening span began"),
+  slot: time,
+  startsAt: instant,
+  partySize: z.int(),
+  note: z.string().nullable(),
+  status: z.enum(BOOKING_STATUSES),
+  statusChangedAt: instant,
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export const booking = bookingFields
+  .extend({
+    restaurant: restaurantFields.pick({
+      name: true,
+      cuisines: true,
+      address: true,
+      locality: true,
+      lat: true,
+      lng: true,
+      photos: true,
+    }),
+  })
+  .meta({ id: 'Booking' });
+export type Booking = z.infer<typeof booking>;
+
+export const bookingsQuery = pageQuery.extend({
+  when: z
+    .enum(['upcoming', 'past'])
+    .optional()
+    .describe('`upcoming` lists the soonest first; otherwise the latest comes first'),
+});
+export type BookingsQuery = z.infer<typeof bookingsQuery>;
+
+export const bookingApi = {
+  create: endpoint({
+    method: 'post',
+    path: '/bookings',
+    summary: 'Book a table',
+    access: 'user',
+    body: bookingRequest,
+    response: booking,
+    creates: true,
+    idempotent: true,
+    conflicts: ['slot_full', 'already_booked'],
+  }),
+  list: endpoint({
+    method: 'get',
+    path: '/bookings',
+    summary: "The caller's bookings",
+    access: 'user',
+    query: bookingsQuery,
+    response: pageOf(booking),
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/bookings/:id',
+    summary: "One of the caller's bookings",
+    access: 'user',
+    params: byId,
+    response: booking,
+  }),
+  cancel: endpoint({
+    method: 'post',
+    path: '/bookings/:id/cancel',
+    summary: 'Cancel a pending or confirmed booking before it starts',
+    access: 'user',
+    params: byId,
+    response: booking,
+    conflicts: ['wrong_status'],
+  }),
+};

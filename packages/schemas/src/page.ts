@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { queryNumber, wholeNumber } from './fields';
+
+export const DEFAULT_PAGE_SIZE = 20;
+export const MAX_PAGE_SIZE = 100;
+
+export const pageQuery = z.object({
+  cursor: z.string().max(600).optional().describe('The `nextCursor` of the page before'),
+  limit: queryNumber(wholeNumber(1, MAX_PAGE_SIZE)).optional(),
+});
+export type PageQuery = z.infer<typeof pageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
