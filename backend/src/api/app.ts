@@ -1,0 +1,40 @@
+import { API_PREFIX, SERVER_TIME_HEADER } from '@aaiye/schemas/endpoint';
+import express, { type Express } from 'express';
+
+import { type Context } from '../core/context';
+import { notFound } from '../core/errors';
+import { MAX_BODY_BYTES } from '../core/limits';
+import { checkHealth } from '../services/health';
+import { errorHandler } from './error-handler';
+import { describeApi } from './openapi';
+import { requestLog } from './request-log';
+import { ROUTES } from './v1';
+
+export function createApp(ctx: Context): Express {
+  const app = express().disable('x-powered-by').disable('etag');
+  app.use(requestLog(ctx.log), (_req, res, next) => {
+    res.setHeader(SERVER_TIME_HEADER, ctx.clock.now().toISOString());
+    next();
+  });
+
+  // Any content type is read as JSON, so that a body is never silently ignored.
+  const readJson = express.json({ limit: MAX_BODY_BYTES, type: () => true });
+  for (const { endpoint, handlerFor } of ROUTES) {
+    app[endpoint.method](
+      API_PREFIX + endpoint.path,
+      endpoint.body ? [readJson] : [],
+      handlerFor(ctx),
+    );
+  }
+
+  let description: object | undefined;
+  app.get(`${API_PREFIX}/openapi.json`, (_req, res) => {
+    res.json((description ??= describeApi(ROUTES.map(({ endpoint }) => endpoint))));
+  });
+  app.get('/health', async (_req, res) => {
+    res.json(await checkHealth(ctx));
+  });
+
+  app.use((_req, _res, next) => next(notFound('route')));
+  return app.use(errorHandler(ctx.log));
+}

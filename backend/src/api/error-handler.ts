@@ -1,0 +1,33 @@
+import { type ErrorRequestHandler } from 'express';
+import { type Logger } from 'pino';
+
+import { invalid, Refusal } from '../core/errors';
+
+/** What Express and its body parser throw at a request that they can't read. */
+interface UnreadableRequest {
+  status?: number;
+  type?: string;
+  limit?: number;
+}
+
+function asRefusal(error: unknown): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  const { status = 500, type, limit = 0 } = error as UnreadableRequest;
+  if (status >= 500) return undefined;
+  if (status === 413) return new Refusal(413, 'too_large', `Send at most ${limit / 1024} KB`);
+  return invalid(type ? { body: 'Send a JSON object, in UTF-8' } : { path: 'Not a valid address' });
+}
+
+export function errorHandler(log: Logger): ErrorRequestHandler {
+  return (err: unknown, _req, res, next) => {
+    if (res.headersSent) return next(err);
+    let refusal = asRefusal(err);
+    if (!refusal) {
+      log.error({ err }, 'A request failed');
+      refusal = new Refusal(500, 'server_error', 'Something went wrong. Try again');
+    }
+    const { retryAfterMs } = refusal.details;
+    if (retryAfterMs) res.setHeader('retry-after', Math.ceil(retryAfterMs / 1000));
+    res.status(refusal.status).json(refusal.toBody());
+  };
+}

@@ -1,0 +1,68 @@
+import {
+  type AnswerOf,
+  type Endpoint,
+  IDEMPOTENCY_HEADER,
+  type InputOf,
+} from '@aaiye/schemas/endpoint';
+import { text } from '@aaiye/schemas/fields';
+import { type Request, type RequestHandler, type Response } from 'express';
+
+import { type Caller } from '../core/caller';
+import { type Context } from '../core/context';
+import { found } from '../core/errors';
+import { admit } from './admit';
+import { validate } from './validate';
+
+export const idempotencyKey = text(1, 200).optional();
+
+type Call<E extends Endpoint> = InputOf<E> & {
+  caller: E['access'] extends 'public' | 'optional' ? Caller | undefined : Caller;
+  idempotencyKey: string | undefined;
+  /** The caller's network address. */
+  address(): string;
+};
+
+type Returned<Answer> = Answer extends Record<string, never> ? void : Answer;
+
+export interface Route {
+  endpoint: Endpoint;
+  handlerFor(ctx: Context): RequestHandler;
+}
+
+function readInput({ params, query, body, idempotent }: Endpoint, req: Request): object {
+  return {
+    // An id that can't exist is as missing as one that doesn't.
+    params: params && found(params.safeParse(req.params).data, 'record'),
+    query: query && validate(query, req.query, 'query'),
+    body: body && validate(body, req.body ?? {}, 'body'),
+    idempotencyKey:
+      idempotent && validate(idempotencyKey, req.headers[IDEMPOTENCY_HEADER], 'Idempotency-Key'),
+    address: () => req.ip ?? '',
+  };
+}
+
+async function send(
+  { creates, immutable }: Endpoint,
+  res: Response,
+  answer: unknown,
+): Promise<void> {
+  res.status(creates ? 201 : 200);
+  res.setHeader('cache-control', immutable ? 'public, max-age=31536000, immutable' : 'no-store');
+  if (answer instanceof File) res.type(answer.type).send(Buffer.from(await answer.arrayBuffer()));
+  else res.json(answer ?? {});
+}
+
+/** Serves an endpoint: admits the caller, validates the input, calls `handle` and answers. */
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (ctx: Context, call: Call<E>) => Promise<Returned<AnswerOf<E>>>,
+): Route {
+  return {
+    endpoint,
+    handlerFor: (ctx) => async (req, res) => {
+      const caller = await admit(ctx, endpoint.access, req);
+      const call = { ...readInput(endpoint, req), caller } as Call<E>;
+      await send(endpoint, res, await handle(ctx, call));
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import { adminStaffApi } from '@aaiye/schemas/admin/staff';
+
+import { assignStaff } from '../../../services/roles';
+import { type Route, route } from '../../route';
+
+export const adminStaffRoutes: Route[] = [
+  route(adminStaffApi.assign, (ctx, { body }) => assignStaff(ctx, body)),
+];

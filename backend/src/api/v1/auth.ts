@@ -1,0 +1,11 @@
+import { authApi } from '@aaiye/schemas/auth';
+
+import { signOut } from '../../services/sessions';
+import { sendCode, signIn } from '../../services/sign-in';
+import { type Route, route } from '../route';
+
+export const authRoutes: Route[] = [
+  route(authApi.requestCode, (ctx, { body, address }) => sendCode(ctx, body.phone, address())),
+  route(authApi.verify, (ctx, { body, address }) => signIn(ctx, body, address())),
+  route(authApi.signOut, (ctx, { caller }) => signOut(ctx, caller)),
+];

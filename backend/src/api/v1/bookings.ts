@@ -1,0 +1,14 @@
+import { bookingApi } from '@aaiye/schemas/booking';
+
+import { cancelBooking } from '../../services/booking-status';
+import { bookTable, getBooking, listBookings } from '../../services/bookings';
+import { type Route, route } from '../route';
+
+export const bookingRoutes: Route[] = [
+  route(bookingApi.create, (ctx, { caller, body, idempotencyKey }) =>
+    bookTable(ctx, caller, body, idempotencyKey),
+  ),
+  route(bookingApi.list, (ctx, { caller, query }) => listBookings(ctx, caller, query)),
+  route(bookingApi.get, (ctx, { caller, params }) => getBooking(ctx, caller, params.id)),
+  route(bookingApi.cancel, (ctx, { caller, params }) => cancelBooking(ctx, caller, params.id)),
+];

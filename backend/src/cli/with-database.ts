@@ -1,0 +1,23 @@
+import { systemClock } from '../core/clock';
+import { type DataContext } from '../core/context';
+import { openDatabase } from '../core/database';
+import { createLog } from '../core/log';
+import { createDatabaseIfMissing, migrate } from '../core/migrate';
+import { localDatabaseSettings, readSettings } from '../core/settings';
+
+/** Runs a command's work on DATABASE_URL, which it first brings up to date. */
+export async function withDatabase<Result>(
+  work: (ctx: DataContext) => Promise<Result>,
+): Promise<Result> {
+  const { DATABASE_URL } = readSettings(localDatabaseSettings);
+  if (await createDatabaseIfMissing(DATABASE_URL)) {
+    console.error('The database in DATABASE_URL did not exist, so it was created.');
+  }
+  await migrate(DATABASE_URL);
+  const db = openDatabase(DATABASE_URL, createLog('error'));
+  try {
+    return await work({ db, clock: systemClock });
+  } finally {
+    await db.close();
+  }
+}

@@ -1,0 +1,26 @@
+import { type Logger } from 'pino';
+
+import { type PushSender } from '../gateways/push';
+import { type SmsSender } from '../gateways/sms';
+import { type Clock } from './clock';
+import { type Db } from './database';
+import { type Limits } from './limits';
+
+export interface Gateways {
+  sms: SmsSender;
+  push: PushSender;
+}
+
+/** Everything that an entry point hands in. Services take it as their first argument. */
+export interface Context {
+  db: Db;
+  clock: Clock;
+  log: Logger;
+  gateways: Gateways;
+  limits: Limits;
+  /** Keys the hashes of one-time codes, which are too short to survive a plain hash. */
+  secretKey: string;
+}
+
+/** The part of the context that an operator's command has, since it sends nothing. */
+export type DataContext = Pick<Context, 'db' | 'clock'>;

@@ -1,0 +1,101 @@
+import { type BookingStatus } from '@aaiye/rules/booking';
+import { type Sitting } from '@aaiye/rules/slots';
+import { type Booking, booking, bookingFields } from '@aaiye/schemas/booking';
+import sql, { empty, type Sql } from 'sql-template-tag';
+
+import { type Db } from '../core/database';
+import { type Window } from '../core/paging';
+import { insertFields, selectFields } from './fields';
+
+export const bookingColumns = selectFields('b', bookingFields.keyof().options);
+
+const dinerColumns = sql`${bookingColumns}, (
+  select to_json(summary) from (
+    select ${selectFields('r', booking.shape.restaurant.keyof().options)}
+    from restaurants r where r.id = b.restaurant_id
+  ) summary
+) as restaurant`;
+
+/** Whether `b` is still to come or under way. Unmarked visits that began by `overBy` are not. */
+export function isUpcoming(overBy: Date): Sql {
+  return sql`(b.status = 'seated' or b.seats_held > 0 and b.starts_at > ${overBy})`;
+}
+
+interface NewBooking extends Sitting {
+  userId: string;
+  restaurantId: string;
+  partySize: number;
+  note: string | null;
+}
+
+/** Its seats are taken, or refused by `slot_is_not_overfull`, when the transaction commits. */
+export function insertBooking(db: Db, fields: NewBooking, now: Date): Promise<Booking> {
+  const row = { ...fields, statusChangedAt: now, createdAt: now, updatedAt: now };
+  return db.one(sql`insert into bookings as b ${insertFields(row)} returning ${dinerColumns}`);
+}
+
+export function findBooking(db: Db, id: string): Promise<Booking | undefined> {
+  return db.maybe(sql`select ${dinerColumns} from bookings b where id = ${id}`);
+}
+
+export function lockBooking(db: Db, id: string): Promise<Booking | undefined> {
+  return db.maybe(sql`select ${dinerColumns} from bookings b where id = ${id} for no key update`);
+}
+
+export function listUpcomingBookings(
+  db: Db,
+  userId: string,
+  overBy: Date,
+  { after, limit }: Window<[string, string]>,
+): Promise<Booking[]> {
+  return db.rows(sql`
+    select ${dinerColumns} from bookings b
+    where user_id = ${userId} and ${isUpcoming(overBy)}
+      ${after ? sql`and (starts_at, id) > (${after[0]}, ${after[1]})` : empty}
+    order by starts_at, id limit ${limit}`);
+}
+
+/** Latest first. With `overBy`, only those that are no longer upcoming. */
+export function listBookingHistory(
+  db: Db,
+  userId: string,
+  overBy: Date | undefined,
+  { after, limit }: Window<[string, string]>,
+): Promise<Booking[]> {
+  return db.rows(sql`
+    select ${dinerColumns} from bookings b
+    where user_id = ${userId}
+      ${overBy ? sql`and not ${isUpcoming(overBy)}` : empty}
+      ${after ? sql`and (starts_at, id) < (${after[0]}, ${after[1]})` : empty}
+    order by starts_at desc, id desc limit ${limit}`);
+}
+
+function statusUpdate(status: BookingStatus, now: Date, which: Sql): Sql {
+  return sql`
+    update bookings b set status = ${status}, status_changed_at = ${now}, updated_at = ${now}
+    where ${which} returning ${dinerColumns}`;
+}
+
+export function setBookingStatus(
+  db: Db,
+  id: string,
+  status: BookingStatus,
+  now: Date,
+): Promise<Booking> {
+  return db.one(statusUpdate(status, now, sql`id = ${id}`));
+}
+
+/** Moves a batch of the bookings that have been `from` since `since` or before. */
+export function advanceOverdueBookings(
+  db: Db,
+  { from, to, since }: { from: BookingStatus; to: BookingStatus; since: Date },
+  now: Date,
+): Promise<Booking[]> {
+  // The first condition lets a prepared plan use the partial index.
+  const overdue = sql`id = any(array(
+    select id from bookings
+    where status in ('pending', 'seated') and status = ${from} and status_changed_at <= ${since}
+    limit 500 for no key update skip locked
+  ))`;
+  return db.rows(statusUpdate(to, now, overdue));
+}

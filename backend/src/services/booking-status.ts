@@ -1,0 +1,92 @@
+import {
+  AUTO_COMPLETE_MS,
+  AUTO_CONFIRM_MS,
+  type BookingStatus,
+  dinerCanCancel,
+  staffChoices,
+  type StaffStatus,
+} from '@aaiye/rules/booking';
+import { later } from '@aaiye/rules/time';
+import { type Booking } from '@aaiye/schemas/booking';
+import { type PartnerBooking } from '@aaiye/schemas/partner';
+
+import { type Caller, requireStaffOf } from '../core/caller';
+import { type Context } from '../core/context';
+import { type Db } from '../core/database';
+import { conflict, found, ownedBy, type Refusal } from '../core/errors';
+import { advanceOverdueBookings, lockBooking, setBookingStatus } from '../queries/bookings';
+import { getPartnerBooking } from '../queries/partner-bookings';
+import { announceBookings } from './booking-pushes';
+
+const STANDING: Record<BookingStatus, string> = {
+  pending: 'This booking has to be confirmed first',
+  confirmed: 'This booking is already confirmed',
+  rejected: 'This booking was rejected',
+  cancelled: 'This booking was cancelled',
+  seated: 'This party is already seated',
+  noShow: 'This booking was marked a no-show',
+  completed: 'This visit is over',
+};
+
+function refusalOf({ status }: Booking, wanted: BookingStatus): Refusal {
+  const isTooLate = wanted === 'cancelled' && (status === 'pending' || status === 'confirmed');
+  const isTooEarly = status === 'confirmed' && (wanted === 'seated' || wanted === 'noShow');
+  if (isTooLate)
+    return conflict('wrong_status', "A booking can't be cancelled once it has started");
+  if (isTooEarly)
+    return conflict('wrong_status', 'A party can be marked from its slot time onward');
+  return conflict('wrong_status', STANDING[status]);
+}
+
+async function move(tx: Db, bookingId: string, status: BookingStatus, now: Date): Promise<Booking> {
+  const booking = await setBookingStatus(tx, bookingId, status, now);
+  await announceBookings(tx, [booking]);
+  return booking;
+}
+
+export function cancelBooking(ctx: Context, caller: Caller, bookingId: string): Promise<Booking> {
+  return ctx.db.transaction(async (tx) => {
+    const booking = ownedBy(caller, await lockBooking(tx, bookingId), 'booking');
+    const now = ctx.clock.now();
+    if (!dinerCanCancel(booking, now)) throw refusalOf(booking, 'cancelled');
+    return move(tx, bookingId, 'cancelled', now);
+  });
+}
+
+export function markBooking(
+  ctx: Context,
+  caller: Caller,
+  bookingId: string,
+  status: StaffStatus,
+): Promise<PartnerBooking> {
+  return ctx.db.transaction(async (tx) => {
+    const booking = found(await lockBooking(tx, bookingId), 'booking');
+    requireStaffOf(caller, booking.restaurantId);
+    const now = ctx.clock.now();
+    if (!staffChoices(booking, now).includes(status)) throw refusalOf(booking, status);
+    await move(tx, bookingId, status, now);
+    return getPartnerBooking(tx, bookingId);
+  });
+}
+
+function advanceAfter(
+  ctx: Context,
+  waitMs: number,
+  from: BookingStatus,
+  to: BookingStatus,
+): Promise<number> {
+  const now = ctx.clock.now();
+  return ctx.db.transaction(async (tx) => {
+    const moved = await advanceOverdueBookings(tx, { from, to, since: later(now, -waitMs) }, now);
+    await announceBookings(tx, moved);
+    return moved.length;
+  });
+}
+
+export function confirmUnansweredBookings(ctx: Context): Promise<number> {
+  return advanceAfter(ctx, AUTO_CONFIRM_MS, 'pending', 'confirmed');
+}
+
+export function completeFinishedVisits(ctx: Context): Promise<number> {
+  return advanceAfter(ctx, AUTO_COMPLETE_MS, 'seated', 'completed');
+}

@@ -1,0 +1,77 @@
+import { VISIT_MS } from '@aaiye/rules/booking';
+import { BOOKING_HORIZON_DAYS, findSitting, type SlotRefusal } from '@aaiye/rules/slots';
+import { later } from '@aaiye/rules/time';
+import { type Booking, type BookingRequest, type BookingsQuery } from '@aaiye/schemas/booking';
+import { id, instant } from '@aaiye/schemas/fields';
+import { type Page } from '@aaiye/schemas/page';
+import { z } from 'zod';
+
+import { type Caller } from '../core/caller';
+import { type Context } from '../core/context';
+import { conflict, found, invalid, onBreach, ownedBy } from '../core/errors';
+import { paginate } from '../core/paging';
+import {
+  findBooking,
+  insertBooking,
+  listBookingHistory,
+  listUpcomingBookings,
+} from '../queries/bookings';
+import { findListedRestaurant } from '../queries/restaurants';
+import { announceBookings } from './booking-pushes';
+import { onceFor } from './idempotency';
+
+const SLOT_PROBLEMS: Record<SlotRefusal, Record<string, string>> = {
+  not_offered: { slot: "The restaurant doesn't take bookings at that time" },
+  outside_hours: { slot: 'The restaurant is closed at that time' },
+  started: { slot: 'That date and time have already passed' },
+  too_far_ahead: { date: `Tables can be booked up to ${BOOKING_HORIZON_DAYS} days ahead` },
+};
+
+const explainBreach = onBreach({
+  slot_is_not_overfull: () => conflict('slot_full', 'Slot full'),
+  one_booking_per_sitting: () =>
+    conflict('already_booked', 'You already have a table here at that time'),
+});
+
+export function bookTable(
+  ctx: Context,
+  caller: Caller,
+  request: BookingRequest,
+  key?: string,
+): Promise<Booking> {
+  const { restaurantId, date, slot, partySize, note } = request;
+  const now = ctx.clock.now();
+  return onceFor(ctx, { userId: caller.id, key, request }, async (tx) => {
+    const restaurant = found(await findListedRestaurant(tx, restaurantId), 'restaurant');
+    const sitting = findSitting(restaurant, date, slot, now);
+    if (typeof sitting === 'string') throw invalid(SLOT_PROBLEMS[sitting], 'slot_unavailable');
+
+    const fields = { ...sitting, userId: caller.id, restaurantId, partySize, note: note || null };
+    const booking = await insertBooking(tx, fields, now);
+    await announceBookings(tx, [booking]);
+    return booking;
+  }).catch(explainBreach);
+}
+
+export async function getBooking(
+  ctx: Context,
+  caller: Caller,
+  bookingId: string,
+): Promise<Booking> {
+  return ownedBy(caller, await findBooking(ctx.db, bookingId), 'booking');
+}
+
+export function listBookings(
+  ctx: Context,
+  caller: Caller,
+  query: BookingsQuery,
+): Promise<Page<Booking>> {
+  const overBy = later(ctx.clock.now(), -VISIT_MS);
+  return paginate(query, z.tuple([instant, id]), {
+    fetch: (window) =>
+      query.when === 'upcoming'
+        ? listUpcomingBookings(ctx.db, caller.id, overBy, window)
+        : listBookingHistory(ctx.db, caller.id, query.when && overBy, window),
+    keyOf: (booking) => [booking.startsAt, booking.id],
+  });
+}

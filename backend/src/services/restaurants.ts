@@ -1,0 +1,31 @@
+import {
+  type AdminRestaurant,
+  type NewRestaurant,
+  type RestaurantPatch,
+} from '@aaiye/schemas/admin/restaurant';
+import { type Restaurant } from '@aaiye/schemas/restaurant';
+
+import { type Context } from '../core/context';
+import { found, invalid, onBreach } from '../core/errors';
+import { findListedRestaurant, insertRestaurant, updateRestaurant } from '../queries/restaurants';
+
+const explainBreach = onBreach({
+  restaurant_city_exists: () => invalid({ cityId: 'There is no such city' }),
+  restaurant_position_is_whole: () => invalid({ lat: 'Give lat and lng together' }),
+});
+
+export async function getRestaurant(ctx: Context, id: string): Promise<Restaurant> {
+  return found(await findListedRestaurant(ctx.db, id), 'restaurant');
+}
+
+export function addRestaurant(ctx: Context, fields: NewRestaurant): Promise<AdminRestaurant> {
+  return insertRestaurant(ctx.db, fields).catch(explainBreach);
+}
+
+export async function changeRestaurant(
+  ctx: Context,
+  id: string,
+  patch: RestaurantPatch,
+): Promise<AdminRestaurant> {
+  return found(await updateRestaurant(ctx.db, id, patch).catch(explainBreach), 'restaurant');
+}

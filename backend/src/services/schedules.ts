@@ -1,0 +1,45 @@
+import { findSitting } from '@aaiye/rules/slots';
+import { addDays, dayOf } from '@aaiye/rules/time';
+import { type ScheduleImpact } from '@aaiye/schemas/partner';
+import { type Schedule } from '@aaiye/schemas/schedule';
+
+import { type Caller, requireStaffOf } from '../core/caller';
+import { type Context } from '../core/context';
+import { listBookingsHoldingSeats } from '../queries/partner-bookings';
+import { changeRestaurant } from './restaurants';
+
+export async function previewSchedule(
+  ctx: Context,
+  caller: Caller,
+  restaurantId: string,
+  schedule: Schedule,
+): Promise<ScheduleImpact> {
+  requireStaffOf(caller, restaurantId);
+  const now = ctx.clock.now();
+  const coming = await listBookingsHoldingSeats(ctx.db, restaurantId, addDays(dayOf(now), -1), now);
+
+  const affected: ScheduleImpact['affected'] = [];
+  // Bookings come oldest first, so it is the latest in a slot that are over its capacity.
+  const seatsAt = new Map<string, number>();
+  for (const booking of coming) {
+    const seats = (seatsAt.get(booking.startsAt) ?? 0) + booking.partySize;
+    seatsAt.set(booking.startsAt, seats);
+    const sitting = findSitting(schedule, booking.date, booking.slot, now);
+    if (sitting === 'not_offered') affected.push({ ...booking, reason: 'slotRemoved' });
+    else if (sitting === 'outside_hours') affected.push({ ...booking, reason: 'closed' });
+    else if (seats > schedule.capacityPerSlot)
+      affected.push({ ...booking, reason: 'overCapacity' });
+  }
+  return { affected };
+}
+
+export async function saveSchedule(
+  ctx: Context,
+  caller: Caller,
+  restaurantId: string,
+  schedule: Schedule,
+): Promise<ScheduleImpact> {
+  requireStaffOf(caller, restaurantId);
+  await changeRestaurant(ctx, restaurantId, schedule);
+  return previewSchedule(ctx, caller, restaurantId, schedule);
+}
