@@ -1,0 +1,34 @@
+import { validate } from '@aaiye/backend/api/validate';
+import { type JobRunner } from '@aaiye/backend/jobs/runner';
+import { instant, queryNumber } from '@aaiye/schemas/fields';
+import express, { Router } from 'express';
+import { z } from 'zod';
+
+import { type StandIns } from './stand-ins';
+
+const messagesQuery = z.object({
+  // A bare + in a query string arrives as a space.
+  to: z
+    .string()
+    .overwrite((to) => to.replace(/^ /, '+'))
+    .optional(),
+  afterId: queryNumber(z.number()).default(0),
+});
+
+export function devRoutes({ clock, inbox }: StandIns, jobs: JobRunner): Router {
+  return Router()
+    .use(express.json())
+    .get('/messages', (req, res) => {
+      const { to, afterId } = validate(messagesQuery, req.query, 'query');
+      res.json({ items: inbox.list(to).filter(({ id }) => id > afterId) });
+    })
+    .get('/clock', (_req, res) => {
+      res.json({ now: clock.now() });
+    })
+    .post('/clock', async (req, res) => {
+      const { now } = validate(z.object({ now: instant }), req.body, 'body');
+      clock.set(new Date(now));
+      await jobs.catchUp();
+      res.json({ now: clock.now() });
+    });
+}

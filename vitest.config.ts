@@ -1,0 +1,28 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{packages/*,backend,dev/server}/src/**/*.test.ts'],
+          setupFiles: 'test/support/seed-properties.ts',
+          isolate: false,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['test/{api,commands}/**/*.test.ts'],
+          globalSetup: 'test/support/template-database.ts',
+          setupFiles: 'test/support/seed-properties.ts',
+          // Each file has a server and a database of its own, so modules can be shared.
+          isolate: false,
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
