@@ -1,6 +1,7 @@
 import { localDatabaseSettings, logLevelSetting, portSetting } from '@aaiye/backend/core/settings';
 import { z } from 'zod';
 
+import { addDemoContent } from './demo';
 import { type DevServerOptions } from './dev-server';
 
 export const devSettings = localDatabaseSettings.extend({
@@ -14,5 +15,6 @@ export function optionsFrom(settings: z.output<typeof devSettings>): DevServerOp
     databaseUrl: settings.DATABASE_URL,
     port: settings.PORT,
     logLevel: settings.LOG_LEVEL,
+    content: settings.DEMO_CONTENT ? addDemoContent : undefined,
   };
 }
