@@ -1,6 +1,7 @@
 import { type PushContent } from '@aaiye/schemas/push';
 
 export interface Message {
+  /** Rises with the real time in milliseconds, so that an app can ask for what is new. */
   id: number;
   channel: 'sms' | 'push';
   /** An E.164 number or a push token. */
@@ -20,11 +21,11 @@ const KEPT_MESSAGES = 20_000;
 
 export function createInbox(): Inbox {
   const messages: Message[] = [];
-  // Ids keep rising across restarts, so that an open app can tell which are new.
-  let lastId = Date.now();
+  let lastId = 0;
   return {
     add(message) {
-      messages.push({ ...message, id: ++lastId });
+      lastId = Math.max(lastId + 1, Date.now());
+      messages.push({ ...message, id: lastId });
       if (messages.length > KEPT_MESSAGES) messages.shift();
     },
     list: (to) => messages.filter((message) => to === undefined || message.to === to).reverse(),

@@ -1,0 +1,55 @@
+import { authApi, type CodeAttempt } from '@aaiye/schemas/auth';
+import { meApi, type ProfilePatch, type User } from '@aaiye/schemas/user';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useIsSignedIn, useSessionStore } from '@/store/session';
+
+import { call } from './client';
+import { ACCOUNT, type Mutation, queryClient } from './query-client';
+
+export const ME = [ACCOUNT, 'me'];
+
+export function useMe(): UseQueryResult<User> {
+  return useQuery({ queryKey: ME, queryFn: () => call(meApi.get, {}), enabled: useIsSignedIn() });
+}
+
+export function useUpdateMe(): Mutation<ProfilePatch, User> {
+  return useMutation({
+    mutationFn: (body) => call(meApi.update, { body }),
+    onSuccess: (user) => queryClient.setQueryData(ME, user),
+  });
+}
+
+export function useRequestCode(): Mutation<string> {
+  return useMutation({ mutationFn: (phone) => call(authApi.requestCode, { body: { phone } }) });
+}
+
+export function useVerifyCode(): Mutation<CodeAttempt, User> {
+  return useMutation({
+    mutationFn: async (body) => {
+      const { accessToken, user } = await call(authApi.verify, { body });
+      useSessionStore.setState({ session: { token: accessToken, userId: user.id } });
+      queryClient.setQueryData(ME, user);
+      return user;
+    },
+  });
+}
+
+export function useSignOut(): Mutation<void> {
+  return useMutation({
+    mutationFn: () => call(authApi.signOut, {}),
+    // The phone forgets the account even if the server can't be told.
+    onSettled: () => useSessionStore.setState({ session: null }),
+  });
+}
+
+export function useIsStaff(): boolean {
+  return Boolean(useMe().data?.restaurantIds.length);
+}
+
+/** Whether the person must go through sign-in first. An account still without a name must. */
+export function useNeedsSignIn(): boolean {
+  const isSignedIn = useIsSignedIn();
+  const { data: me } = useMe();
+  return !isSignedIn || me?.name === '';
+}

@@ -1,0 +1,14 @@
+import { type City, cityApi } from '@aaiye/schemas/city';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { call } from './client';
+
+async function fetchCities(cursor?: string): Promise<City[]> {
+  const { items, nextCursor } = await call(cityApi.list, { query: { cursor } });
+  return nextCursor ? [...items, ...(await fetchCities(nextCursor))] : items;
+}
+
+/** All of them, since the nearest could be on any page. */
+export function useCities(): UseQueryResult<City[]> {
+  return useQuery({ queryKey: ['cities'], queryFn: () => fetchCities() });
+}

@@ -1,0 +1,18 @@
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SignedInOnly } from '@/components/account/signed-in-only';
+import { MyBookings } from '@/components/booking/my-bookings';
+import { Header, Screen } from '@/components/ui/screen';
+
+export default function BookingsRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header isRoot title={t('booking.list.title')} />
+      <SignedInOnly icon="calendar-outline" message={t('booking.list.guestHint')}>
+        <MyBookings />
+      </SignedInOnly>
+    </Screen>
+  );
+}

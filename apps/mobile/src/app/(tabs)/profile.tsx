@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsStaff } from '@/api/account';
+import { AccountCard } from '@/components/account/account-card';
+import { SignOutRow } from '@/components/account/sign-out-row';
+import { ListRow } from '@/components/ui/list-row';
+import { Body, Header, Screen } from '@/components/ui/screen';
+import { Column } from '@/components/ui/stack';
+import { useCity } from '@/store/city';
+import { useIsSignedIn } from '@/store/session';
+
+export default function ProfileRoute(): ReactNode {
+  const { t } = useTranslation();
+  const city = useCity();
+  const isSignedIn = useIsSignedIn();
+  const isStaff = useIsStaff();
+  return (
+    <Screen>
+      <Header isRoot title={t('profile.title')} />
+      <Body>
+        <AccountCard />
+        <Column gap="xs">
+          {isStaff && (
+            <ListRow
+              icon="storefront-outline"
+              title={t('profile.partner')}
+              detail={t('profile.partnerHint')}
+              onPress={() => router.push('/partner')}
+            />
+          )}
+          <ListRow
+            icon="location-outline"
+            title={t('profile.city')}
+            detail={city.name}
+            onPress={() => router.push('/city')}
+          />
+          {isSignedIn && <SignOutRow />}
+        </Column>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { partySize } from '@aaiye/schemas/booking';
+import { day, queryNumber, time } from '@aaiye/schemas/fields';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode } from 'react';
+import { z } from 'zod';
+
+import { useRestaurant } from '@/api/restaurants';
+import { BookingForm } from '@/components/booking/booking-form';
+import { QueryScreen } from '@/components/ui/query-screen';
+
+const presetParams = z
+  .object({ date: day, slot: time, partySize: queryNumber(partySize) })
+  .partial();
+
+export default function BookRoute(): ReactNode {
+  const params = useLocalSearchParams<{ id: string }>();
+  // A link can say anything, and a bad one just opens an empty form.
+  const preset = presetParams.safeParse(params).data ?? {};
+  return (
+    <QueryScreen query={useRestaurant(params.id)}>
+      {(restaurant) => <BookingForm restaurant={restaurant} preset={preset} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode } from 'react';
+
+import { useRestaurant } from '@/api/restaurants';
+import { RestaurantCardsSkeleton } from '@/components/restaurant/restaurant-card';
+import { RestaurantPage } from '@/components/restaurant/restaurant-page';
+import { QueryScreen } from '@/components/ui/query-screen';
+
+export default function RestaurantRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryScreen query={useRestaurant(id)} skeleton={<RestaurantCardsSkeleton />}>
+      {(restaurant) => <RestaurantPage key={id} restaurant={restaurant} />}
+    </QueryScreen>
+  );
+}

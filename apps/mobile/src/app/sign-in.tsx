@@ -1,0 +1,23 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { useMe } from '@/api/account';
+import { CodeStep } from '@/components/account/code-step';
+import { NameStep } from '@/components/account/name-step';
+import { PhoneStep } from '@/components/account/phone-step';
+import { goBack } from '@/lib/navigation';
+
+/** Opens over whatever the guest was doing, and closes back onto it as they left it. */
+export default function SignInRoute(): ReactNode {
+  const { data: me } = useMe();
+  const [{ phone, isSent }, setRequest] = useState({ phone: '', isSent: false });
+  const isDone = Boolean(me?.name);
+
+  useEffect(() => {
+    if (isDone) goBack();
+  }, [isDone]);
+
+  if (isDone) return null;
+  if (me) return <NameStep />;
+  if (isSent) return <CodeStep phone={phone} onBack={() => setRequest({ phone, isSent: false })} />;
+  return <PhoneStep phone={phone} onSent={(to) => setRequest({ phone: to, isSent: true })} />;
+}

@@ -1,0 +1,57 @@
+import { formatMobile } from '@aaiye/rules/phone';
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMe } from '@/api/account';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Emblem } from '@/components/ui/emblem';
+import { QueryView } from '@/components/ui/query-view';
+import { RowsSkeleton } from '@/components/ui/skeleton';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useIsSignedIn } from '@/store/session';
+
+function Identity({
+  name,
+  detail,
+  prompt,
+}: {
+  name: string;
+  detail: string;
+  prompt?: string;
+}): ReactNode {
+  return (
+    <Card>
+      <Row gap="md">
+        <Emblem small icon="person" />
+        <Column grow>
+          <Text type="heading">{name}</Text>
+          <Text color="inkSoft">{detail}</Text>
+        </Column>
+      </Row>
+      {prompt && <Button label={prompt} onPress={() => router.push('/sign-in')} />}
+    </Card>
+  );
+}
+
+/** Who is signed in, or the way to sign in. */
+export function AccountCard(): ReactNode {
+  const { t } = useTranslation();
+  const me = useMe();
+  const greeting = t('signIn.invitation');
+  if (!useIsSignedIn())
+    return <Identity name={greeting} detail={t('profile.guestHint')} prompt={t('common.signIn')} />;
+  return (
+    <QueryView query={me} skeleton={<RowsSkeleton rows={1} />}>
+      {({ name, phone }) => (
+        <Identity
+          name={name || greeting}
+          detail={formatMobile(phone)}
+          prompt={name ? undefined : t('profile.addName')}
+        />
+      )}
+    </QueryView>
+  );
+}

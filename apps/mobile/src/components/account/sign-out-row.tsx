@@ -1,0 +1,31 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSignOut } from '@/api/account';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ListRow } from '@/components/ui/list-row';
+
+export function SignOutRow(): ReactNode {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="log-out-outline"
+        title={t('profile.signOut')}
+        onPress={() => setIsAsking(true)}
+      />
+      <ConfirmSheet
+        isOpen={isAsking}
+        title={t('profile.signOutTitle')}
+        message={t('profile.signOutHint')}
+        confirmLabel={t('profile.signOut')}
+        keepLabel={t('profile.stay')}
+        progress={signOut}
+        onConfirm={() => signOut.mutate()}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

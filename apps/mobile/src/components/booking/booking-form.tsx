@@ -1,0 +1,147 @@
+import { DEFAULT_PARTY_SIZE, MAX_NOTE_LENGTH, MAX_PARTY_SIZE } from '@aaiye/rules/booking';
+import { bookableDates, sittingsOn } from '@aaiye/rules/slots';
+import { dayOf } from '@aaiye/rules/time';
+import { type BookingRequest, bookingRequest } from '@aaiye/schemas/booking';
+import { type Restaurant } from '@aaiye/schemas/restaurant';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useNeedsSignIn } from '@/api/account';
+import { useBookTable } from '@/api/bookings';
+import { useSlots } from '@/api/slots';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { QueryView } from '@/components/ui/query-view';
+import { ActionBar, Body, Header } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { RowsSkeleton } from '@/components/ui/skeleton';
+import { Stepper } from '@/components/ui/stepper';
+import { Text } from '@/components/ui/text';
+import { FormTextField } from '@/components/ui/text-field';
+import { sittingLabel } from '@/lib/dates';
+import { dotted } from '@/lib/text';
+import { useNow } from '@/store/clock';
+import { sizes } from '@/theme';
+
+import { DateRail } from './date-rail';
+import { SlotFullNotice } from './slot-full-notice';
+import { SlotGrid } from './slot-grid';
+
+interface Props {
+  restaurant: Restaurant;
+  /** What the diner has already chosen on the way here. */
+  preset: Partial<BookingRequest>;
+}
+
+export function BookingForm({ restaurant, preset }: Props): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const needsSignIn = useNeedsSignIn();
+  const book = useBookTable();
+
+  const today = dayOf(now);
+  const hasSittings = (date: string): boolean => sittingsOn(restaurant, date, now).length > 0;
+  const dates = bookableDates(now).filter((date) => date >= today || hasSittings(date));
+
+  const { control, setValues, handleSubmit } = useForm<BookingRequest>({
+    resolver: zodResolver(bookingRequest),
+    defaultValues: {
+      restaurantId: restaurant.id,
+      date: dates.find(hasSittings) ?? today,
+      partySize: DEFAULT_PARTY_SIZE,
+      ...preset,
+    },
+  });
+  const [date, slot, partySize, note] = useWatch({
+    control,
+    name: ['date', 'slot', 'partySize', 'note'],
+  });
+  const slots = useSlots(restaurant.id, date);
+  // After a request that got no answer, the missing seats may be the diner's own.
+  const isUnanswered = book.isError && !book.error.status;
+  const chosen = slots.data?.find(
+    (each) => each.slot === slot && (each.seatsLeft >= partySize || isUnanswered),
+  );
+
+  const choose = (values: Partial<BookingRequest>): void => {
+    if (book.isPending) return;
+    book.reset();
+    setValues(values);
+  };
+  const submit = handleSubmit((request) =>
+    book.mutate(request, { onSuccess: ({ id }) => router.replace(`/booking/${id}`) }),
+  );
+  const guests = t('common.guests', { count: partySize });
+
+  return (
+    <>
+      <Header title={t('booking.form.title')} subtitle={restaurant.name} />
+      <Body>
+        <Section
+          title={guests}
+          aside={
+            <Stepper
+              label={t('booking.form.party')}
+              value={partySize}
+              max={MAX_PARTY_SIZE}
+              onChange={(size) => choose({ partySize: size })}
+            />
+          }
+        />
+        <Section minor title={t('booking.form.date')}>
+          <DateRail dates={dates} value={date} onChange={(day) => choose({ date: day })} />
+        </Section>
+        <QueryView query={slots} skeleton={<RowsSkeleton height={sizes.target} />}>
+          {(daySlots) =>
+            daySlots.length > 0 ? (
+              <SlotGrid
+                slots={daySlots}
+                partySize={partySize}
+                value={chosen?.slot}
+                onChange={(time) => choose({ slot: time })}
+              />
+            ) : (
+              <Notice
+                icon="moon"
+                title={t('booking.form.noSlots')}
+                message={t('booking.form.noSlotsHint')}
+              />
+            )
+          }
+        </QueryView>
+        <FormTextField
+          control={control}
+          name="note"
+          label={t('booking.form.note')}
+          placeholder={t('booking.form.notePlaceholder')}
+          hint={`${note?.length ?? 0} / ${MAX_NOTE_LENGTH}`}
+          maxLength={MAX_NOTE_LENGTH}
+          multiline
+        />
+      </Body>
+      <ActionBar>
+        {book.error?.code === 'slot_full' && book.variables ? (
+          <SlotFullNotice
+            slots={slots.data ?? []}
+            refused={book.variables}
+            onChoose={(time) => choose({ slot: time })}
+          />
+        ) : (
+          <ErrorNotice error={book.error} />
+        )}
+        <Text type="strong" color={chosen ? 'ink' : 'inkSoft'} centered aria-live="polite">
+          {chosen ? dotted(sittingLabel(chosen, now), guests) : t('booking.form.chooseTime')}
+        </Text>
+        <Button
+          label={t(needsSignIn ? 'booking.form.signInFirst' : 'booking.form.submit')}
+          disabled={!chosen}
+          busy={book.isPending}
+          onPress={needsSignIn ? () => router.push('/sign-in') : submit}
+        />
+      </ActionBar>
+    </>
+  );
+}

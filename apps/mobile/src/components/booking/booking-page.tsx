@@ -1,0 +1,95 @@
+import { dinerCanCancel } from '@aaiye/rules/booking';
+import { formatDay } from '@aaiye/rules/format';
+import { type Booking } from '@aaiye/schemas/booking';
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RestaurantRow } from '@/components/restaurant/restaurant-row';
+import { Button } from '@/components/ui/button';
+import { Card, Divider } from '@/components/ui/card';
+import { Emblem } from '@/components/ui/emblem';
+import { ListRow } from '@/components/ui/list-row';
+import { ActionBar, Body, Header } from '@/components/ui/screen';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { afterMidnightNote, sittingLabel } from '@/lib/dates';
+import { openDirections } from '@/lib/directions';
+import { useNow } from '@/store/clock';
+
+import { CancelBooking } from './cancel-booking';
+import { PushesOffBanner } from './pushes-off-banner';
+import { STATUS_LOOKS } from './status-badge';
+import { StatusMeaning } from './status-meaning';
+
+export function BookingPage({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { status, restaurant, restaurantId, date, partySize, note } = booking;
+
+  return (
+    <>
+      <Header title={t('booking.title')} />
+      <Body>
+        <PushesOffBanner />
+        <Column align="center" gap="sm" pad="sm" role="status" aria-live="polite">
+          <Emblem {...STATUS_LOOKS[status]} />
+          <Text type="title" role="heading">
+            {t(`booking.status.${status}`)}
+          </Text>
+          <StatusMeaning centered booking={booking} />
+        </Column>
+        <Column gap="md">
+          <Card>
+            <ListRow
+              icon="calendar-outline"
+              title={sittingLabel(booking, now)}
+              detail={afterMidnightNote(booking) ?? formatDay(date, 'EEEE, d MMMM yyyy')}
+            />
+            <Divider />
+            <ListRow icon="people-outline" title={t('common.guests', { count: partySize })} />
+            {note && (
+              <>
+                <Divider />
+                <ListRow icon="chatbubble-outline" title={t('booking.yourNote')} detail={note} />
+              </>
+            )}
+          </Card>
+          <RestaurantRow
+            restaurant={restaurant}
+            onPress={() => router.push(`/restaurant/${restaurantId}`)}
+          >
+            <Text type="small" color="inkSoft" numberOfLines={2}>
+              {restaurant.address}
+            </Text>
+          </RestaurantRow>
+        </Column>
+      </Body>
+      {dinerCanCancel(booking, now) && (
+        <ActionBar>
+          <Row gap="sm" wrap>
+            <Button
+              compact
+              grow
+              look="quiet"
+              icon="navigate-outline"
+              label={t('restaurant.directions')}
+              onPress={() => openDirections(restaurant)}
+            />
+            <CancelBooking booking={booking} />
+          </Row>
+        </ActionBar>
+      )}
+      {(status === 'cancelled' || status === 'rejected') && (
+        <ActionBar>
+          <Button
+            label={t('booking.findAnotherTime')}
+            onPress={() =>
+              router.replace(`/restaurant/${restaurantId}/book?partySize=${partySize}`)
+            }
+          />
+        </ActionBar>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { dinerCanCancel } from '@aaiye/rules/booking';
+import { type Booking } from '@aaiye/schemas/booking';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCancelBooking } from '@/api/bookings';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { sittingLabel } from '@/lib/dates';
+import { useNow } from '@/store/clock';
+
+/** The cancel button and its question, for as long as the booking can be cancelled. */
+export function CancelBooking({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const cancel = useCancelBooking();
+  const [isAsking, setIsAsking] = useState(false);
+  if (!dinerCanCancel(booking, now)) return null;
+
+  return (
+    <>
+      <Button
+        look="danger"
+        compact
+        grow
+        label={t('booking.cancel.action')}
+        onPress={() => {
+          cancel.reset();
+          setIsAsking(true);
+        }}
+      />
+      <ConfirmSheet
+        isOpen={isAsking}
+        title={t('booking.cancel.title')}
+        message={t('booking.cancel.message', {
+          restaurant: booking.restaurant.name,
+          when: sittingLabel(booking, now),
+          guests: t('common.guests', { count: booking.partySize }),
+        })}
+        confirmLabel={t('booking.cancel.confirm')}
+        keepLabel={t('booking.cancel.keep')}
+        progress={cancel}
+        onConfirm={() => cancel.mutate(booking.id)}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+
+import { usePushes } from '@/lib/use-pushes';
+import { useColors, useIsDark } from '@/theme';
+
+export function AppStack(): ReactNode {
+  const colors = useColors();
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+  usePushes();
+  useEffect(() => hide(), []);
+
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="sign-in" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+    </ThemeProvider>
+  );
+}

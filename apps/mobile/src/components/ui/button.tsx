@@ -1,0 +1,80 @@
+import { type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { type ColorName, radii, sizes, space, useColors } from '@/theme';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const LOOKS = {
+  primary: { ground: 'action', ink: 'onAction' },
+  tinted: { ground: 'actionWash', ink: 'action' },
+  quiet: { ground: 'well', ink: 'ink' },
+  danger: { ground: 'badWash', ink: 'bad' },
+  night: { ground: 'nightRaised', ink: 'onNight' },
+  link: { ink: 'action' },
+} satisfies Record<string, Look>;
+
+interface Look {
+  ground?: ColorName;
+  ink: ColorName;
+}
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  compact?: boolean;
+  /** Takes the room left in a row. */
+  grow?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  /** What a screen reader says, where the label alone would be ambiguous. */
+  spokenLabel?: string;
+}
+
+export function Button(props: ButtonProps): ReactNode {
+  const { label, onPress, icon, compact, grow, busy, disabled, spokenLabel } = props;
+  const colors = useColors();
+  const look: Look = LOOKS[props.look ?? 'primary'];
+  const { ground, ink }: Look = disabled ? { ground: look.ground && 'well', ink: 'inkSoft' } : look;
+
+  return (
+    <Touchable
+      aria-label={spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={[
+        styles.pill,
+        compact && styles.compact,
+        grow && styles.grow,
+        ground && { backgroundColor: colors[ground] },
+      ]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
+      {icon && !busy && <Icon name={icon} color={ink} />}
+      <Text type={compact ? 'strong' : 'rounded'} color={ink} centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    maxWidth: '100%',
+    minHeight: sizes.control,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+    borderRadius: radii.pill,
+  },
+  compact: { minHeight: sizes.target, paddingHorizontal: space.lg },
+  grow: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,81 @@
+import { type ReactNode } from 'react';
+
+import { type ColorName, radii, sizes, space, themedStyles } from '@/theme';
+
+import { Icon, type IconName } from './icon';
+import { Column } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const INKS = {
+  plain: 'ink',
+  tinted: 'action',
+  night: 'onNight',
+  selected: 'onAction',
+  disabled: 'inkSoft',
+} satisfies Record<string, ColorName>;
+
+interface Props {
+  label: string;
+  /** A second, smaller line. */
+  detail?: string;
+  icon?: IconName;
+  onPress: () => void;
+  look?: 'plain' | 'tinted' | 'night';
+  /** Given for a chip that is a choice. It is then one of a group, unless it is `multiple`. */
+  selected?: boolean;
+  multiple?: boolean;
+  disabled?: boolean;
+  spokenLabel?: string;
+}
+
+export function Chip(props: Props): ReactNode {
+  const { label, detail, icon, onPress, selected, multiple, disabled, spokenLabel } = props;
+  const styles = useStyles();
+  const look = (disabled && 'disabled') || (selected && 'selected') || (props.look ?? 'plain');
+  const choiceRole = multiple ? 'checkbox' : 'radio';
+
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : choiceRole}
+      aria-checked={selected}
+      aria-label={spokenLabel ?? (detail ? `${label}, ${detail}` : label)}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.chip, styles[look]]}
+    >
+      {icon && <Icon name={icon} size="sm" color={INKS[look]} />}
+      <Column align="center">
+        <Text type="strong" color={INKS[look]}>
+          {label}
+        </Text>
+        {detail && (
+          <Text type="tab" color={INKS[look]}>
+            {detail}
+          </Text>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  plain: { backgroundColor: colors.panel, borderColor: colors.line },
+  tinted: { backgroundColor: colors.actionWash, borderColor: colors.action },
+  night: { backgroundColor: colors.nightRaised },
+  selected: { backgroundColor: colors.action },
+  disabled: { backgroundColor: colors.well },
+}));

@@ -1,0 +1,91 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '@/lib/navigation';
+import { radii, sizes, space, themedStyles } from '@/theme';
+
+import { IconButton } from './icon-button';
+import { Column, Row } from './stack';
+import { Text } from './text';
+
+interface Props {
+  /** Shown in the bar once the cover has scrolled away. */
+  title: string;
+  cover: ReactNode;
+  /** Floating controls opposite the back button. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** In place of Header and Body: a page that opens on a picture and slides up over it. */
+export function CoverPage({ title, cover, actions, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [coverHeight, setCoverHeight] = useState(Infinity);
+  const [isPastCover, setIsPastCover] = useState(false);
+
+  return (
+    <Column grow>
+      {isFocused && !isPastCover && <StatusBar style="light" />}
+      <Row
+        gap="md"
+        style={[styles.bar, isPastCover && styles.solidBar, { paddingTop: top + space.md }]}
+      >
+        <IconButton
+          look={isPastCover ? 'quiet' : 'floating'}
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={goBack}
+        />
+        <Text type="heading" numberOfLines={1} grow aria-hidden>
+          {isPastCover && title}
+        </Text>
+        {actions}
+      </Row>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsPastCover(nativeEvent.contentOffset.y > coverHeight - top - sizes.emblem)
+        }
+      >
+        <View onLayout={({ nativeEvent }) => setCoverHeight(nativeEvent.layout.height)}>
+          {cover}
+        </View>
+        <View style={[styles.page, { paddingBottom: bottom + space.xl }]}>{children}</View>
+      </ScrollView>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    position: 'absolute',
+    zIndex: 1,
+    left: 0,
+    right: 0,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    pointerEvents: 'box-none',
+  },
+  solidBar: {
+    pointerEvents: 'auto',
+    backgroundColor: colors.page,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  page: {
+    gap: space.xl,
+    marginTop: -radii.sheet,
+    paddingTop: space.xl,
+    paddingHorizontal: space.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,0 +1,38 @@
+import { type ReactNode } from 'react';
+
+import { space } from '@/theme';
+import { type Tone } from '@/theme/tones';
+
+import { Button, type ButtonProps } from './button';
+import { Emblem } from './emblem';
+import { type IconName } from './icon';
+import { Column } from './stack';
+import { Text } from './text';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  /** What to do next. */
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, tone, title, message, action }: Props): ReactNode {
+  return (
+    <Column align="center" gap="lg" pad="lg" style={{ paddingVertical: space.xxxl }}>
+      <Emblem icon={icon} tone={tone} />
+      <Column gap="xs">
+        <Text type="heading" role="heading" centered>
+          {title}
+        </Text>
+        {message && (
+          <Text color="inkSoft" centered>
+            {message}
+          </Text>
+        )}
+      </Column>
+      {action && <Button {...action} />}
+    </Column>
+  );
+}

@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { itemsOf, type PagedResult } from '@/api/paging';
+import { space, useColors } from '@/theme';
+
+import { Button } from './button';
+import { QueryView } from './query-view';
+
+interface Props<Item> {
+  query: PagedResult<Item>;
+  renderItem: (item: Item, previous: Item | undefined) => ReactElement;
+  /** Scrolls with the rows, and stays while they load. */
+  header?: ReactNode;
+  skeleton: ReactNode;
+  empty: ReactNode;
+}
+
+function ListEnd({ query }: { query: PagedResult<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  if (query.isFetchingNextPage)
+    return <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />;
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Button compact look="quiet" label={t('common.failed')} onPress={() => query.fetchNextPage()} />
+  );
+}
+
+/** An endless list with every state: loading, failed, empty, and pull to refresh. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  header,
+  skeleton,
+  empty,
+}: Props<Item>): ReactNode {
+  const items = itemsOf(query.data);
+  // The query also refreshes by itself, which must not show the spinner.
+  const [isPulled, setIsPulled] = useState(false);
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View style={styles.row}>{renderItem(item, items[index - 1])}</View>
+      )}
+      ListHeaderComponent={<View style={header ? styles.row : styles.top}>{header}</View>}
+      ListEmptyComponent={
+        <View style={styles.row}>
+          <QueryView query={query} skeleton={skeleton}>
+            {() => empty}
+          </QueryView>
+        </View>
+      }
+      ListFooterComponent={
+        <View style={styles.row}>
+          <ListEnd query={query} />
+        </View>
+      }
+      // By default a new first row would arrive out of sight, above the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={2}
+      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      refreshing={isPulled}
+      onRefresh={() => {
+        setIsPulled(true);
+        void query.refetch().finally(() => setIsPulled(false));
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { height: space.xs },
+  row: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

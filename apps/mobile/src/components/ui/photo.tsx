@@ -1,0 +1,39 @@
+import { type PhotoSize, photoUrl } from '@aaiye/schemas/photo';
+import { Image } from 'expo-image';
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useServices } from '@/services';
+import { motion, useColors } from '@/theme';
+
+interface Props {
+  picture: string | null | undefined;
+  size: PhotoSize;
+  /** Drawn when there is no picture, or it won't load. */
+  fallback: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Photo({ picture, size, fallback, style }: Props): ReactNode {
+  const { serverUrl } = useServices();
+  const colors = useColors();
+  // Lists recycle rows, so a failure is remembered by picture.
+  const [failedPicture, setFailedPicture] = useState<string>();
+
+  return (
+    <View aria-hidden style={[{ overflow: 'hidden', backgroundColor: colors.well }, style]}>
+      {picture && picture !== failedPicture ? (
+        <Image
+          source={photoUrl(serverUrl, picture, size)}
+          recyclingKey={picture}
+          accessibilityLabel=""
+          transition={motion.fadeMs}
+          onError={() => setFailedPicture(picture)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        fallback
+      )}
+    </View>
+  );
+}

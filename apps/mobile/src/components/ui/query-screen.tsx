@@ -1,0 +1,29 @@
+import { type UseQueryResult } from '@tanstack/react-query';
+import { type ReactNode } from 'react';
+
+import { isGone, QueryView } from './query-view';
+import { Body, Header, Screen } from './screen';
+import { RowsSkeleton } from './skeleton';
+
+interface Props<Data> {
+  query: UseQueryResult<Data>;
+  skeleton?: ReactNode;
+  /** The whole screen, header included. */
+  children: (data: Data) => ReactNode;
+}
+
+/** A screen about one record. Until that has loaded it offers a way back. */
+export function QueryScreen<Data>({ query, skeleton, children }: Props<Data>): ReactNode {
+  if (query.data !== undefined && !isGone(query.error))
+    return <Screen>{children(query.data)}</Screen>;
+  return (
+    <Screen>
+      <Header />
+      <Body>
+        <QueryView query={query} skeleton={skeleton ?? <RowsSkeleton />}>
+          {children}
+        </QueryView>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { type UseQueryResult } from '@tanstack/react-query';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type ApiError } from '@/api/error';
+import { goBack } from '@/lib/navigation';
+
+import { EmptyState } from './empty-state';
+
+type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
+  refetch(): unknown;
+};
+
+interface Props<Data> {
+  query: Query<Data>;
+  skeleton: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** The record no longer exists for this person, so an earlier copy must not be shown. */
+export function isGone(error: ApiError | null): boolean {
+  return error?.status === 403 || error?.status === 404;
+}
+
+/** A query's data, or its skeleton, or its error with a retry. Data outlasts a failed refresh. */
+export function QueryView<Data>({ query, skeleton, children }: Props<Data>): ReactNode {
+  const { t } = useTranslation();
+  const { data, error } = query;
+
+  if (error && isGone(error)) {
+    const action = { label: t('common.back'), onPress: goBack };
+    return <EmptyState icon="help" tone="neutral" title={error.message} action={action} />;
+  }
+  if (data !== undefined) return children(data);
+  if (!error && !query.isPaused) return skeleton;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="neutral"
+      title={error?.message ?? t('common.failed')}
+      message={t('common.failedHint')}
+      action={{ label: t('common.retry'), look: 'tinted', onPress: () => query.refetch() }}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { type ColorName, type TypeName, typeScale, useColors } from '@/theme';
+
+interface Props extends TextProps {
+  type?: TypeName;
+  color?: ColorName;
+  centered?: boolean;
+  /** Takes the room left in a row. */
+  grow?: boolean;
+}
+
+export function Text({
+  type = 'body',
+  color = 'ink',
+  centered,
+  grow,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        typeScale[type],
+        { color: colors[color], flexShrink: 1 },
+        centered && { textAlign: 'center' },
+        grow && { flex: 1 },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+export const restaurant = {
+  new: 'New',
+  forTwo: '{{price}} for two',
+  reviews_one: '{{count}} review',
+  reviews_other: '{{count}} reviews',
+  open: 'Open now',
+  closedNow: 'Closed now',
+  closed: 'Closed',
+  allDay: 'Open 24 hours',
+  hours: 'Hours',
+  location: 'Getting there',
+  directions: 'Directions',
+  book: 'Book a table',
+  noBookings: 'Not taking bookings yet',
+  noBookingsHint: 'You are welcome to walk in.',
+};

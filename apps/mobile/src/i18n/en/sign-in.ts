@@ -1,0 +1,17 @@
+export const signIn = {
+  invitation: 'Do come in',
+  phoneTitle: 'Sign in with your mobile',
+  phoneHint: "We'll text you a code. New here? This makes your account.",
+  phoneLabel: 'Mobile number',
+  sendCode: 'Send code',
+  codeTitle: 'Enter your code',
+  codeHint: 'We sent six digits to {{phone}}.',
+  codeLabel: 'One-time code',
+  verify: 'Verify',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{seconds}} s',
+  nameTitle: 'What shall we call you?',
+  nameHint: 'Restaurants keep your table under this name.',
+  nameLabel: 'Your name',
+  saveName: 'Continue',
+};

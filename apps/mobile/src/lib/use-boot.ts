@@ -1,0 +1,56 @@
+import { focusManager } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { connectTo } from '@/api/client';
+import { ACCOUNT, queryClient } from '@/api/query-client';
+import { useServices } from '@/services';
+import { type TokenStore } from '@/services/token-store';
+import { useCityStore } from '@/store/city';
+import { tickClock } from '@/store/clock';
+import { locate } from '@/store/position';
+import { useSessionStore } from '@/store/session';
+import { FONT_FILES } from '@/theme/fonts';
+
+async function restoreSession(tokenStore: TokenStore): Promise<void> {
+  const saved = await tokenStore.read();
+  if (saved) useSessionStore.setState({ session: JSON.parse(saved) });
+}
+
+/** Saves each new session, and leaves nothing of an account behind when its session ends. */
+function followSession(tokenStore: TokenStore): () => void {
+  return useSessionStore.subscribe(({ session }, before) => {
+    void (session ? tokenStore.write(JSON.stringify(session)) : tokenStore.clear());
+    if (before.session) queryClient.removeQueries({ queryKey: [ACCOUNT] });
+  });
+}
+
+/** Loads what the first screen needs from the phone itself, and says when it has. */
+export function useBoot(): boolean {
+  const { serverUrl, tokenStore } = useServices();
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    connectTo(serverUrl);
+    void locate({ ask: false });
+    void Promise.allSettled([restoreSession(tokenStore), useCityStore.persist.rehydrate()]).then(
+      () => setIsRestored(true),
+    );
+
+    const stopFollowing = followSession(tokenStore);
+    const clock = setInterval(tickClock, 1000);
+    const appState = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      if (state === 'active') void locate({ ask: false });
+    });
+    return () => {
+      stopFollowing();
+      clearInterval(clock);
+      appState.remove();
+    };
+  }, [serverUrl, tokenStore]);
+
+  return isRestored && (hasFonts || fontError !== null);
+}

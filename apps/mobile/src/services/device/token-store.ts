@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+import { type TokenStore } from '../token-store';
+
+const SECRET = 'aaiye.session';
+// The iOS keychain outlives the app. This mark doesn't, so a reinstall starts signed out.
+const WRITTEN_BY_THIS_INSTALL = 'aaiye.has-session';
+
+export const deviceTokenStore: TokenStore = {
+  async read() {
+    return (await AsyncStorage.getItem(WRITTEN_BY_THIS_INSTALL)) ? getItemAsync(SECRET) : null;
+  },
+  async write(secret) {
+    await setItemAsync(SECRET, secret);
+    await AsyncStorage.setItem(WRITTEN_BY_THIS_INSTALL, 'yes');
+  },
+  async clear() {
+    await AsyncStorage.removeItem(WRITTEN_BY_THIS_INSTALL);
+    await deleteItemAsync(SECRET);
+  },
+};

@@ -1,0 +1,22 @@
+import { type ComponentType, createContext, use } from 'react';
+
+import { type MapProps } from './map';
+import { type PushService } from './push';
+import { type TokenStore } from './token-store';
+
+export interface Services {
+  /** The server's origin, with no slash at the end. */
+  serverUrl: string;
+  tokenStore: TokenStore;
+  push: PushService;
+  /** Null where no map can be drawn. Screens then show the address alone. */
+  MapView: ComponentType<MapProps> | null;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('The app must be rendered through Root');
+  return services;
+}

@@ -1,0 +1,6 @@
+/** Keeps one secret between launches. */
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}

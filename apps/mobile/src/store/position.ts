@@ -1,0 +1,66 @@
+import { metresBetween, type Position } from '@aaiye/rules/geo';
+import { MINUTE_MS } from '@aaiye/rules/time';
+import { useMutation } from '@tanstack/react-query';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import { create } from 'zustand';
+
+// The position lives in memory alone. It is never written to the phone.
+const usePositionStore = create<{ position?: Position }>(() => ({}));
+
+const CITY_REACH_M = 80_000;
+const FIX_TIMEOUT_MS = 10_000;
+/** A smaller move would reload every list for nothing. */
+const JITTER_M = 50;
+
+export function usePosition(): Position | undefined {
+  return usePositionStore(({ position }) => position);
+}
+
+/** The position, unless it is so far from the city that distances there would mean nothing. */
+export function usePositionIn(city: Position): Position | undefined {
+  const position = usePosition();
+  return position && metresBetween(position, city) < CITY_REACH_M ? position : undefined;
+}
+
+async function readPosition(): Promise<Position | undefined> {
+  // Indoors a fix may never come.
+  const fix =
+    (await getLastKnownPositionAsync({ maxAge: 2 * MINUTE_MS })) ??
+    (await Promise.race([
+      getCurrentPositionAsync({ accuracy: Accuracy.Balanced }),
+      new Promise<undefined>((resolve) => setTimeout(() => resolve(undefined), FIX_TIMEOUT_MS)),
+    ]));
+  return fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
+}
+
+/** Finds the phone, or gives undefined if that is refused or fails. Only `ask` may prompt. */
+export async function locate({ ask }: { ask: boolean }): Promise<Position | undefined> {
+  const permission = ask ? requestForegroundPermissionsAsync() : getForegroundPermissionsAsync();
+  const position = await permission
+    .then(({ granted }) => (granted ? readPosition() : undefined))
+    .catch(() => undefined);
+  const known = usePositionStore.getState().position;
+  const isJitter = known && position && metresBetween(known, position) < JITTER_M;
+  if (!isJitter) usePositionStore.setState({ position });
+  return position;
+}
+
+/** For a button that asks where the phone is. */
+export function useAskForPosition(onFound?: (position: Position) => void): {
+  ask: () => void;
+  isAsking: boolean;
+  hasFailed: boolean;
+} {
+  const { mutate, isPending, isSuccess, data } = useMutation({ mutationFn: locate });
+  return {
+    ask: () => mutate({ ask: true }, { onSuccess: (position) => position && onFound?.(position) }),
+    isAsking: isPending,
+    hasFailed: isSuccess && !data,
+  };
+}

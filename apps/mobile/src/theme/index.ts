@@ -1,0 +1,26 @@
+import { type Colors, darkColors, lightColors } from '@aaiye/design-tokens/colors';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+export type { ColorName } from '@aaiye/design-tokens/colors';
+export * from '@aaiye/design-tokens/metrics';
+export { motion } from '@aaiye/design-tokens/motion';
+export { type TypeName, typeScale } from '@aaiye/design-tokens/type';
+
+export function useIsDark(): boolean {
+  return useColorScheme() === 'dark';
+}
+
+export function useColors(): Colors {
+  return useIsDark() ? darkColors : lightColors;
+}
+
+/** Builds a style sheet once for each theme, and gives a hook that picks the current one. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const light = StyleSheet.create(build(lightColors));
+  const dark = StyleSheet.create(build(darkColors));
+  return function useStyles() {
+    return useIsDark() ? dark : light;
+  };
+}

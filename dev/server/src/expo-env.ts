@@ -1,0 +1,7 @@
+/** Keeps Expo's command line from calling any outside host or opening a browser. */
+export const OFFLINE_EXPO = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
