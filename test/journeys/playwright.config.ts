@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './support/chromium';
+
+export default defineConfig({
+  testMatch: '*.journey.ts',
+  globalSetup: ['../support/template-database.ts', './support/build-app.ts'],
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
