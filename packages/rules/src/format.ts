@@ -16,7 +16,7 @@ export function formatPaise(paise: number): string {
 }
 
 export function formatRupees(rupees: number): string {
-  return formatPaise(rupees * 100);
+  return formatPaise(Math.round(rupees * 100));
 }
 
 /** 8:30 pm */
@@ -31,7 +31,7 @@ export function formatDay(day: Day, pattern: string = 'EEE, d MMM'): string {
 }
 
 export function formatDistance(metres: number): string {
-  if (metres < 1000) return `${metres} m`;
+  if (metres < 999.5) return `${Math.round(metres)} m`;
   const km = metres / 1000;
   return `${km < 9.95 ? km.toFixed(1) : formatCount(Math.round(km))} km`;
 }

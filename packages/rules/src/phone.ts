@@ -1,5 +1,5 @@
 // Contacts apps wrap a copied number in invisible direction marks and typographic dashes.
-const DECORATION = /[\s().\-\u200e\u200f\u2010-\u2015\u202a-\u202e]/g;
+const DECORATION = /[\s().\-\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212]/g;
 const INDIAN_MOBILE = /^(?:(?:\+|00|0)?91)?0?([6-9]\d{9})$/;
 
 /** An Indian mobile number as people type it, in E.164, or null if it is not one. */
