@@ -18,22 +18,22 @@ create table bookings (
     case when status in ('pending', 'confirmed') then party_size else 0 end
   ) stored
 );
-create unique index one_booking_per_sitting on bookings (user_id, restaurant_id, date, slot)
+create unique index one_booking_per_sitting on bookings (user_id, restaurant_id, starts_at)
   where status not in ('cancelled', 'rejected');
 create index bookings_by_diner on bookings (user_id, starts_at, id);
 create index bookings_by_restaurant on bookings (restaurant_id, date, starts_at, created_at, id);
 create index bookings_on_a_timer on bookings (status, status_changed_at)
   where status in ('pending', 'seated');
 
--- The seats held in each slot. Only the trigger below writes here.
+-- The seats held in each slot. Only the trigger below writes here. A slot is known by its
+-- start, because an edit to the hours can move a moment after midnight to another date.
 create table slot_loads (
   restaurant_id uuid not null,
-  date date not null,
-  slot text not null,
+  starts_at timestamptz not null,
   seats_held integer not null check (seats_held >= 0),
   -- The capacity when seats were last taken, so that lowering it since drops no booking.
   capacity integer not null,
-  primary key (restaurant_id, date, slot),
+  primary key (restaurant_id, starts_at),
   constraint slot_is_not_overfull check (seats_held <= capacity)
 ) with (fillfactor = 80);
 
@@ -42,23 +42,23 @@ declare
   change record;
 begin
   for change in
-    select date, slot, sum(seats)::integer as seats
-    from (values (old.date, old.slot, -old.seats_held), (new.date, new.slot, new.seats_held))
-      as sides (date, slot, seats)
-    group by date, slot
+    select starts_at, sum(seats)::integer as seats
+    from (values (old.starts_at, -old.seats_held), (new.starts_at, new.seats_held))
+      as sides (starts_at, seats)
+    group by starts_at
     having sum(seats) <> 0
     -- One fixed order of locks, for a booking that moves between two slots.
-    order by date, slot
+    order by starts_at
   loop
     if change.seats > 0 then
       insert into slot_loads as held
-      select id, change.date, change.slot, change.seats, capacity_per_slot
+      select id, change.starts_at, change.seats, capacity_per_slot
       from restaurants where id = new.restaurant_id
-      on conflict (restaurant_id, date, slot) do update
+      on conflict (restaurant_id, starts_at) do update
         set seats_held = held.seats_held + excluded.seats_held, capacity = excluded.capacity;
     else
       update slot_loads set seats_held = seats_held + change.seats
-      where restaurant_id = new.restaurant_id and date = change.date and slot = change.slot;
+      where restaurant_id = new.restaurant_id and starts_at = change.starts_at;
     end if;
   end loop;
   return null;

@@ -39,7 +39,7 @@ export function listBookingsHoldingSeats(
     ${partnerBookings}
     where restaurant_id = ${restaurantId} and date >= ${fromDate}
       and starts_at > ${startingAfter} and seats_held > 0
-    order by date, starts_at, created_at, id`);
+    order by starts_at, created_at, id`);
 }
 
 export function listDayTotals(

@@ -1,23 +1,23 @@
-import { type Day } from '@aaiye/rules/time';
 import { type Schedule } from '@aaiye/schemas/schedule';
 import sql from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 
 export interface Availability extends Schedule {
-  /** Seats held, by `<date> <slot>`. */
-  held: Record<string, number>;
+  /** Seats held, by the slot's start in milliseconds since 1970. */
+  held: Record<number, number>;
 }
 
 export function findAvailability(
   db: Db,
   restaurantId: string,
-  dates: Day[],
+  starting: { from: Date; before: Date },
 ): Promise<Availability | undefined> {
   return db.maybe(sql`
     select hours, slots, capacity_per_slot as "capacityPerSlot", (
-      select coalesce(json_object_agg(date || ' ' || slot, seats_held), '{}')
-      from slot_loads where restaurant_id = r.id and date = any(${dates})
+      select coalesce(json_object_agg(round(extract(epoch from starts_at) * 1000), seats_held), '{}')
+      from slot_loads
+      where restaurant_id = r.id and starts_at >= ${starting.from} and starts_at < ${starting.before}
     ) as held
     from restaurants r where id = ${restaurantId} and listed`);
 }

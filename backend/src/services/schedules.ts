@@ -1,4 +1,4 @@
-import { findSitting } from '@aaiye/rules/slots';
+import { isOpenAt } from '@aaiye/rules/hours';
 import { addDays, dayOf } from '@aaiye/rules/time';
 import { type ScheduleImpact } from '@aaiye/schemas/partner';
 import { type Schedule } from '@aaiye/schemas/schedule';
@@ -24,9 +24,10 @@ export async function previewSchedule(
   for (const booking of coming) {
     const seats = (seatsAt.get(booking.startsAt) ?? 0) + booking.partySize;
     seatsAt.set(booking.startsAt, seats);
-    const sitting = findSitting(schedule, booking.date, booking.slot, now);
-    if (sitting === 'not_offered') affected.push({ ...booking, reason: 'slotRemoved' });
-    else if (sitting === 'outside_hours') affected.push({ ...booking, reason: 'closed' });
+    const isOffered = schedule.slots.includes(booking.slot);
+    const isOpen = isOpenAt(schedule.hours, new Date(booking.startsAt));
+    if (!isOffered) affected.push({ ...booking, reason: 'slotRemoved' });
+    else if (!isOpen) affected.push({ ...booking, reason: 'closed' });
     else if (seats > schedule.capacityPerSlot)
       affected.push({ ...booking, reason: 'overCapacity' });
   }

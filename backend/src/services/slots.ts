@@ -1,5 +1,5 @@
-import { bookableDates, sittingsOn } from '@aaiye/rules/slots';
-import { type Day } from '@aaiye/rules/time';
+import { bookableDates, BOOKING_HORIZON_DAYS, sittingsOn } from '@aaiye/rules/slots';
+import { addDays, type Day, dayOf, instantAt } from '@aaiye/rules/time';
 import { type Page } from '@aaiye/schemas/page';
 import { type Slot } from '@aaiye/schemas/slot';
 
@@ -10,6 +10,17 @@ import { type Availability, findAvailability } from '../queries/slots';
 
 const NEXT_FREE_COUNT = 6;
 
+async function getAvailability(
+  ctx: Context,
+  restaurantId: string,
+  from: Day,
+  to: Day,
+): Promise<Availability> {
+  // The last date's slots may start on the day after it.
+  const starting = { from: instantAt(from), before: instantAt(addDays(to, 2)) };
+  return found(await findAvailability(ctx.db, restaurantId, starting), 'restaurant');
+}
+
 function slotsOn(availability: Availability, date: Day, now: Date): Slot[] {
   const { capacityPerSlot, held } = availability;
   return sittingsOn(availability, date, now).map(({ slot, startsAt }) => ({
@@ -17,7 +28,7 @@ function slotsOn(availability: Availability, date: Day, now: Date): Slot[] {
     slot,
     startsAt: startsAt.toISOString(),
     // Capacity may have been lowered below what was already booked.
-    seatsLeft: Math.max(0, capacityPerSlot - (held[`${date} ${slot}`] ?? 0)),
+    seatsLeft: Math.max(0, capacityPerSlot - (held[startsAt.getTime()] ?? 0)),
   }));
 }
 
@@ -26,7 +37,7 @@ export async function listSlots(
   restaurantId: string,
   date: Day,
 ): Promise<Page<Slot>> {
-  const availability = found(await findAvailability(ctx.db, restaurantId, [date]), 'restaurant');
+  const availability = await getAvailability(ctx, restaurantId, date, date);
   return wholeList(slotsOn(availability, date, ctx.clock.now()));
 }
 
@@ -36,10 +47,10 @@ export async function listNextFreeSlots(
   partySize: number,
 ): Promise<Page<Slot>> {
   const now = ctx.clock.now();
-  const dates = bookableDates(now);
-  const availability = found(await findAvailability(ctx.db, restaurantId, dates), 'restaurant');
+  const lastDate = addDays(dayOf(now), BOOKING_HORIZON_DAYS);
+  const availability = await getAvailability(ctx, restaurantId, dayOf(now), lastDate);
   const free: Slot[] = [];
-  for (const date of dates) {
+  for (const date of bookableDates(now)) {
     free.push(...slotsOn(availability, date, now).filter((slot) => slot.seatsLeft >= partySize));
     if (free.length >= NEXT_FREE_COUNT) break;
   }
