@@ -38,21 +38,25 @@ export interface QueuedPush {
 
 /**
  * Takes due pushes and makes each due again after `retryMs` times its attempts. No lock is held
- * while they are sent, and a server that dies meanwhile loses none.
+ * while they are sent, and a server that dies meanwhile loses none. A device's pushes wait behind
+ * one that is under way or to be retried, so that old news never arrives last.
  */
 export function claimDuePushes(
   db: Db,
   { limit, retryMs }: { limit: number; retryMs: number },
   now: Date,
 ): Promise<QueuedPush[]> {
+  // `not in` is hashed. A `not exists` planned on an empty queue is quadratic on a full one.
   return db.rows(sql`
     with claimed as (
       update push_queue set
         attempts = attempts + 1,
         due_at = ${now}::timestamptz + (attempts + 1) * ${retryMs} * interval '1 millisecond'
       where id = any(array(
-        select id from push_queue where due_at <= ${now}
-        order by due_at, id limit ${limit} for update skip locked
+        select id from push_queue
+        where due_at <= ${now}
+          and session_id not in (select distinct session_id from push_queue where due_at > ${now})
+        order by id limit ${limit} for update skip locked
       ))
       returning id, session_id, content, attempts
     )
