@@ -6,16 +6,16 @@ import { invalid, Refusal } from '../core/errors';
 /** What Express and its body parser throw at a request that they can't read. */
 interface UnreadableRequest {
   status?: number;
-  type?: string;
   limit?: number;
 }
 
 function asRefusal(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  const { status = 500, type, limit = 0 } = error as UnreadableRequest;
+  const { status = 500, limit = 0 } = error as UnreadableRequest;
   if (status >= 500) return undefined;
   if (status === 413) return new Refusal(413, 'too_large', `Send at most ${limit / 1024} KB`);
-  return invalid(type ? { body: 'Send a JSON object, in UTF-8' } : { path: 'Not a valid address' });
+  if (error instanceof URIError) return invalid({ path: 'Not a valid address' });
+  return invalid({ body: 'Send a JSON object, in UTF-8' });
 }
 
 export function errorHandler(log: Logger): ErrorRequestHandler {

@@ -26,9 +26,6 @@ export async function sendCode(ctx: Context, phone: string, address: string): Pr
   await spend(ctx, 'codesPerNumber', phone);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const expiresAt = later(ctx.clock.now(), CODE_MINUTES * MINUTE_MS);
-  await replaceCode(ctx.db, phone, hashCode(ctx, { phone, code }), expiresAt);
-
   // Sent at once and not queued, since a queue would store the code in the clear.
   const text = `${code} is your ${BRAND.name} code. It works for ${CODE_MINUTES} minutes. Don't share it.`;
   await ctx.gateways.sms.send(phone, text).catch((error: NodeJS.ErrnoException) => {
@@ -36,6 +33,10 @@ export async function sendCode(ctx: Context, phone: string, address: string): Pr
     ctx.log.error({ reason: error.code }, 'A sign-in code could not be sent');
     throw new Refusal(503, 'code_not_sent', "We couldn't send your code. Try again in a moment");
   });
+
+  // Saved last, so that a code that was never sent doesn't replace one that was.
+  const expiresAt = later(ctx.clock.now(), CODE_MINUTES * MINUTE_MS);
+  await replaceCode(ctx.db, phone, hashCode(ctx, { phone, code }), expiresAt);
 }
 
 /** Uses up the number's code, or says why not. A refusal is returned so that its try is saved. */

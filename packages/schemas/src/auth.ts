@@ -9,7 +9,7 @@ export const CODE_LENGTH = 6;
 const NOT_A_CODE = `Enter the ${CODE_LENGTH}-digit code`;
 const code = z
   .string(NOT_A_CODE)
-  .trim()
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), NOT_A_CODE);
 
 export const codeRequest = z.object({ phone });

@@ -7,14 +7,22 @@ export const byId = z.object({ id });
 const THIS_MILLENNIUM = z.regex(/^2\d{3}/, 'Use a year from 2000 to 2999');
 export const instant = z.iso
   .datetime({ offset: true, error: 'Use a time like 2027-03-12T14:30:00Z' })
+  .max(40)
   .check(THIS_MILLENNIUM)
   .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, 'Use a real time zone offset');
 export const day = z.iso.date('Use a real date, as YYYY-MM-DD').check(THIS_MILLENNIUM);
 export const time = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time from 00:00 to 23:59');
 export const weekday = wholeNumber(0, 6).describe('0 is Sunday');
 
-export const latitude = z.number('Use a latitude from -90 to 90').min(-90).max(90);
-export const longitude = z.number('Use a longitude from -180 to 180').min(-180).max(180);
+// PostgreSQL's trigonometry underflows on a value a hair from zero. No real position changes.
+const withoutDust = (value: number): number => (Math.abs(value) < 1e-12 ? 0 : value);
+
+function degrees(name: string, max: number): z.ZodNumber {
+  return z.number(`Use a ${name} from -${max} to ${max}`).min(-max).max(max).overwrite(withoutDust);
+}
+
+export const latitude = degrees('latitude', 90);
+export const longitude = degrees('longitude', 180);
 
 export function wholeNumber(min: number, max: number): z.ZodInt {
   return z.int(`Use a whole number from ${min} to ${max}`).min(min).max(max);
@@ -45,9 +53,11 @@ export const picture = text(1, 500)
   .regex(/^(https?:\/\/|[^:]+$)/, 'Use a web address or the path of an uploaded photo')
   .describe('A web address, or the path of an uploaded photo');
 
-/** A number in a query string. */
+/** A number in a query string. Without `nonoptional`, OpenAPI would never call it required. */
 export function queryNumber<S extends z.ZodType<number>>(schema: S): z.ZodType<z.output<S>> {
-  return z.preprocess((raw) => (typeof raw === 'string' && raw.trim() ? Number(raw) : raw), schema);
+  return z
+    .preprocess((raw) => (typeof raw === 'string' && raw.trim() ? Number(raw) : raw), schema)
+    .nonoptional();
 }
 
 /** The answer of a route that has nothing to say. */

@@ -15,7 +15,9 @@ export const adminRestaurant = restaurant
   .meta({ id: 'AdminRestaurant' });
 export type AdminRestaurant = z.infer<typeof adminRestaurant>;
 
-export const restaurantPatch = restaurantFields.extend({ archived: z.boolean() }).partial();
+export const restaurantPatch = restaurantFields
+  .extend(adminRestaurant.pick({ lat: true, lng: true, archived: true }).shape)
+  .partial();
 export type RestaurantPatch = z.infer<typeof restaurantPatch>;
 
 export const newRestaurant = restaurantPatch.extend(
