@@ -49,7 +49,7 @@ export async function startWorld(options = {}) {
         via: (other) => clientOf(`${other.url}/api/v1`, accessToken),
         /** What this device has been sent, oldest first. */
         async pushes() {
-          await server.jobs.catchUp();
+          await Promise.all(servers.map(({ jobs }) => jobs.catchUp()));
           return standIns.inbox
             .list(pushToken)
             .map(({ push }) => push)

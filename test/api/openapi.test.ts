@@ -1,0 +1,112 @@
+import { ROUTES } from '@aaiye/backend/api/v1/index';
+import { pathOf } from '@aaiye/schemas/endpoint';
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+
+import { FRIDAY, FRIDAY_NIGHTS } from '../support/bookings';
+import { ok } from '../support/client';
+import { useWorld } from '../support/use-world';
+
+const world = await useWorld();
+const description = await ok(world.guest.get('/openapi.json'));
+const endpoints = ROUTES.map(({ endpoint }) => endpoint);
+const nameOf = ({ method, path }) => `${method} ${path}`;
+
+test('every route is described once, and nothing else is', () => {
+  const described = Object.entries(description.paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map(
+      (method) => `${method} ${path.replace('/api/v1', '').replace(/{(\w+)}/g, ':$1')}`,
+    ),
+  );
+  expect(described.sort()).toEqual(endpoints.map(nameOf).sort());
+});
+
+test('every reference leads to a shape', () => {
+  const references = [...JSON.stringify(description).matchAll(/#\/components\/schemas\/(\w+)/g)];
+  expect(new Set(references.map(([, name]) => name))).toEqual(
+    new Set(Object.keys(description.components.schemas)),
+  );
+});
+
+test('a route is described with its token, input, limits and conflicts', () => {
+  const { post } = description.paths['/api/v1/bookings'];
+  expect(post).toMatchObject({
+    security: [{ token: [] }],
+    parameters: [{ in: 'header', name: 'Idempotency-Key' }],
+    responses: { 201: {}, 409: { description: expect.stringContaining('slot_full') } },
+  });
+  expect(post.requestBody.content['application/json'].schema.properties.partySize).toMatchObject({
+    minimum: 1,
+    maximum: 20,
+  });
+});
+
+test('a query parameter is described as required just when the server requires it', () => {
+  for (const { method, path, query } of endpoints.filter(({ query }) => query)) {
+    const { parameters } = description.paths[`/api/v1${path.replace(/:(\w+)/g, '{$1}')}`][method];
+    const described = parameters
+      .filter((each) => each.in === 'query' && each.required)
+      .map(({ name }) => name);
+    expect(described, path).toEqual(
+      Object.keys(query.shape).filter((name) => !query.shape[name].safeParse(undefined).success),
+    );
+  }
+});
+
+// A new route fails here until a call to it is added.
+test('a real answer from every JSON route has exactly its described shape', async () => {
+  const uncalled = new Set(
+    endpoints.filter(({ response }) => !(response instanceof z.ZodFile)).map(nameOf),
+  );
+  async function check(name, input?, params?) {
+    const endpoint = endpoints.find((each) => nameOf(each) === name);
+    const { status, body } = await world.admin[endpoint.method](pathOf(endpoint, params), input);
+    expect(status, name).toBe(endpoint.creates ? 201 : 200);
+    // Parsing drops what is not described, so this catches a leaked field too.
+    expect(endpoint.response.parse(body), name).toEqual(body);
+    expect(body.items ?? body.affected, name).not.toEqual([]);
+    uncalled.delete(name);
+    return body;
+  }
+
+  const phone = world.newPhone();
+  await check('post /auth/code', { phone });
+  await check('post /auth/verify', { phone, code: world.lastCode(phone) });
+
+  const position = { lat: 18.52, lng: 73.85 };
+  const city = await check('post /admin/cities', { name: 'Pune', ...position });
+  await check('patch /admin/cities/:id', { active: true }, city);
+  await check('get /cities');
+
+  const place = { cityId: city.id, ...position };
+  const restaurant = await check('post /admin/restaurants', { cityId: city.id, name: 'Amber' });
+  await check('patch /admin/restaurants/:id', { ...place, ...FRIDAY_NIGHTS }, restaurant);
+  await check('put /admin/staff', {
+    phone: world.admin.user.phone,
+    restaurantIds: [restaurant.id],
+  });
+  await check('get /restaurants', place);
+  await check('get /restaurants/:id', undefined, restaurant);
+  await check('get /restaurants/:id/slots', { date: FRIDAY }, restaurant);
+  await check('get /restaurants/:id/next-slots', { partySize: 2 }, restaurant);
+
+  const day = { restaurantId: restaurant.id, date: FRIDAY };
+  const booking = await check('post /bookings', { ...day, slot: '20:00', partySize: 2 });
+  await check('get /bookings');
+  await check('get /bookings/:id', undefined, booking);
+
+  const shut = { ...FRIDAY_NIGHTS, hours: [] };
+  await check('get /partner/restaurants');
+  await check('get /partner/restaurants/:id/days', undefined, restaurant);
+  await check('get /partner/bookings', day);
+  await check('post /partner/bookings/:id/status', { status: 'confirmed' }, booking);
+  await check('post /partner/restaurants/:id/schedule/preview', shut, restaurant);
+  await check('put /partner/restaurants/:id/schedule', shut, restaurant);
+  await check('post /bookings/:id/cancel', undefined, booking);
+
+  await check('patch /me', { cityId: city.id });
+  await check('get /me');
+  await check('put /me/push-token', { token: 'device' });
+  await check('post /auth/sign-out');
+  expect([...uncalled]).toEqual([]);
+});
