@@ -5,9 +5,11 @@ create extension if not exists cube;
 create table cities (
   id uuid primary key default gen_random_uuid(),
   name text not null,
-  lat double precision not null check (lat between -90 and 90),
-  lng double precision not null check (lng between -180 and 180),
-  active boolean not null default true
+  -- A city imported without any position has no centre, and diners don't see it until it has.
+  lat double precision check (lat between -90 and 90),
+  lng double precision check (lng between -180 and 180),
+  active boolean not null default true,
+  constraint city_centre_is_whole check ((lat is null) = (lng is null))
 );
 create unique index cities_name_is_unique on cities (lower(name));
 

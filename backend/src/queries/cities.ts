@@ -1,4 +1,4 @@
-import { type NewCity } from '@aaiye/schemas/admin/city';
+import { type AdminCity, type NewCity } from '@aaiye/schemas/admin/city';
 import { type City, city } from '@aaiye/schemas/city';
 import sql from 'sql-template-tag';
 
@@ -14,19 +14,28 @@ export function listActiveCities(
 ): Promise<City[]> {
   return db.rows(sql`
     select ${cityColumns} from cities c
-    where active and lower(name) > lower(${after[0]})
+    where active and lat is not null and lower(name) > lower(${after[0]})
     order by lower(name) limit ${limit}`);
 }
 
-export function findCity(db: Db, id: string): Promise<City | undefined> {
-  return db.maybe(sql`select ${cityColumns} from cities c where id = ${id}`);
+export function listAllCities(db: Db): Promise<AdminCity[]> {
+  return db.rows(sql`select ${cityColumns} from cities c`);
 }
 
-export function insertCity(db: Db, fields: NewCity): Promise<City> {
+/** A city with no centre yet isn't found. */
+export function findCity(db: Db, id: string): Promise<City | undefined> {
+  return db.maybe(sql`select ${cityColumns} from cities c where id = ${id} and lat is not null`);
+}
+
+export function insertCity(db: Db, fields: NewCity): Promise<AdminCity> {
   return db.one(sql`insert into cities as c ${insertFields(fields)} returning ${cityColumns}`);
 }
 
-export function updateCity(db: Db, id: string, patch: Partial<NewCity>): Promise<City | undefined> {
+export function updateCity(
+  db: Db,
+  id: string,
+  patch: Partial<NewCity>,
+): Promise<AdminCity | undefined> {
   return db.maybe(sql`
     update cities c set ${setFields(patch)} where id = ${id} returning ${cityColumns}`);
 }

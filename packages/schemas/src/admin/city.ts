@@ -2,7 +2,15 @@ import { type z } from 'zod';
 
 import { city, cityFields } from '../city';
 import { endpoint } from '../endpoint';
-import { byId } from '../fields';
+import { byId, latitude, longitude } from '../fields';
+
+export const adminCity = city
+  .extend({
+    lat: latitude.nullable().describe('An imported city with no centre is hidden from diners'),
+    lng: longitude.nullable(),
+  })
+  .meta({ id: 'AdminCity' });
+export type AdminCity = z.infer<typeof adminCity>;
 
 export const newCity = cityFields.partial({ active: true });
 export type NewCity = z.infer<typeof newCity>;
@@ -14,7 +22,7 @@ export const adminCityApi = {
     summary: 'Add a city',
     access: 'admin',
     body: newCity,
-    response: city,
+    response: adminCity,
     creates: true,
     conflicts: ['name_taken'],
   }),
@@ -25,7 +33,7 @@ export const adminCityApi = {
     access: 'admin',
     params: byId,
     body: newCity.partial(),
-    response: city,
+    response: adminCity,
     conflicts: ['name_taken'],
   }),
 };
