@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { connectTo } from '@/api/client';
+import { connectTo, forgetUnansweredWrites } from '@/api/client';
 import { ACCOUNT, queryClient } from '@/api/query-client';
 import { useServices } from '@/services';
 import { type TokenStore } from '@/services/token-store';
@@ -22,7 +22,10 @@ async function restoreSession(tokenStore: TokenStore): Promise<void> {
 function followSession(tokenStore: TokenStore): () => void {
   return useSessionStore.subscribe(({ session }, before) => {
     void (session ? tokenStore.write(JSON.stringify(session)) : tokenStore.clear());
-    if (before.session) queryClient.removeQueries({ queryKey: [ACCOUNT] });
+    if (!before.session) return;
+    queryClient.removeQueries({ queryKey: [ACCOUNT] });
+    queryClient.getMutationCache().clear();
+    forgetUnansweredWrites();
   });
 }
 

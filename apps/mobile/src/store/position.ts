@@ -28,12 +28,13 @@ export function usePositionIn(city: Position): Position | undefined {
   return position && metresBetween(position, city) < CITY_REACH_M ? position : undefined;
 }
 
-async function readPosition(): Promise<Position | undefined> {
+async function readPosition(ask: boolean): Promise<Position | undefined> {
   // Indoors a fix may never come.
   const fix =
     (await getLastKnownPositionAsync({ maxAge: 2 * MINUTE_MS })) ??
     (await Promise.race([
-      getCurrentPositionAsync({ accuracy: Accuracy.Balanced }),
+      // Closing Android's "turn on location" dialog is a return to the app, which locates again.
+      getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: ask }),
       new Promise<undefined>((resolve) => setTimeout(() => resolve(undefined), FIX_TIMEOUT_MS)),
     ]));
   return fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
@@ -43,7 +44,7 @@ async function readPosition(): Promise<Position | undefined> {
 export async function locate({ ask }: { ask: boolean }): Promise<Position | undefined> {
   const permission = ask ? requestForegroundPermissionsAsync() : getForegroundPermissionsAsync();
   const position = await permission
-    .then(({ granted }) => (granted ? readPosition() : undefined))
+    .then(({ granted }) => (granted ? readPosition(ask) : undefined))
     .catch(() => undefined);
   const known = usePositionStore.getState().position;
   const isJitter = known && position && metresBetween(known, position) < JITTER_M;

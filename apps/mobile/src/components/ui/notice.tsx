@@ -1,5 +1,6 @@
 import { type ReactNode } from 'react';
 
+import { useAnnouncement } from '@/lib/use-announcement';
 import { radii, useColors } from '@/theme';
 import { type Tone, TONES } from '@/theme/tones';
 
@@ -24,6 +25,7 @@ export function Notice({
   icon = 'information-circle',
   children,
 }: Props): ReactNode {
+  useAnnouncement(tone === 'bad' ? title : undefined);
   const { ink, wash } = TONES[tone];
   const look = { borderRadius: radii.field, backgroundColor: useColors()[wash] };
   return (

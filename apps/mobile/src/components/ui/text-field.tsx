@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/lib/use-announcement';
 import { radii, sizes, space, themedStyles, typeScale, useColors } from '@/theme';
 
 import { Column, Row } from './stack';
@@ -58,6 +59,7 @@ export function TextField({ label, prefix, hint, error, onBlur, ...input }: Prop
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
   return (
     <Text type="smallStrong" color="bad" role="alert" aria-live="polite">
       {message}

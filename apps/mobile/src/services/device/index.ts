@@ -10,6 +10,6 @@ export function deviceServices(): Services {
     serverUrl: serverUrl.replace(/\/$/, ''),
     tokenStore: deviceTokenStore,
     push: devicePush(process.env.EXPO_PUBLIC_PUSH_PROJECT_ID),
-    MapView: hasDeviceMap ? DeviceMap : null,
+    MapView: hasDeviceMap() ? DeviceMap : null,
   };
 }

@@ -7,8 +7,9 @@ import { useColors } from '@/theme';
 import { frameOf, type MapProps } from '../map';
 
 /** Google's map crashes on Android without a key. Apple's needs none. */
-export const hasDeviceMap =
-  Platform.OS === 'ios' || Boolean(process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY);
+export function hasDeviceMap(): boolean {
+  return Platform.OS === 'ios' || Boolean(process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY);
+}
 
 export function DeviceMap({ pins, selectedId, onSelect }: MapProps): ReactNode {
   const colors = useColors();

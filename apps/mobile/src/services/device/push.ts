@@ -1,8 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
 import { type PushService } from '../push';
+
+// Android reports "denied" before it has ever asked, so only this mark shows a first refusal.
+const HAS_ASKED = 'aaiye.asked-for-pushes';
 
 /** A push token belongs to an Expo project, so with no `projectId` the device gets none. */
 export function devicePush(projectId: string | undefined): PushService {
@@ -26,10 +30,15 @@ export function devicePush(projectId: string | undefined): PushService {
         });
       }
       const { granted } = await Notifications.requestPermissionsAsync();
+      await AsyncStorage.setItem(HAS_ASKED, 'yes');
       return granted ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
     },
 
-    isDenied: async () => (await Notifications.getPermissionsAsync()).status === 'denied',
+    async isDenied() {
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (status !== 'denied') return false;
+      return !canAskAgain || (await AsyncStorage.getItem(HAS_ASKED)) !== null;
+    },
 
     onReceive(listener) {
       const subscription = Notifications.addNotificationReceivedListener(listener);

@@ -9,7 +9,9 @@ const WRITTEN_BY_THIS_INSTALL = 'aaiye.has-session';
 
 export const deviceTokenStore: TokenStore = {
   async read() {
-    return (await AsyncStorage.getItem(WRITTEN_BY_THIS_INSTALL)) ? getItemAsync(SECRET) : null;
+    if (await AsyncStorage.getItem(WRITTEN_BY_THIS_INSTALL)) return getItemAsync(SECRET);
+    await deleteItemAsync(SECRET);
+    return null;
   },
   async write(secret) {
     await setItemAsync(SECRET, secret);
