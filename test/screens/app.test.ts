@@ -1,0 +1,10 @@
+// Each test file pays for loading React Native and the app, so the topics share this one.
+import './support/launch';
+import './topics/account';
+import './topics/booking-form';
+import './topics/booking-status';
+import './topics/city';
+import './topics/home';
+import './topics/my-bookings';
+import './topics/restaurant';
+import './topics/sign-in';
