@@ -2,11 +2,13 @@ import { type Context } from '@aaiye/backend/core/context';
 
 import { addBookings } from './bookings';
 import { addPeople } from './people';
+import { addPictures } from './pictures';
 import { addRestaurants } from './restaurants';
 
 /** Invented content that is the same every time, dated from the clock's today. */
 export async function addDemoContent(ctx: Context): Promise<void> {
   const restaurants = await addRestaurants(ctx);
+  await addPictures(ctx, restaurants);
   const people = await addPeople(ctx, restaurants);
   await addBookings(ctx, restaurants, people);
 }

@@ -1,0 +1,154 @@
+import { addBookings } from '@aaiye/dev-server/demo/bookings';
+import { FLAGSHIP_NAME, SISTER_NAME } from '@aaiye/dev-server/demo/flagship';
+import { addDemoContent } from '@aaiye/dev-server/demo/index';
+import { addPeople } from '@aaiye/dev-server/demo/people';
+import { addRestaurants } from '@aaiye/dev-server/demo/restaurants';
+import { startDevServer } from '@aaiye/dev-server/dev-server';
+import { devSettings, optionsFrom } from '@aaiye/dev-server/settings';
+import { createStandIns } from '@aaiye/dev-server/stand-ins/index';
+import { TEST_LOGINS } from '@aaiye/dev-server/test-logins';
+import { metresBetween } from '@aaiye/rules/geo';
+import { sittingsOn } from '@aaiye/rules/slots';
+import { addDays } from '@aaiye/rules/time';
+import { photoUrl } from '@aaiye/schemas/photo';
+import sharp from 'sharp';
+import sql from 'sql-template-tag';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { ok } from '../support/client';
+import { freshDatabase } from '../support/databases';
+import { useWorld } from '../support/use-world';
+import { book, ist, TODAY, TOMORROW } from '../support/world';
+
+const world = await useWorld({ content: addDemoContent });
+const NOON = ist(`${TODAY} 12:00`);
+
+const list = async (client, path, query = {}) =>
+  (await ok(client.get(path, { limit: 100, ...query }))).items;
+const distinct = (values) => [...new Set(values)];
+
+const cities = await list(world.guest, '/cities');
+for (const city of cities) {
+  const cards = await list(world.guest, '/restaurants', { cityId: city.id });
+  city.restaurants = await Promise.all(
+    cards.map(({ id }) => ok(world.guest.get(`/restaurants/${id}`))),
+  );
+}
+const restaurants = cities.flatMap((city) => city.restaurants);
+const named = (name) => restaurants.find((each) => each.name === name);
+const staff = await world.signIn(TEST_LOGINS.staff);
+
+test('demo content is on unless DEMO_CONTENT is off', () => {
+  expect(optionsFrom(devSettings.parse({})).content).toBe(addDemoContent);
+  expect(optionsFrom(devSettings.parse({ DEMO_CONTENT: 'off' })).content).toBeUndefined();
+});
+
+test('eight cities hold 160 or more restaurants, and Mumbai the most', () => {
+  expect(cities).toHaveLength(8);
+  expect(restaurants.length).toBeGreaterThanOrEqual(160);
+  expect(cities.toSorted((a, b) => b.restaurants.length - a.restaurants.length)[0].name).toBe(
+    'Mumbai',
+  );
+});
+
+test.each(cities)('restaurants in $name lie within it, and share no name or cover', (city) => {
+  const { length } = city.restaurants;
+  expect(distinct(city.restaurants.map(({ name }) => name))).toHaveLength(length);
+  expect(distinct(city.restaurants.map(({ photos }) => photos[0]))).toHaveLength(length);
+  for (const restaurant of city.restaurants) {
+    expect(metresBetween(city, restaurant), restaurant.name).toBeLessThan(20_000);
+  }
+});
+
+test('every restaurant has three pictures, each served as a 4:3 card', async () => {
+  for (const { name, photos } of restaurants) expect(distinct(photos), name).toHaveLength(3);
+  for (const photo of distinct(restaurants.flatMap(({ photos }) => photos))) {
+    const response = await fetch(photoUrl(world.server.url, photo, 'card'));
+    expect(await sharp(await response.arrayBuffer()).metadata()).toMatchObject({
+      width: 720,
+      height: 540,
+    });
+  }
+});
+
+test('every slot of every restaurant can be booked on some day of the week', () => {
+  const week = Array.from({ length: 7 }, (_, index) => addDays(TOMORROW, index));
+  for (const restaurant of restaurants) {
+    const sittings = week.flatMap((date) => sittingsOn(restaurant, date, NOON));
+    expect(restaurant.takesBookings, restaurant.name).toBe(true);
+    expect(distinct(sittings.map(({ slot }) => slot)).sort()).toEqual(restaurant.slots);
+  }
+});
+
+test('only restaurants that take payment in the app promise savings on it', () => {
+  const payAtTable = restaurants.filter(({ paysInApp }) => !paysInApp);
+  expect(payAtTable.length).toBeGreaterThan(0);
+  for (const restaurant of payAtTable) {
+    expect(restaurant).toMatchObject({
+      supersaver: false,
+      memberPartner: false,
+      cashbackPercent: 0,
+    });
+  }
+});
+
+test.each(['rating', 'distance'])(
+  "the test staff can confirm a booking at Mumbai's first card by %s",
+  async (sort) => {
+    const [first] = await list(world.guest, '/restaurants', { cityId: world.city.id, sort });
+    expect(first.name).toBe(FLAGSHIP_NAME);
+
+    const { id } = await ok(book(await world.signIn(), first));
+    const answer = await ok(staff.post(`/partner/bookings/${id}/status`, { status: 'confirmed' }));
+    expect(answer.status).toBe('confirmed');
+  },
+);
+
+test.each([FLAGSHIP_NAME, SISTER_NAME])(
+  '%s is open daily, with guests to expect and to answer',
+  async (name) => {
+    const { id: restaurantId, hours } = named(name);
+    const statusesOn = async (date) =>
+      (await list(staff, '/partner/bookings', { restaurantId, date })).map(({ status }) => status);
+
+    expect(distinct(hours.map(({ day }) => day))).toHaveLength(7);
+    expect(await statusesOn(TODAY)).toEqual(expect.arrayContaining(['pending', 'confirmed']));
+    expect(await statusesOn(addDays(TODAY, 2))).toContain('confirmed');
+  },
+);
+
+test.each(['diner', 'member'])('the test %s has past visits and one to come', async (login) => {
+  const diner = await world.signIn(TEST_LOGINS[login]);
+  const past = await list(diner, '/bookings', { when: 'past' });
+
+  expect(diner.user.cityId).toBe(world.city.id);
+  expect(past.filter(({ status }) => status === 'completed')).toHaveLength(3);
+  expect(await list(diner, '/bookings', { when: 'upcoming' })).toMatchObject([
+    { status: 'confirmed' },
+  ]);
+});
+
+// The services refuse a booking that breaks a rule, which would stop the server from starting.
+test.each(
+  ['00:05', '06:00', '12:35', '14:00', '20:05', '22:00', '23:59'].map(
+    (time, index) => `${addDays(TODAY, index)} ${time}`,
+  ),
+)('bookings can be seeded on any weekday and at any hour: %s', async (moment) => {
+  const standIns = createStandIns();
+  standIns.clock.set(ist(moment));
+  const other = await startDevServer({
+    databaseUrl: await freshDatabase(),
+    standIns,
+    async content(ctx) {
+      const added = await addRestaurants(ctx);
+      await addBookings(ctx, added, await addPeople(ctx, added));
+    },
+  });
+  onTestFinished(other.stop);
+
+  const counts = await other.ctx.db.one(sql`
+      select count(*) filter (where status = 'pending') as waiting,
+        count(*) filter (where updated_at > ${standIns.clock.now()}) as "fromTheFuture"
+      from bookings`);
+  expect(counts).toEqual({ waiting: 4, fromTheFuture: 0 });
+});
