@@ -2,6 +2,8 @@ export { booking } from './booking';
 export { city } from './city';
 export { common } from './common';
 export { home } from './home';
+export { partner } from './partner';
 export { profile } from './profile';
 export { restaurant } from './restaurant';
 export { signIn } from './sign-in';
+export { unsaved } from './unsaved';

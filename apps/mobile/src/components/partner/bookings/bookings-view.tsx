@@ -1,0 +1,95 @@
+import { formatDay } from '@aaiye/rules/format';
+import { bookableDates } from '@aaiye/rules/slots';
+import { type Day, dayOf } from '@aaiye/rules/time';
+import { type PartnerRestaurant } from '@aaiye/schemas/partner';
+import { type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePartnerBookings, usePartnerDays } from '@/api/partner';
+import { DateRail } from '@/components/booking/date-rail';
+import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { isGone, QueryView } from '@/components/ui/query-view';
+import { RowsSkeleton } from '@/components/ui/skeleton';
+import { Column } from '@/components/ui/stack';
+import { dotted } from '@/lib/text';
+import { useNow } from '@/store/clock';
+import { space } from '@/theme';
+
+import { DayTotals } from './day-totals';
+import { type DeskRow, deskRowsOf } from './desk-rows';
+import { NoBookings } from './no-bookings';
+import { SlotList } from './slot-list';
+
+interface Props {
+  restaurant: PartnerRestaurant;
+  /** Left out, it is today. */
+  date: Day | undefined;
+  onDateChange: (date: Day) => void;
+}
+
+export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const date = chosenDate ?? dayOf(now);
+  const list = useRef<FlashListRef<DeskRow>>(null);
+  const { data: days } = usePartnerDays(restaurant.id);
+  const query = usePartnerBookings(restaurant.id, date);
+
+  const bookings = isGone(query.error) ? undefined : query.data;
+  const rows = deskRowsOf(bookings ?? [], now);
+  const lastNight = days?.find((day) => day.date < dayOf(now) && day.active > 0);
+
+  const detailOf = (day: Day): string => {
+    const count = days?.find((each) => each.date === day)?.pending ?? 0;
+    return dotted(formatDay(day, 'd MMM'), count > 0 && t('partner.day.toConfirm', { count }));
+  };
+  const showPending = (day: Day): void => {
+    const index = rows.findIndex(({ booking }) => booking.status === 'pending');
+    if (day !== date) onDateChange(day);
+    else if (index >= 0) void list.current?.scrollToIndex({ index });
+  };
+
+  return (
+    <>
+      <Column gap="sm" pad="lg" style={{ paddingBottom: space.sm }}>
+        <DateRail
+          dates={bookableDates(now)}
+          value={date}
+          onChange={onDateChange}
+          detailOf={detailOf}
+        />
+        <DayTotals date={date} days={days} onShowPending={showPending} />
+        {lastNight && date === dayOf(now) && (
+          <Notice
+            tone="caution"
+            icon="moon"
+            title={t('partner.day.lastNight', { count: lastNight.active })}
+          >
+            <Button
+              compact
+              label={t('partner.day.showLastNight')}
+              onPress={() => onDateChange(lastNight.date)}
+            />
+          </Notice>
+        )}
+        {bookings && (query.isError || query.isPaused) && (
+          <Notice tone="caution" icon="cloud-offline-outline" title={t('partner.day.stale')} />
+        )}
+      </Column>
+      <Divider />
+      <SlotList
+        key={`${restaurant.id} ${date}`}
+        ref={list}
+        rows={rows}
+        placeholder={
+          <QueryView query={query} skeleton={<RowsSkeleton />}>
+            {() => <NoBookings restaurant={restaurant} />}
+          </QueryView>
+        }
+      />
+    </>
+  );
+}

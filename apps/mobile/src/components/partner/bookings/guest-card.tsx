@@ -1,0 +1,66 @@
+import { AUTO_CONFIRM_MS, staffChoices } from '@aaiye/rules/booking';
+import { formatTime } from '@aaiye/rules/format';
+import { dayOf, later, timeOf } from '@aaiye/rules/time';
+import { type PartnerBooking } from '@aaiye/schemas/partner';
+import { openURL } from 'expo-linking';
+import { t } from 'i18next';
+import { type ReactNode } from 'react';
+
+import { StatusBadge } from '@/components/booking/status-badge';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useNow } from '@/store/clock';
+
+import { BookingActions } from './booking-actions';
+
+function whatComesNext(booking: PartnerBooking, now: Date): string | undefined {
+  if (booking.status === 'pending') {
+    const time = formatTime(timeOf(later(booking.statusChangedAt, AUTO_CONFIRM_MS)));
+    return t('partner.booking.confirmsItself', { time });
+  }
+  if (booking.status !== 'confirmed' || staffChoices(booking, now).length > 0) return undefined;
+  const when = booking.date > dayOf(now) ? 'markOnTheDay' : 'markFrom';
+  return t(`partner.booking.${when}`, { time: formatTime(booking.slot) });
+}
+
+export function GuestCard({ booking }: { booking: PartnerBooking }): ReactNode {
+  const { guest, partySize, note, status } = booking;
+  const next = whatComesNext(booking, useNow());
+
+  return (
+    <Card>
+      <Column gap="md" role="group" aria-label={guest.name}>
+        <Row gap="md" align="flex-start">
+          <Column grow gap="xs">
+            <Text type="lead">{guest.name}</Text>
+            <Row gap="sm" wrap>
+              <Text type="strong">{t('common.guests', { count: partySize })}</Text>
+              <StatusBadge status={status} />
+            </Row>
+          </Column>
+          <IconButton
+            icon="call-outline"
+            label={t('partner.booking.call', { name: guest.name })}
+            onPress={() => openURL(`tel:${guest.phone}`)}
+          />
+        </Row>
+        {Boolean(note) && (
+          <Row gap="sm" align="flex-start">
+            <Icon name="chatbubble-ellipses-outline" color="inkSoft" />
+            <Text grow>{note}</Text>
+          </Row>
+        )}
+        {next && (
+          <Text type="small" color="inkSoft">
+            {next}
+          </Text>
+        )}
+        {/* The list recycles its rows, and one booking's progress must not pass to another. */}
+        <BookingActions key={booking.id} booking={booking} />
+      </Column>
+    </Card>
+  );
+}

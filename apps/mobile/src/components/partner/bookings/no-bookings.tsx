@@ -1,0 +1,30 @@
+import { type PartnerRestaurant } from '@aaiye/schemas/partner';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/empty-state';
+
+import { openSchedule } from '../open-schedule';
+import { whyUnbookable } from '../why-unbookable';
+
+export function NoBookings({ restaurant }: { restaurant: PartnerRestaurant }): ReactNode {
+  const { t } = useTranslation();
+  const obstacle = whyUnbookable(restaurant);
+  if (!obstacle) {
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title={t('partner.day.none')}
+        message={t('partner.day.noneHint')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="time-outline"
+      title={t('partner.day.notBookable')}
+      message={obstacle}
+      action={{ label: t('partner.day.setUp'), onPress: () => openSchedule(restaurant.id) }}
+    />
+  );
+}

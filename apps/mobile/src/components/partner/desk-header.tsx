@@ -1,0 +1,31 @@
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { NightHeader } from '@/components/ui/night-header';
+import { Row } from '@/components/ui/stack';
+import { goBack } from '@/lib/navigation';
+
+import { openSchedule } from './open-schedule';
+import { RestaurantSwitcher, type SwitcherProps } from './restaurant-switcher';
+
+/** The top of the Partner desk, whichever view is under it. */
+export function DeskHeader({ restaurant, workplaces }: SwitcherProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <NightHeader>
+      <Row gap="md">
+        <IconButton look="night" icon="chevron-back" label={t('common.back')} onPress={goBack} />
+        <RestaurantSwitcher restaurant={restaurant} workplaces={workplaces} />
+        <Button
+          compact
+          look="night"
+          icon="time-outline"
+          label={t('partner.slots')}
+          onPress={() => openSchedule(restaurant.id)}
+        />
+      </Row>
+    </NightHeader>
+  );
+}

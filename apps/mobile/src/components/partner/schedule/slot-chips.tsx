@@ -1,0 +1,89 @@
+import { formatTime } from '@aaiye/rules/format';
+import { type OpeningSpan } from '@aaiye/rules/hours';
+import { isEverOpenAt, slotsEvery } from '@aaiye/rules/slot-plan';
+import { type Time } from '@aaiye/rules/time';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { Grid } from '@/components/ui/grid';
+import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+
+import { withSlot } from './draft';
+
+const FILL_MINUTES = [15, 30, 60];
+const OFFERED_MINUTES = 30;
+/** Slots before this belong to the night before, so they are listed last. */
+const DAWN = '05:00';
+
+interface Props {
+  hours: OpeningSpan[];
+  slots: Time[];
+  onChange: (slots: Time[]) => void;
+}
+
+export function SlotChips({ hours, slots, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  // A slot that is switched off keeps its chip, so that a slip can be undone.
+  const [switchedOff, setSwitchedOff] = useState<Time[]>([]);
+  const times = [
+    ...new Set([...slotsEvery(OFFERED_MINUTES, hours), ...slots, ...switchedOff]),
+  ].sort();
+  const offered = [...times.filter((time) => time >= DAWN), ...times.filter((time) => time < DAWN)];
+
+  const toggle = (time: Time): void => {
+    if (!slots.includes(time)) return onChange(withSlot(slots, time));
+    setSwitchedOff(withSlot(switchedOff, time));
+    onChange(slots.filter((slot) => slot !== time));
+  };
+
+  return (
+    <Section
+      title={t('partner.slotPicker.title')}
+      subtitle={t('partner.slotPicker.chosen', { count: slots.length })}
+      aside={
+        <Button
+          compact
+          look="link"
+          label={t('partner.slotPicker.clear')}
+          spokenLabel={t('partner.slotPicker.clearSpoken')}
+          disabled={slots.length === 0}
+          onPress={() => onChange([])}
+        />
+      }
+    >
+      <Row gap="sm" wrap>
+        <Text type="smallStrong" color="inkSoft">
+          {t('partner.slotPicker.fill')}
+        </Text>
+        {FILL_MINUTES.map((count) => (
+          <Button
+            key={count}
+            compact
+            grow
+            look="quiet"
+            label={t('partner.slotPicker.every', { count })}
+            spokenLabel={t('partner.slotPicker.fillSpoken', { count })}
+            disabled={hours.length === 0}
+            onPress={() => onChange(slotsEvery(count, hours))}
+          />
+        ))}
+      </Row>
+      <Grid columns={3}>
+        {offered.map((time) => (
+          <Chip
+            key={time}
+            multiple
+            label={formatTime(time)}
+            detail={isEverOpenAt(hours, time) ? undefined : t('partner.slotPicker.closedThen')}
+            selected={slots.includes(time)}
+            onPress={() => toggle(time)}
+          />
+        ))}
+      </Grid>
+    </Section>
+  );
+}

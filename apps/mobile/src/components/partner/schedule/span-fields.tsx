@@ -1,0 +1,64 @@
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { space } from '@/theme';
+
+import { type TypedSpan, typedSpan } from './draft';
+import { TimeField } from './time-field';
+
+interface Props {
+  span: TypedSpan;
+  nextDayName: string;
+  showsErrors: boolean;
+  onChange: (span: TypedSpan) => void;
+  onRemove: () => void;
+}
+
+export function SpanFields({
+  span,
+  nextDayName,
+  showsErrors,
+  onChange,
+  onRemove,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { data: times } = typedSpan.safeParse(span);
+  const isAllDay = times && times.open === times.close;
+  const isOvernight = times && times.close < times.open && times.close !== '00:00';
+
+  return (
+    <Column gap="sm">
+      <Row gap="sm" align="flex-start">
+        <Column grow>
+          <TimeField
+            label={t('partner.hours.opens')}
+            example="11:00"
+            value={span.open}
+            showsError={showsErrors}
+            onChange={(open) => onChange({ ...span, open })}
+          />
+        </Column>
+        <Column grow>
+          <TimeField
+            label={t('partner.hours.closes')}
+            example="23:00"
+            value={span.close}
+            showsError={showsErrors}
+            onChange={(close) => onChange({ ...span, close })}
+          />
+        </Column>
+        <Column style={{ paddingTop: space.xxl - space.xxs }}>
+          <IconButton icon="trash-outline" label={t('partner.hours.remove')} onPress={onRemove} />
+        </Column>
+      </Row>
+      {(isAllDay || isOvernight) && (
+        <Text type="small" color="inkSoft">
+          {isAllDay ? t('restaurant.allDay') : t('partner.hours.nextDay', { day: nextDayName })}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,59 @@
+import { formatTime } from '@aaiye/rules/format';
+import { type Time } from '@aaiye/rules/time';
+import { readingsOfTime } from '@aaiye/rules/typed-time';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/chip';
+import { Column, Row } from '@/components/ui/stack';
+import { TextField } from '@/components/ui/text-field';
+
+import { errorOf, typedTime } from './draft';
+
+interface Props {
+  label: string;
+  example: Time;
+  value: string;
+  showsError: boolean;
+  onChange: (typed: string) => void;
+  onSubmit?: () => void;
+}
+
+/** Takes a time as people type it. Where that could be am or pm, it offers both. */
+export function TimeField({
+  label,
+  example,
+  value,
+  showsError,
+  onChange,
+  onSubmit,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const readings = readingsOfTime(value).map(formatTime);
+  const [first, second] = readings;
+
+  return (
+    <Column gap="sm">
+      <TextField
+        label={label}
+        placeholder={t('partner.time.example', { time: formatTime(example) })}
+        value={value}
+        error={showsError ? errorOf(typedTime, value) : undefined}
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+        onChangeText={onChange}
+        onBlur={() => first && !second && first !== value && onChange(first)}
+        onSubmitEditing={onSubmit}
+      />
+      {second && (
+        <Row gap="sm" wrap>
+          {readings.map((reading) => (
+            <Chip key={reading} look="tinted" label={reading} onPress={() => onChange(reading)} />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
