@@ -12,13 +12,19 @@ export interface Listener {
 
 const GRACE_MS = 10_000;
 
-export async function listen(app: RequestListener, host: string, port: number): Promise<Listener> {
+/** `setting` is where the port came from, for the advice when it can't be had. */
+export async function listen(
+  app: RequestListener,
+  host: string,
+  port: number,
+  setting: string = 'PORT',
+): Promise<Listener> {
   const server = createServer(app).listen(port, host);
   await once(server, 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     throw new OperatorError(
       code === 'EADDRINUSE'
-        ? `Port ${port} is taken. Stop what is using it, or set PORT to another.`
-        : `Can't listen on ${host}:${port} (${code}). Set HOST and PORT to an address of this computer.`,
+        ? `Port ${port} is taken. Stop what is using it, or set ${setting} to another.`
+        : `Can't listen on ${host}:${port} (${code}). Set HOST and ${setting} to an address of this computer.`,
     );
   });
   return {

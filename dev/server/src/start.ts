@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+
+import { OperatorError } from '@aaiye/backend/core/errors';
+import { createDatabaseIfMissing } from '@aaiye/backend/core/migrate';
+import { runProgram, stopOnSignal } from '@aaiye/backend/core/program';
+import { portSetting, readSettings } from '@aaiye/backend/core/settings';
+
+import { startDevServer } from './dev-server';
+import { type Serving, startExpo, warmWebBundle } from './launch/expo';
+import { greeting } from './launch/greeting';
+import { checkPort, EVERY_ADDRESS, LOOPBACK } from './launch/ports';
+import { devSettings, optionsFrom } from './settings';
+
+const startSettings = devSettings
+  .extend({ APP_PORT: portSetting.default(8081) })
+  .refine(({ PORT, APP_PORT }) => PORT === 0 || PORT !== APP_PORT, {
+    path: ['APP_PORT'],
+    error: 'give a port other than PORT',
+  });
+
+runProgram(async () => {
+  const options = process.argv.slice(2);
+  if (options.some((option) => option !== '--lan')) {
+    throw new OperatorError('The only option is --lan. Ports are set by PORT and APP_PORT.');
+  }
+  const lan = options.includes('--lan');
+  const host = lan ? EVERY_ADDRESS : LOOPBACK;
+  const settings = readSettings(startSettings);
+  const serving: Serving = {
+    lan,
+    serverPort: await checkPort(host, settings.PORT, 'PORT'),
+    appPort: await checkPort(host, settings.APP_PORT, 'APP_PORT'),
+  };
+  // Before Expo starts, so that advice about PostgreSQL is all that is printed.
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+
+  console.log('Preparing the database and bundling the app. The first start takes longest.');
+  const expo = startExpo(serving);
+  const expoExit = once(expo, 'exit');
+  runProgram(async () => {
+    const [code, signal] = await expoExit;
+    if (!expo.killed)
+      throw new OperatorError(`Expo ended (${signal ?? code}), so the server has too.`);
+  });
+
+  const [server] = await Promise.all([
+    startDevServer({ ...optionsFrom(settings), host, port: serving.serverPort }),
+    warmWebBundle(serving.appPort),
+  ]);
+  stopOnSignal(async () => {
+    expo.kill();
+    await Promise.all([server.stop(), expoExit]);
+  });
+  console.log(greeting(serving));
+});
