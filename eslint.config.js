@@ -43,6 +43,7 @@ export default defineConfig(
     },
   },
   { files: ['{apps/*,dev/mobile}/src/**'], extends: [reactHooks.configs.flat.recommended] },
+  { files: ['dev/server/public/**'], languageOptions: { globals: globals.browser } },
   { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   layer(['backend/**']),
   layer(['backend/src/{api,jobs,cli}/**'], ['**/queries/*', 'sql-template-tag']),

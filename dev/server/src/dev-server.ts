@@ -15,6 +15,7 @@ import express, { type RequestHandler } from 'express';
 import { devRoutes } from './dev-routes';
 import { type Content, seedOnce } from './seed';
 import { createStandIns, type StandIns } from './stand-ins';
+import { workbench } from './workbench';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -68,7 +69,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const jobs = startJobs(ctx, JOBS);
   const app = express()
     .use(cors({ origin: LOCAL_PAGES, exposedHeaders: SERVER_TIME_HEADER, maxAge: 600 }))
-    .use('/dev', devRoutes(standIns, jobs), errorHandler(log));
+    .use('/dev', devRoutes(standIns, jobs), workbench(), errorHandler(log));
   if (options.pages) app.use(options.pages);
   const listener = await listen(app.use(createApp(ctx)), host, port);
 
