@@ -6,7 +6,10 @@ import { type Db } from '../core/database';
 import { type Window } from '../core/paging';
 import { selectFields } from './fields';
 
-const cardColumns = selectFields('r', restaurantCard.omit({ distanceM: true }).keyof().options);
+const cardColumns = selectFields(
+  'r',
+  restaurantCard.omit({ distanceM: true, offer: true }).keyof().options,
+);
 
 export function listByRating(
   db: Db,

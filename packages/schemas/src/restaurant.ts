@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from './endpoint';
 import { byId, id, latitude, longitude, picture, text, wholeNumber } from './fields';
+import { offer, offerSummary } from './offer';
 import { schedule } from './schedule';
 
 /** What operations say about a restaurant. */
@@ -36,9 +37,17 @@ export type Restaurant = z.infer<typeof restaurant>;
 
 export const restaurantCard = restaurant
   .omit({ hours: true, slots: true, capacityPerSlot: true })
-  .extend({ distanceM: z.int().optional().describe('Given when the request has a position') })
+  .extend({
+    offer: offerSummary.nullable().describe("Today's best offer"),
+    distanceM: z.int().optional().describe('Given when the request has a position'),
+  })
   .meta({ id: 'RestaurantCard' });
 export type RestaurantCard = z.infer<typeof restaurantCard>;
+
+export const restaurantDetail = restaurant
+  .extend({ offers: z.array(offer).describe("Today's, largest first") })
+  .meta({ id: 'RestaurantDetail' });
+export type RestaurantDetail = z.infer<typeof restaurantDetail>;
 
 export const restaurantApi = {
   get: endpoint({
@@ -47,6 +56,6 @@ export const restaurantApi = {
     summary: 'One restaurant',
     access: 'public',
     params: byId,
-    response: restaurant,
+    response: restaurantDetail,
   }),
 };

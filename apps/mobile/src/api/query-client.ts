@@ -1,3 +1,4 @@
+import { DAY_MS } from '@aaiye/rules/time';
 import { QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
@@ -27,3 +28,8 @@ export function useLive(everyMs: number = LIVE_MS): {
 } {
   return { staleTime: 0, refetchInterval: everyMs, subscribed: useIsFocused() };
 }
+
+export const OFFLINE_LIFE_MS = 14 * DAY_MS;
+
+/** Options for a query that is saved on the phone, and so opens with no network. */
+export const keptOffline = { gcTime: OFFLINE_LIFE_MS, meta: { keptOffline: true } };

@@ -1,6 +1,9 @@
 import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { dotted } from '@/lib/text';
+import { useIsOffline } from '@/store/network';
 import { type ColorName, radii, sizes, space, useColors } from '@/theme';
 
 import { Icon, type IconName } from './icon';
@@ -31,12 +34,23 @@ export interface ButtonProps {
   grow?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  /** Disabled, and labelled so, while the phone is offline. */
+  needsNetwork?: boolean;
   /** What a screen reader says, where the label alone would be ambiguous. */
   spokenLabel?: string;
 }
 
 export function Button(props: ButtonProps): ReactNode {
-  const { label, onPress, icon, compact, grow, busy, disabled, spokenLabel } = props;
+  const { t } = useTranslation();
+  const isCutOff = useIsOffline() && props.needsNetwork;
+  const offline: Partial<ButtonProps> = {
+    label: dotted(props.label, t('common.offline')),
+    spokenLabel: dotted(props.spokenLabel ?? props.label, t('common.offline')),
+    disabled: true,
+  };
+  const { label, onPress, icon, compact, grow, busy, disabled, spokenLabel } = isCutOff
+    ? { ...props, ...offline }
+    : props;
   const colors = useColors();
   const look: Look = LOOKS[props.look ?? 'primary'];
   const { ground, ink }: Look = disabled ? { ground: look.ground && 'well', ink: 'inkSoft' } : look;

@@ -2,6 +2,7 @@ export const common = {
   back: 'Back',
   close: 'Close',
   loading: 'Loading',
+  offline: 'Offline',
   retry: 'Try again',
   failed: 'Something went wrong. Try again',
   failedHint: 'Check your connection, or give it a moment.',
