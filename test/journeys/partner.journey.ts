@@ -182,7 +182,7 @@ test('the editor shows an affected booking before saving, and keeps it', async (
   await tap(desk, 'Save changes');
 
   await expect(desk.getByRole('dialog')).toContainText(
-    /It stays booked.*Nisha Menon.*Today, 8:00 pm · 4 guests.*Slot removed/,
+    /It stays booked.*Nisha Menon.*Slot removed.*Today, 8:00 pm · 4 guests/,
   );
   expect((await saved()).slots).toEqual(restaurant.slots);
   await tap(desk, 'Save and keep bookings');
@@ -204,6 +204,7 @@ test('unsaved changes outlast a wrong field, a failed save and a slip of the bac
   await capacity.fill('');
   await tap(desk, 'Save changes');
   await expect(desk.getByText(/Use a whole number/)).toBeVisible();
+  await expect(shown(desk, 'Not saved yet. Check “Guests per slot”.')).toBeVisible();
 
   await capacity.fill('24');
   await desk.route('**/api/**/schedule', (route) => route.abort());

@@ -34,18 +34,17 @@ export function ImpactSheet({ affected, isOpen, onSave, onClose }: Props): React
       />
       <Column gap="md">
         {affected.map((booking) => (
-          <Row key={booking.id} gap="md">
-            <Column grow>
-              <Text type="strong">{booking.guest.name}</Text>
-              <Text type="small" color="inkSoft">
-                {dotted(
-                  sittingLabel(booking, now),
-                  t('common.guests', { count: booking.partySize }),
-                )}
+          <Column key={booking.id} gap="xxs">
+            <Row gap="sm">
+              <Text type="strong" grow>
+                {booking.guest.name}
               </Text>
-            </Column>
-            <Badge tone="caution" label={t(`partner.impact.reasons.${booking.reason}`)} />
-          </Row>
+              <Badge tone="caution" label={t(`partner.impact.reasons.${booking.reason}`)} />
+            </Row>
+            <Text type="small" color="inkSoft">
+              {dotted(sittingLabel(booking, now), t('common.guests', { count: booking.partySize }))}
+            </Text>
+          </Column>
         ))}
       </Column>
       <Column gap="sm">

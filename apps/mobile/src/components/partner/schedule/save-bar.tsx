@@ -34,14 +34,15 @@ interface Props {
   /** Missing while a field is wrong. */
   schedule: Schedule | undefined;
   hasChanges: boolean;
-  showsErrors: boolean;
+  /** The field that stopped a save, which may be out of sight. */
+  wrongField: string | undefined;
   onInvalid: () => void;
   onSaved: (saved: Schedule) => void;
 }
 
 /** Saves a schedule, first showing any bookings that it affects, and says how that went. */
 export function SaveBar(props: Props): ReactNode {
-  const { restaurantId, schedule, hasChanges, showsErrors, onInvalid, onSaved } = props;
+  const { restaurantId, schedule, hasChanges, wrongField, onInvalid, onSaved } = props;
   const { t } = useTranslation();
   const preview = usePreviewSchedule(restaurantId);
   const save = useSaveSchedule(restaurantId);
@@ -63,7 +64,7 @@ export function SaveBar(props: Props): ReactNode {
   return (
     <ActionBar>
       <ErrorNotice error={preview.error ?? save.error} />
-      {showsErrors && !schedule && <FieldError message={t('partner.schedule.fixFirst')} />}
+      {wrongField && <FieldError message={t('partner.schedule.fixFirst', { field: wrongField })} />}
       {save.isSuccess && !hasChanges && <SavedNotice schedule={save.variables} {...save.data} />}
       <Button
         label={t('partner.schedule.save')}

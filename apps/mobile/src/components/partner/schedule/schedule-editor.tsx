@@ -9,7 +9,15 @@ import { Segments } from '@/components/ui/segments';
 import { UnsavedGuard } from '@/components/ui/unsaved-guard';
 import { space } from '@/theme';
 
-import { type Draft, draftOf, finishedSpans, matches, scheduleDraft } from './draft';
+import {
+  type Draft,
+  draftOf,
+  errorOf,
+  finishedSpans,
+  matches,
+  scheduleDraft,
+  typedCapacity,
+} from './draft';
 import { HoursEditor } from './hours-editor';
 import { SaveBar } from './save-bar';
 import { SlotsEditor } from './slots-editor';
@@ -33,10 +41,16 @@ export function ScheduleEditor({ restaurant }: { restaurant: PartnerRestaurant }
   const hasChanges = !matches(draft, restaurant);
   const edit = (changes: Partial<Draft>): void => setEdits((before) => ({ ...before, ...changes }));
 
+  const { data: schedule } = scheduleDraft.safeParse(draft);
+  const wrongDay = draft.week.findIndex(
+    (spans, day) => finishedSpans(spans, day).length < spans.length,
+  );
+  const nameWrongField = (): string => {
+    if (wrongDay >= 0) return t('partner.schedule.parts.hours');
+    return t(`partner.slotPicker.${errorOf(typedCapacity, draft.capacity) ? 'capacity' : 'other'}`);
+  };
+
   const revealErrors = (): void => {
-    const wrongDay = draft.week.findIndex(
-      (spans, day) => finishedSpans(spans, day).length < spans.length,
-    );
     setShowsErrors(true);
     setPart(wrongDay >= 0 ? 'hours' : 'slots');
     if (wrongDay >= 0) setExpandedDay(wrongDay);
@@ -77,9 +91,9 @@ export function ScheduleEditor({ restaurant }: { restaurant: PartnerRestaurant }
       </Body>
       <SaveBar
         restaurantId={restaurant.id}
-        schedule={scheduleDraft.safeParse(draft).data}
+        schedule={schedule}
         hasChanges={hasChanges}
-        showsErrors={showsErrors}
+        wrongField={showsErrors && !schedule ? nameWrongField() : undefined}
         onInvalid={revealErrors}
         onSaved={settle}
       />

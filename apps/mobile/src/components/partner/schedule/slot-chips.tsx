@@ -6,11 +6,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Grid } from '@/components/ui/grid';
 import { Section } from '@/components/ui/section';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 
 import { withSlot } from './draft';
 
@@ -55,23 +54,22 @@ export function SlotChips({ hours, slots, onChange }: Props): ReactNode {
         />
       }
     >
-      <Row gap="sm" wrap>
-        <Text type="smallStrong" color="inkSoft">
-          {t('partner.slotPicker.fill')}
-        </Text>
-        {FILL_MINUTES.map((count) => (
-          <Button
-            key={count}
-            compact
-            grow
-            look="quiet"
-            label={t('partner.slotPicker.every', { count })}
-            spokenLabel={t('partner.slotPicker.fillSpoken', { count })}
-            disabled={hours.length === 0}
-            onPress={() => onChange(slotsEvery(count, hours))}
-          />
-        ))}
-      </Row>
+      <Section minor title={t('partner.slotPicker.fill')}>
+        <Grid columns={3}>
+          {FILL_MINUTES.map((count) => (
+            <Button
+              key={count}
+              compact
+              look="quiet"
+              label={t('partner.slotPicker.every', { count })}
+              spokenLabel={t('partner.slotPicker.fillSpoken', { count })}
+              disabled={hours.length === 0}
+              onPress={() => onChange(slotsEvery(count, hours))}
+            />
+          ))}
+        </Grid>
+      </Section>
+      <Divider />
       <Grid columns={3}>
         {offered.map((time) => (
           <Chip

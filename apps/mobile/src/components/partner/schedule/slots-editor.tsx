@@ -49,7 +49,7 @@ export function SlotsEditor({ draft, showsErrors, onChange, onSetHours }: Props)
       <Column gap="sm">
         <TimeField
           label={t('partner.slotPicker.other')}
-          example="19:45"
+          placeholder={t('partner.slotPicker.otherExample')}
           value={draft.otherTime}
           showsError={hasOtherTime && (showsErrors || wasAddRefused)}
           onChange={(otherTime) => onChange({ otherTime })}

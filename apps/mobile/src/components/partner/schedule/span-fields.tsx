@@ -35,7 +35,7 @@ export function SpanFields({
         <Column grow>
           <TimeField
             label={t('partner.hours.opens')}
-            example="11:00"
+            placeholder={t('partner.hours.opensExample')}
             value={span.open}
             showsError={showsErrors}
             onChange={(open) => onChange({ ...span, open })}
@@ -44,7 +44,7 @@ export function SpanFields({
         <Column grow>
           <TimeField
             label={t('partner.hours.closes')}
-            example="23:00"
+            placeholder={t('partner.hours.closesExample')}
             value={span.close}
             showsError={showsErrors}
             onChange={(close) => onChange({ ...span, close })}

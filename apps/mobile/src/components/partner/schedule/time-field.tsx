@@ -1,8 +1,6 @@
 import { formatTime } from '@aaiye/rules/format';
-import { type Time } from '@aaiye/rules/time';
 import { readingsOfTime } from '@aaiye/rules/typed-time';
 import { type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/stack';
@@ -12,7 +10,7 @@ import { errorOf, typedTime } from './draft';
 
 interface Props {
   label: string;
-  example: Time;
+  placeholder: string;
   value: string;
   showsError: boolean;
   onChange: (typed: string) => void;
@@ -22,13 +20,12 @@ interface Props {
 /** Takes a time as people type it. Where that could be am or pm, it offers both. */
 export function TimeField({
   label,
-  example,
+  placeholder,
   value,
   showsError,
   onChange,
   onSubmit,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const readings = readingsOfTime(value).map(formatTime);
   const [first, second] = readings;
 
@@ -36,7 +33,7 @@ export function TimeField({
     <Column gap="sm">
       <TextField
         label={label}
-        placeholder={t('partner.time.example', { time: formatTime(example) })}
+        placeholder={placeholder}
         value={value}
         error={showsError ? errorOf(typedTime, value) : undefined}
         keyboardType="numbers-and-punctuation"
@@ -50,7 +47,13 @@ export function TimeField({
       {second && (
         <Row gap="sm" wrap>
           {readings.map((reading) => (
-            <Chip key={reading} look="tinted" label={reading} onPress={() => onChange(reading)} />
+            <Chip
+              key={reading}
+              look="tinted"
+              label={reading.slice(-2)}
+              spokenLabel={reading}
+              onPress={() => onChange(reading)}
+            />
           ))}
         </Row>
       )}
