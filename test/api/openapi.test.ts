@@ -86,6 +86,9 @@ test('a real answer from every JSON route has exactly its described shape', asyn
     restaurantIds: [restaurant.id],
   });
   await check('get /restaurants', place);
+  await check('patch /admin/restaurants/:id', { cuisines: ['Goan'] }, restaurant);
+  await check('get /cuisines', place);
+  await check('get /home', place);
   await check('get /restaurants/:id', undefined, restaurant);
   await check('get /restaurants/:id/slots', { date: FRIDAY }, restaurant);
   await check('get /restaurants/:id/next-slots', { partySize: 2 }, restaurant);

@@ -5,6 +5,8 @@ import { type Sql } from 'sql-template-tag';
 /** What queries run on: the pool, or one transaction. */
 export interface Db {
   rows<Row>(query: Sql): Promise<Row[]>;
+  /** Planned afresh for its values, where no one plan suits them all. */
+  rowsUnprepared<Row>(query: Sql): Promise<Row[]>;
   /** The first row, if there is one. */
   maybe<Row>(query: Sql): Promise<Row | undefined>;
   /** The row of a statement that always gives one. */
@@ -18,6 +20,8 @@ export interface Db {
 export interface Database extends Db {
   close(): Promise<void>;
 }
+
+export const POOL_SIZE = 10;
 
 // Rows leave the driver as the API spells them: days and instants as text, counts as numbers.
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
@@ -43,6 +47,7 @@ function runOn(connection: pg.Pool | pg.PoolClient, transaction: Db['transaction
     connection.query({ name: preparedName(text), text, values });
   return {
     rows: async (query) => (await send(query)).rows,
+    rowsUnprepared: async ({ text, values }) => (await connection.query(text, values)).rows,
     maybe: async (query) => (await send(query)).rows[0],
     one: async (query) => {
       const [row] = (await send(query)).rows;
@@ -55,7 +60,12 @@ function runOn(connection: pg.Pool | pg.PoolClient, transaction: Db['transaction
 }
 
 export function openDatabase(url: string, log: Logger): Database {
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 10_000,
+  });
   // A dropped connection fails its own query. Left unheard, its event would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));

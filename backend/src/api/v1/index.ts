@@ -1,18 +1,26 @@
 import { type Route } from '../route';
 import { adminCityRoutes } from './admin/cities';
+import { adminFestivalRoutes } from './admin/festivals';
+import { adminOfferRoutes } from './admin/offers';
 import { adminRestaurantRoutes } from './admin/restaurants';
 import { adminStaffRoutes } from './admin/staff';
 import { authRoutes } from './auth';
 import { bookingRoutes } from './bookings';
 import { cityRoutes } from './cities';
+import { festivalRoutes } from './festivals';
 import { meRoutes } from './me';
+import { offerRoutes } from './offers';
 import { partnerRoutes } from './partner';
 import { photoRoutes } from './photos';
 import { restaurantRoutes } from './restaurants';
+import { searchRoutes } from './search';
 
 export const ROUTES: Route[] = [
+  ...searchRoutes,
   ...restaurantRoutes,
   ...photoRoutes,
+  ...offerRoutes,
+  ...festivalRoutes,
   ...bookingRoutes,
   ...partnerRoutes,
   ...cityRoutes,
@@ -20,5 +28,7 @@ export const ROUTES: Route[] = [
   ...authRoutes,
   ...adminCityRoutes,
   ...adminRestaurantRoutes,
+  ...adminOfferRoutes,
+  ...adminFestivalRoutes,
   ...adminStaffRoutes,
 ];

@@ -1,0 +1,12 @@
+import { homeApi } from '@aaiye/schemas/home';
+import { searchApi } from '@aaiye/schemas/search';
+
+import { getHome } from '../../services/home';
+import { listCuisines, searchRestaurants } from '../../services/search';
+import { type Route, route } from '../route';
+
+export const searchRoutes: Route[] = [
+  route(searchApi.restaurants, (ctx, { query }) => searchRestaurants(ctx, query)),
+  route(searchApi.cuisines, (ctx, { query }) => listCuisines(ctx, query.cityId)),
+  route(homeApi.get, (ctx, { query }) => getHome(ctx, query)),
+];

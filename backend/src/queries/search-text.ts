@@ -1,0 +1,57 @@
+import sql, { join, raw, type Sql } from 'sql-template-tag';
+
+import { type Db } from '../core/database';
+
+export interface Word {
+  spelling: string;
+  sound: string;
+}
+
+/** The typed words from `first` to `last`, joined into one. */
+export interface Term extends Word {
+  first: number;
+  last: number;
+  /** The city's words that start within a slip of it. */
+  lookalikes: Word[];
+}
+
+/** A tsquery that every result matches, and those that rank a result, best first. */
+export interface TextMatch {
+  required?: string;
+  ranks: string[];
+}
+
+/** Each word of the text, each two neighbours and the whole, as `search_terms_of` stores them. */
+export function listTerms(db: Db, cityId: string, text: string): Promise<Term[]> {
+  return db.rows(sql`
+    with typed as materialized (select words_of(${text}) as words),
+    terms as materialized (
+      select first, last, spelling, sound_of(spelling) as sound
+      from typed, generate_subscripts(words, 1) as first,
+        lateral (
+          select first union select first + 1 union select cardinality(words) where first = 1
+        ) as ends (last),
+        array_to_string(words[first:last], '') as spelling
+      where last <= cardinality(words)
+    )
+    select terms.*, (
+      select coalesce(json_agg(known), '[]') from (
+        select t.value as spelling, t.sound from city_tallies t
+        where t.city_id = ${cityId} and t.kind = 'word'
+          and (slips_of(t.value) || slips_of(t.sound))
+            && (slips_of(terms.spelling) || slips_of(terms.sound))
+        group by t.value, t.sound having sum(t.uses) > 0
+      ) as known
+    ) as lookalikes
+    from terms order by first, last`);
+}
+
+export function matches(query: string): Sql {
+  return sql`r.search_terms @@ ${query}::tsquery`;
+}
+
+/** The place of the first query that a restaurant matches. */
+export function rankBy(queries: string[]): Sql {
+  const cases = queries.map((query, rank) => sql`when ${matches(query)} then ${raw(`${rank}`)}`);
+  return sql`case ${join(cases, ' ')} else ${raw(`${queries.length}`)} end`;
+}

@@ -1,0 +1,15 @@
+import { addDays, dayOf, instantAt } from '@aaiye/rules/time';
+
+import { type Context } from '../core/context';
+import { updateTrendingScores } from '../queries/trending';
+
+const RECENT_DAYS = 14;
+const BATCH_SIZE = 2000;
+
+export async function refreshTrending({ db, clock }: Context): Promise<number> {
+  const until = clock.now();
+  const since = instantAt(addDays(dayOf(until), -RECENT_DAYS));
+  const changed = await updateTrendingScores(db, { since, until }, BATCH_SIZE);
+  // On a busy evening some score is always out of date, so only a full batch asks for another.
+  return changed === BATCH_SIZE ? changed : 0;
+}
