@@ -1,0 +1,17 @@
+import { build } from 'esbuild';
+
+import manifest from './package.json' with { type: 'json' };
+
+/** The workspace packages are TypeScript, so they are bundled. Libraries load from node_modules. */
+export async function bundle(entryPoints: string[], outdir: string): Promise<void> {
+  await build({
+    entryPoints,
+    outdir,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    sourcemap: true,
+    external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@aaiye/')),
+  });
+}
