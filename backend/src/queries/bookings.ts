@@ -1,6 +1,7 @@
 import { type BookingStatus } from '@aaiye/rules/booking';
 import { type Sitting } from '@aaiye/rules/slots';
 import { type Booking, booking, bookingFields } from '@aaiye/schemas/booking';
+import { type OfferSummary } from '@aaiye/schemas/offer';
 import sql, { empty, type Sql } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
@@ -25,12 +26,19 @@ interface NewBooking extends Sitting {
   userId: string;
   restaurantId: string;
   partySize: number;
+  offer: OfferSummary | null;
   note: string | null;
 }
 
 /** Its seats are taken, or refused by `slot_is_not_overfull`, when the transaction commits. */
 export function insertBooking(db: Db, fields: NewBooking, now: Date): Promise<Booking> {
-  const row = { ...fields, statusChangedAt: now, createdAt: now, updatedAt: now };
+  const row = {
+    ...fields,
+    offerId: fields.offer?.id,
+    statusChangedAt: now,
+    createdAt: now,
+    updatedAt: now,
+  };
   return db.one(sql`insert into bookings as b ${insertFields(row)} returning ${dinerColumns}`);
 }
 

@@ -19,6 +19,7 @@ import {
 import { findListedRestaurant } from '../queries/restaurants';
 import { announceBookings } from './booking-pushes';
 import { onceFor } from './idempotency';
+import { getChosenOffer } from './offers';
 
 const SLOT_PROBLEMS: Record<SlotRefusal, Record<string, string>> = {
   not_offered: { slot: "The restaurant doesn't take bookings at that time" },
@@ -39,15 +40,16 @@ export function bookTable(
   request: BookingRequest,
   key?: string,
 ): Promise<Booking> {
-  const { restaurantId, date, slot, partySize, note } = request;
+  const { restaurantId, date, slot, partySize, offerId, note } = request;
   const now = ctx.clock.now();
   return onceFor(ctx, { userId: caller.id, key, request }, async (tx) => {
     const restaurant = found(await findListedRestaurant(tx, restaurantId), 'restaurant');
     const sitting = findSitting(restaurant, date, slot, now);
     if (typeof sitting === 'string') throw invalid(SLOT_PROBLEMS[sitting], 'slot_unavailable');
+    const offer = offerId ? await getChosenOffer(tx, restaurantId, date, offerId) : null;
 
     const fields = { ...sitting, userId: caller.id, restaurantId, partySize, note: note || null };
-    const booking = await insertBooking(tx, fields, now);
+    const booking = await insertBooking(tx, { ...fields, offer }, now);
     await announceBookings(tx, [booking]);
     return booking;
   }).catch(explainBreach);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { endpoint } from './endpoint';
 import { byId, day, id, instant, text, time, wholeNumber } from './fields';
+import { offerSummary } from './offer';
 import { pageOf, pageQuery } from './page';
 import { restaurantFields } from './restaurant';
 
@@ -13,6 +14,7 @@ export const bookingRequest = z.object({
   date: day,
   slot: time,
   partySize,
+  offerId: id.nullish().describe("One of the restaurant's offers on that date"),
   note: text(0, MAX_NOTE_LENGTH).nullish(),
 });
 export type BookingRequest = z.infer<typeof bookingRequest>;
@@ -26,6 +28,8 @@ export const bookingFields = z.object({
   slot: time,
   startsAt: instant,
   partySize: z.int(),
+  offerId: id.nullable(),
+  offer: offerSummary.nullable().describe('As it stood when it was chosen'),
   note: z.string().nullable(),
   status: z.enum(BOOKING_STATUSES),
   statusChangedAt: instant,

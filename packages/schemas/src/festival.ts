@@ -21,6 +21,9 @@ export const festivalDeal = offer
   .meta({ id: 'FestivalDeal' });
 export type FestivalDeal = z.infer<typeof festivalDeal>;
 
+const dealsQuery = pageQuery.extend({ cityId: id });
+export type DealsQuery = z.infer<typeof dealsQuery>;
+
 export const festivalApi = {
   get: endpoint({
     method: 'get',
@@ -36,7 +39,7 @@ export const festivalApi = {
     summary: "A festival's offers in a city that have not ended, largest first",
     access: 'public',
     params: byId,
-    query: pageQuery.extend({ cityId: id }),
+    query: dealsQuery,
     response: pageOf(festivalDeal),
   }),
 };

@@ -13,7 +13,11 @@ export const offerFields = z.object({
   festivalId: id.nullable(),
   validFrom: day,
   validTo: day,
-  days: z.array(weekday).max(7).describe('Empty for every day'),
+  days: z
+    .array(weekday)
+    .max(7, 'Name at most 7 days')
+    .overwrite((days) => [...new Set(days)].sort())
+    .describe('Empty for every day'),
 });
 
 export const offer = offerFields.extend({ id }).meta({ id: 'Offer' });

@@ -3,6 +3,7 @@ import { adminCityRoutes } from './admin/cities';
 import { adminFestivalRoutes } from './admin/festivals';
 import { adminOfferRoutes } from './admin/offers';
 import { adminRestaurantRoutes } from './admin/restaurants';
+import { adminReviewRoutes } from './admin/reviews';
 import { adminStaffRoutes } from './admin/staff';
 import { authRoutes } from './auth';
 import { bookingRoutes } from './bookings';
@@ -13,6 +14,7 @@ import { offerRoutes } from './offers';
 import { partnerRoutes } from './partner';
 import { photoRoutes } from './photos';
 import { restaurantRoutes } from './restaurants';
+import { reviewRoutes } from './reviews';
 import { searchRoutes } from './search';
 
 export const ROUTES: Route[] = [
@@ -22,6 +24,7 @@ export const ROUTES: Route[] = [
   ...offerRoutes,
   ...festivalRoutes,
   ...bookingRoutes,
+  ...reviewRoutes,
   ...partnerRoutes,
   ...cityRoutes,
   ...meRoutes,
@@ -30,5 +33,6 @@ export const ROUTES: Route[] = [
   ...adminRestaurantRoutes,
   ...adminOfferRoutes,
   ...adminFestivalRoutes,
+  ...adminReviewRoutes,
   ...adminStaffRoutes,
 ];

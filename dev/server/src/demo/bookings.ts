@@ -1,4 +1,5 @@
 import { type Context } from '@aaiye/backend/core/context';
+import { listOffers } from '@aaiye/backend/services/offers';
 import {
   addDays,
   type Day,
@@ -110,5 +111,10 @@ export async function addBookings(
     ...outingsOf('diner', restaurants, people, dayOf(now)),
     ...outingsOf('member', restaurants, people, dayOf(now)),
   ];
-  for (const visit of visits) await playVisit(ctx, people.admin, visit);
+  for (const [index, visit] of visits.entries()) {
+    // The parties take the day's offers in turn, and then two take none.
+    const { items: offers } = await listOffers(ctx, visit.restaurantId, visit.date);
+    const offerId = offers[index % (offers.length + 2)]?.id;
+    await playVisit(ctx, people.admin, { ...visit, offerId });
+  }
 }

@@ -57,7 +57,7 @@ function cloth(length: number, width: number, colour: string): string {
   );
 }
 
-const rangoli = ({ cloth: colour }: Palette): string =>
+export const rangoli = ({ cloth: colour }: Palette): string =>
   layers(
     around(32, 292, 42, () => shape(PETAL, colour) + line(PETAL, `${CREAM}B3`, 4)),
     disc(292, colour),

@@ -29,15 +29,24 @@ function iconsUsedBy(art: string, icons: Icons): string[] {
   });
 }
 
-export function renderScene(scene: Scene, icons: Icons): Promise<Buffer> {
-  const palette = PALETTES[scene.palette];
-  const art = scene.layout(scene, palette, diceFor(scene.palette + scene.pattern));
+export function renderArt(
+  art: string,
+  { width, height }: { width: number; height: number },
+  icons: Icons = {},
+): Promise<Buffer> {
   const svg = `
-    <svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}"
+    <svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"
       stroke-linecap="round" stroke-linejoin="round">
       <defs>${layers(PAINTS, ...iconsUsedBy(art, icons))}</defs>
-      ${ground(palette, PATTERNS[scene.pattern])}${art}
+      ${art}
     </svg>`;
   // Drawn once here, or each stored size would draw it again.
   return sharp(Buffer.from(svg)).removeAlpha().png({ compressionLevel: 0 }).toBuffer();
+}
+
+export function renderScene(scene: Scene, icons: Icons): Promise<Buffer> {
+  const palette = PALETTES[scene.palette];
+  const art = scene.layout(scene, palette, diceFor(scene.palette + scene.pattern));
+  const backdrop = ground(palette, PATTERNS[scene.pattern]);
+  return renderArt(backdrop + art, { width: WIDTH, height: HEIGHT }, icons);
 }

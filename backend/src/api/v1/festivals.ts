@@ -1,0 +1,9 @@
+import { festivalApi } from '@aaiye/schemas/festival';
+
+import { getFestival, listDeals } from '../../services/festivals';
+import { type Route, route } from '../route';
+
+export const festivalRoutes: Route[] = [
+  route(festivalApi.get, (ctx, { params }) => getFestival(ctx, params.id)),
+  route(festivalApi.deals, (ctx, { params, query }) => listDeals(ctx, params.id, query)),
+];

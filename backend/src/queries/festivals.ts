@@ -1,0 +1,53 @@
+import { type Day } from '@aaiye/rules/time';
+import { type AdminFestival, adminFestival, type NewFestival } from '@aaiye/schemas/admin/festival';
+import { type Festival, festival, type FestivalDeal, festivalDeal } from '@aaiye/schemas/festival';
+import sql, { empty } from 'sql-template-tag';
+
+import { type Db } from '../core/database';
+import { type Window } from '../core/paging';
+import { insertFields, selectFields, setFields } from './fields';
+import { offerColumns } from './offers';
+
+const dinerColumns = selectFields('f', festival.keyof().options);
+const adminColumns = selectFields('f', adminFestival.keyof().options);
+const restaurantColumns = selectFields('r', festivalDeal.shape.restaurant.keyof().options);
+
+export function findFestival(db: Db, id: string): Promise<Festival | undefined> {
+  return db.maybe(sql`select ${dinerColumns} from festivals f where id = ${id} and not archived`);
+}
+
+/** The festival's offers in a city that will still run on some day from `from` on. */
+export function listFestivalDeals(
+  db: Db,
+  { festivalId, cityId, from }: { festivalId: string; cityId: string; from: Day },
+  { after, limit }: Window<[number, string]>,
+): Promise<FestivalDeal[]> {
+  // An offer repeats weekly, so one that has a day left has one in the first week left to it.
+  return db.rows(sql`
+    select ${offerColumns},
+      (select to_json(card) from (select ${restaurantColumns}) card) as restaurant
+    from offers o
+      join festivals f on f.id = o.festival_id
+      join restaurants r on r.id = o.restaurant_id
+    where f.id = ${festivalId} and r.city_id = ${cityId} and r.listed
+      and exists (
+        select from generate_series(0, 6) ahead,
+          offers_on(greatest(${from}::date, o.valid_from, f.start_date) + ahead) running
+        where running.id = o.id
+      )
+      ${after ? sql`and (coalesce(o.percent, 0), o.id) < (${after[0]}, ${after[1]})` : empty}
+    order by coalesce(o.percent, 0) desc, o.id desc limit ${limit}`);
+}
+
+export function insertFestival(db: Db, fields: NewFestival): Promise<AdminFestival> {
+  return db.one(sql`insert into festivals as f ${insertFields(fields)} returning ${adminColumns}`);
+}
+
+export function updateFestival(
+  db: Db,
+  id: string,
+  patch: Partial<NewFestival>,
+): Promise<AdminFestival | undefined> {
+  return db.maybe(sql`
+    update festivals f set ${setFields(patch)} where id = ${id} returning ${adminColumns}`);
+}
