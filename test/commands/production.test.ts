@@ -35,19 +35,21 @@ async function readBundle(folder, sourceRoot = '/') {
   const read = (ending) =>
     Promise.all(
       names
-        .filter((name) => name.endsWith(ending))
+        .filter((name) => ending.test(name))
         .map((name) => readFile(path.join(folder, name), 'utf8')),
     );
-  const sources = (await read('.js.map')).flatMap((map) => JSON.parse(map).sources);
+  const sources = (await read(/\.map$/)).flatMap((map) => JSON.parse(map).sources);
   return {
-    code: (await read('.js')).join('\n'),
+    code: (await read(/\.(js|hbc)$/)).join('\n'),
     modules: sources.map((source) => path.posix.join(sourceRoot, source)),
   };
 }
 
 async function bundleApp(workspace, platforms, env?) {
   const args = platforms.flatMap((platform) => ['--platform', platform]);
-  const folder = await expoExport(workspace, [...args, '--no-bytecode', '--source-maps'], env);
+  // As in .ci/run, which can then use what Metro caches here. Bytecode keeps strings readable.
+  if (process.arch !== 'x64') args.push('--no-bytecode');
+  const folder = await expoExport(workspace, [...args, '--source-maps'], env);
   onTestFinished(() => rm(folder, { recursive: true }));
   return Promise.all(
     platforms.map((each) => readBundle(path.join(folder, '_expo/static/js', each))),
