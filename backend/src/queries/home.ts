@@ -1,11 +1,12 @@
 import { type Day } from '@aaiye/rules/time';
 import { festival } from '@aaiye/schemas/festival';
 import { type Home } from '@aaiye/schemas/home';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 import { cuisinesOf } from './cuisines';
 import { selectFields } from './fields';
+import { unseen } from './search-filters';
 
 const festivalColumns = selectFields('f', festival.keyof().options);
 
@@ -13,6 +14,9 @@ interface CityToday extends Pick<Home, 'trendingCuisines' | 'festival'> {
   /** The least cost for two in the costliest quarter of those whose cost is known. */
   luxuryCost: number | null;
 }
+
+export const costsAtLeast = (rupees: number): Sql =>
+  sql`r.cost_for_two >= ${unseen(rupees, 'integer')}`;
 
 export function describeCity(
   db: Db,
@@ -30,7 +34,7 @@ export function describeCity(
         select max(cost) from (
           select value::integer as cost, sum(uses) over () as total,
             sum(uses) over (order by value::integer desc) as this_costly
-          from city_tallies where city_id = ${cityId} and kind = 'cost'
+          from city_tallies where city_id = ${unseen(cityId, 'uuid')} and kind = 'cost'
         ) as costs where this_costly * 4 >= total
       ) as "luxuryCost",
       (

@@ -1,9 +1,7 @@
 import { EARTH_RADIUS_M, type Position } from '@aaiye/rules/geo';
-import { dayOf, MINUTES_PER_DAY, minutesOf, timeOf, weekdayOf } from '@aaiye/rules/time';
+import { type Day, dayOf, MINUTES_PER_DAY, minutesOf, timeOf, weekdayOf } from '@aaiye/rules/time';
 import { type SearchFilters } from '@aaiye/schemas/search';
-import sql, { type Sql } from 'sql-template-tag';
-
-// Every condition here is on `restaurants r`, and works under any sort.
+import sql, { raw, type Sql } from 'sql-template-tag';
 
 const FLAGS = {
   paysInApp: sql`r.pays_in_app`,
@@ -12,17 +10,37 @@ const FLAGS = {
   fiveStarBuffet: sql`r.five_star_buffet`,
 };
 
-/** The point that distances are measured from: the diner's, or else the city's centre. */
-export function originOf(cityId: string, position: Position | undefined): Sql {
-  return position
-    ? sql`globe_point(${position.lat}, ${position.lng})`
-    : sql`(select globe_point(lat, lng) from cities where id = ${cityId})`;
+/** A value that the planner can't look at, so it settles on one plan and stops replanning. */
+export function unseen(value: string | number, type: 'uuid' | 'date' | 'integer'): Sql {
+  return sql`(select ${value}::${raw(type)})`;
 }
 
-function within(km: number, origin: Sql): Sql {
-  const chord = 2 * Math.sin((km * 1000) / (2 * EARTH_RADIUS_M));
-  // The box is what lets the index stop early.
-  return sql`r.point <@ cube_enlarge(${origin}, ${chord}, 3) and r.point <-> ${origin} <= ${chord}`;
+/** Picks the day's row of `best_offers b`. */
+export function runsOn(day: Day, reusesPlan: boolean = false): Sql {
+  const [date, weekday] = reusesPlan
+    ? [unseen(day, 'date'), unseen(weekdayOf(day), 'integer')]
+    : [day, weekdayOf(day)];
+  // The planner would guess that `= any` keeps hardly a row, and give up the ordered index.
+  return sql`${date} between b.first_day and b.last_day
+    and array_position(b.weekdays, ${weekday}) is not null`;
+}
+
+/** Null if the restaurant has no offer that day. */
+export function bestOffer(fact: 'offer' | 'percent > 0' | 'has_buffet', day: Day): Sql {
+  return sql`(select ${raw(fact)} from best_offers b where b.restaurant_id = r.id and ${runsOn(day)})`;
+}
+
+// Distances are compared as straight lines through the unit sphere: see `globe_point`.
+export const chordTo = ({ lat, lng }: Position): Sql =>
+  sql`r.point <-> globe_point(${lat}, ${lng})`;
+export const chordOf = (km: number): number => 2 * Math.sin((km * 1000) / EARTH_RADIUS_M / 2);
+
+/** A box that holds the whole circle, with a little to spare. */
+export function inBox(table: 'r' | 'b', { centre, km }: { centre: Position; km: number }): Sql {
+  const tall = (1.01 * km * 1000 * 180) / (Math.PI * EARTH_RADIUS_M);
+  const wide = tall / Math.cos((centre.lat * Math.PI) / 180);
+  return sql`${raw(table)}.lat between ${centre.lat - tall} and ${centre.lat + tall}
+    and ${raw(table)}.lng between ${centre.lng - wide} and ${centre.lng + wide}`;
 }
 
 function openAt(now: Date): Sql {
@@ -32,18 +50,17 @@ function openAt(now: Date): Sql {
 }
 
 function servesBuffet(now: Date): Sql {
-  return sql`(r.five_star_buffet or (
-    select has_buffet from best_offers_on(${dayOf(now)}) where restaurant_id = r.id))`;
+  return sql`(r.five_star_buffet or ${bestOffer('has_buffet', dayOf(now))})`;
 }
 
-export function conditionsOf(filters: SearchFilters, origin: Sql, now: Date): Sql[] {
-  const { cuisine = '', distanceKm, minRating, minCost, maxCost } = filters;
+/** Each is on `restaurants r`, and works under any sort. The distance is a search's `area`. */
+export function conditionsOf(filters: SearchFilters, now: Date): Sql[] {
+  const { cuisine = '', minRating, minCost, maxCost } = filters;
   const cuisines = cuisine.split(',').flatMap((name) => name.trim() || []);
   const conditions = Object.entries(FLAGS).flatMap(([flag, condition]) =>
     filters[flag as keyof typeof FLAGS] ? condition : [],
   );
   if (cuisines.length) conditions.push(sql`r.cuisine_keys && lower_each(${cuisines})`);
-  if (distanceKm) conditions.push(within(distanceKm, origin));
   if (minRating) conditions.push(sql`r.rating_avg >= ${minRating}`);
   if (minCost) conditions.push(sql`r.cost_for_two >= ${minCost}`);
   // A cost of 0 is unknown, so it is within no budget.

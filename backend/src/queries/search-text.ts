@@ -1,6 +1,7 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
+import { unseen } from './search-filters';
 
 export interface Word {
   spelling: string;
@@ -37,7 +38,7 @@ export function listTerms(db: Db, cityId: string, text: string): Promise<Term[]>
     select terms.*, (
       select coalesce(json_agg(known), '[]') from (
         select t.value as spelling, t.sound from city_tallies t
-        where t.city_id = ${cityId} and t.kind = 'word'
+        where t.city_id = ${unseen(cityId, 'uuid')} and t.kind = 'word'
           and (slips_of(t.value) || slips_of(t.sound))
             && (slips_of(terms.spelling) || slips_of(terms.sound))
         group by t.value, t.sound having sum(t.uses) > 0

@@ -1,132 +1,139 @@
+import { type Position } from '@aaiye/rules/geo';
 import { type Day } from '@aaiye/rules/time';
 import { type RestaurantCard, restaurantCard } from '@aaiye/schemas/restaurant';
-import sql, { empty, join, type Sql } from 'sql-template-tag';
+import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 import { type Window } from '../core/paging';
 import { selectFields } from './fields';
+import { bestOffer, chordOf, chordTo, inBox, runsOn, unseen } from './search-filters';
 
-/** A card's own fields, from `restaurants r`. Its offer depends on the day: see `offerColumn`. */
-export const cardColumns = selectFields(
-  'r',
-  restaurantCard.omit({ distanceM: true, offer: true }).keyof().options,
-);
+const plainFields = restaurantCard
+  .omit({ distanceM: true, offer: true, cuisines: true, photos: true })
+  .keyof().options;
 
-export function offerColumn(today: Day): Sql {
-  return sql`(select offer from best_offers_on(${today}) where restaurant_id = r.id) as offer`;
-}
+/**
+ * A card's own fields, from `restaurants r`. Its offer depends on the day: see `offerColumn`.
+ * Lists go as JSON, which the driver reads several times faster than an SQL array.
+ */
+export const cardColumns = sql`${selectFields('r', plainFields)},
+  array_to_json(r.cuisines) as cuisines, array_to_json(r.photos) as photos`;
+
+export const offerColumn = (today: Day): Sql => sql`${bestOffer('offer', today)} as offer`;
 
 export interface Search {
   cityId: string;
   today: Day;
-  origin: Sql;
   /** Each on `restaurants r`. */
   conditions: Sql[];
+  area?: { centre: Position; km: number };
   /** If given, lower ranks come first, and the sort orders each rank. */
   rank?: Sql;
+  /** Set when one plan suits any values. Most filters need their own: a cuisine may be rare. */
+  reusesPlan?: boolean;
 }
 
-/** A card, and the numbers that it is sorted by ahead of its id. */
-export type Result = RestaurantCard & { sortKey: number[] };
-export type SearchWindow = Window<{ sortKey: number[]; id: string }>;
+export type Result = RestaurantCard & { rank?: number; chord?: number };
+export type SortKey = [...values: number[], id: string];
 
-function where({ cityId, conditions }: Search): Sql {
-  return join([sql`r.city_id = ${cityId} and r.listed`, ...conditions], ' and ');
+/** `table` is the one whose index is walked. It checks the box, so far rows are never fetched. */
+function where(search: Search, table: 'r' | 'b', isNext: Sql | undefined): Sql {
+  const { cityId, conditions, area, reusesPlan } = search;
+  const all = [
+    sql`${raw(table)}.city_id = ${reusesPlan ? unseen(cityId, 'uuid') : cityId} and r.listed`,
+    area && sql`${inBox(table, area)} and ${chordTo(area.centre)} <= ${chordOf(area.km)}`,
+    isNext,
+    ...conditions,
+  ];
+  return join(all.filter(Boolean), ' and ');
 }
 
-// Which index suits a filtered search depends on its values: one cuisine is rare, another isn't.
-function run(db: Db, { conditions }: Search, query: Sql): Promise<Result[]> {
-  return conditions.length ? db.rowsUnprepared(query) : db.rows(query);
+function run(db: Db, search: Search, query: Sql): Promise<Result[]> {
+  return search.reusesPlan ? db.rows(query) : db.rowsUnprepared(query);
 }
+
+// A reused plan has to know how few rows are wanted.
+const first = (limit: number): Sql => raw(`fetch first ${limit} rows`);
 
 export function listByDistance(
   db: Db,
   search: Search,
-  { after, limit }: SearchWindow,
+  from: Position,
+  { after, limit }: Window<SortKey>,
 ): Promise<Result[]> {
-  const chord = sql`r.point <-> ${search.origin}`;
-  const key = search.rank ? sql`${search.rank}, ${chord}` : chord;
-  const named = search.rank ? sql`rank, chord` : sql`chord`;
+  const { rank, area } = search;
+  const key = rank ? sql`${rank}, ${chordTo(from)}` : chordTo(from);
+  const isNext = after && sql`(${key}, r.id) > (${join(after)})`;
   // The index gives rows nearest first but can't break ties, as between a mall's restaurants.
-  // So the inner query takes every row tied with the last, and the next one orders them.
-  return run(
-    db,
-    search,
-    sql`
-    select ${cardColumns}, ${offerColumn(search.today)}, json_build_array(${named}) as "sortKey"
-    from (
-      select * from (
-        select ${key}, r.id from restaurants r
-        where ${where(search)}
-          ${after ? sql`and (${key}, r.id) > (${join([...after.sortKey, after.id])})` : empty}
-        order by ${search.rank ? sql`1, 2` : sql`1`} fetch first (${limit}::integer) rows with ties
-      ) as nearest (${named}, id)
-      order by ${named}, id limit ${limit}
-    ) as page join restaurants r using (id)
-    order by ${named}, id`,
-  );
+  // So this takes every row tied with the last, and the outer query orders them. That one also
+  // applies the area, which would only tempt the planner away from this index.
+  const nearest = rank
+    ? sql`
+      select r.*, ${rank} as rank, ${chordTo(from)} as chord from restaurants r
+      where ${where(search, 'r', isNext)}
+      order by rank, chord, id ${first(limit)} only`
+    : sql`
+      select r.*, 0 as rank, ${chordTo(from)} as chord from restaurants r
+      where ${where({ ...search, area: undefined }, 'r', isNext)}
+      order by chord ${first(limit)} with ties`;
+  const query = sql`
+    select ${cardColumns}, ${offerColumn(search.today)}, rank, chord from (${nearest}) r
+    ${area ? sql`where chord <= ${chordOf(area.km)}` : empty}
+    order by rank, chord, id ${first(limit)} only`;
+  return run(db, search, query);
 }
 
 export function listByRating(
   db: Db,
   search: Search,
-  { after, limit }: SearchWindow,
+  { after, limit }: Window<SortKey>,
 ): Promise<Result[]> {
-  const rating = sql`r.rating_avg, r.rating_count`;
-  const key = search.rank ? sql`-(${search.rank}), ${rating}` : rating;
-  return run(
-    db,
-    search,
-    sql`
-    select ${cardColumns}, ${offerColumn(search.today)}, json_build_array(${key}) as "sortKey"
-    from restaurants r
-    where ${where(search)}
-      ${after ? sql`and (${key}, r.id) < (${join([...after.sortKey, after.id])})` : empty}
-    order by ${search.rank ? sql`${search.rank},` : empty}
-      r.rating_avg desc, r.rating_count desc, r.id desc
-    limit ${limit}`,
-  );
+  const { rank } = search;
+  const key = sql`${rank ? sql`-(${rank}),` : empty} r.rating_avg, r.rating_count, r.id`;
+  const order = sql`order by rank, rating_avg desc, rating_count desc, id desc`;
+  const query = sql`
+    select ${cardColumns}, ${offerColumn(search.today)}, rank from (
+      select r.*, ${rank ?? sql`0`} as rank from restaurants r
+      where ${where(search, 'r', after && sql`(${key}) < (${join(after)})`)}
+      ${order} ${first(limit)} only
+    ) r ${order}`;
+  return run(db, search, query);
 }
 
 /** Only those with a percent off today: the largest first, then the best rated. */
 export function listDiscounted(
   db: Db,
   search: Search,
-  { after, limit }: SearchWindow,
+  { after, limit }: Window<SortKey>,
 ): Promise<Result[]> {
-  const key = sql`b.percent, b.rating_avg, b.rating_count`;
-  return run(
-    db,
-    search,
-    sql`
-    select ${cardColumns}, b.offer, json_build_array(${key}) as "sortKey"
-    from best_offers_on(${search.today}) b join restaurants r on r.id = b.restaurant_id
-    where b.city_id = ${search.cityId} and b.percent is not null and ${where(search)}
-      ${after ? sql`and (${key}, b.restaurant_id) < (${join([...after.sortKey, after.id])})` : empty}
+  const key = sql`b.percent, b.rating_avg, b.rating_count, b.restaurant_id`;
+  const query = sql`
+    select ${cardColumns}, b.offer
+    from best_offers b join restaurants r on r.id = b.restaurant_id
+    where b.percent is not null and ${runsOn(search.today, search.reusesPlan)}
+      and ${where(search, 'b', after && sql`(${key}) < (${join(after)})`)}
     order by b.percent desc, b.rating_avg desc, b.rating_count desc, b.restaurant_id desc
-    limit ${limit}`,
-  );
+    ${first(limit)} only`;
+  return run(db, search, query);
 }
 
 /** The discounted, and after them the rest by rating, as 0 percent off. */
 export async function listByDiscount(
   db: Db,
   search: Search,
-  { after, limit }: SearchWindow,
+  { after, limit }: Window<SortKey>,
 ): Promise<Result[]> {
-  const isPastDiscounts = after?.sortKey[0] === 0;
+  const isPastDiscounts = after?.[0] === 0;
   const discounted = isPastDiscounts ? [] : await listDiscounted(db, search, { after, limit });
   if (discounted.length === limit) return discounted;
 
-  const hasNoDiscount = sql`(
-    select percent from best_offers_on(${search.today}) where restaurant_id = r.id) is null`;
-  const rest = await listByRating(
-    db,
-    { ...search, conditions: [...search.conditions, hasNoDiscount] },
-    {
-      after: isPastDiscounts ? { ...after, sortKey: after.sortKey.slice(1) } : undefined,
-      limit: limit - discounted.length,
-    },
-  );
-  return [...discounted, ...rest.map((card) => ({ ...card, sortKey: [0, ...card.sortKey] }))];
+  const conditions = [
+    ...search.conditions,
+    sql`${bestOffer('percent > 0', search.today)} is not true`,
+  ];
+  const window = {
+    after: isPastDiscounts ? (after.slice(1) as SortKey) : undefined,
+    limit: limit - discounted.length,
+  };
+  return [...discounted, ...(await listByRating(db, { ...search, conditions }, window))];
 }

@@ -1,6 +1,6 @@
 import editDistance from 'damerau-levenshtein';
 
-import { type Term, type Word } from '../queries/search-text';
+import { type Term } from '../queries/search-text';
 
 // In letters. The shorter a word, the more other words lie one slip from it.
 const SHORTEST_WITH_A_SLIP = 3;
@@ -27,8 +27,18 @@ function isKnown({ spelling, sound, lookalikes }: Term, isLast: boolean): boolea
   );
 }
 
-/** The city's words that the diner may have meant instead. */
-export function correctionsOf(term: Term, wordCount: number): Word[] {
+/** With each letter in turn dropped, or swapped with the next. */
+function respellingsOf(word: string): string[] {
+  const letters = [...word];
+  return letters.flatMap((letter, at) => {
+    const [before, after] = [letters.slice(0, at).join(''), letters.slice(at + 2).join('')];
+    const next = letters[at + 1] ?? '';
+    return [before + next + after, before + next + letter + after];
+  });
+}
+
+/** The sounds of the words that the diner may have meant instead. */
+export function correctionsOf(term: Term, wordCount: number): string[] {
   const { length } = term.spelling;
   const isLast = term.last === wordCount;
   const isAlone = wordCount === 1;
@@ -48,5 +58,8 @@ export function correctionsOf(term: Term, wordCount: number): Word[] {
     ),
   );
   const allowed = needsAGuess && length >= SHORTEST_WITH_TWO_SLIPS && !slips.includes(1) ? 2 : 1;
-  return others.filter((_, index) => (slips[index] ?? Infinity) <= allowed);
+  const nearest = others.filter((_, index) => (slips[index] ?? Infinity) <= allowed);
+  // Words run together, as in "burgerkign", are in no word list.
+  if (allowed === 2 && !nearest.length && wordCount <= 2) return respellingsOf(term.sound);
+  return nearest.map(({ sound }) => sound);
 }

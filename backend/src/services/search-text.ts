@@ -13,6 +13,7 @@ type Reading = (term: Term) => string[];
 const WHOLE_NAME = 'A';
 const NAME = 'AB';
 const ANYWHERE = '';
+const NOTHING = '~';
 
 function isFiller({ spelling }: Term, isLast: boolean): boolean {
   return (
@@ -26,6 +27,7 @@ const operand = (lexeme: string, flags: string): string => (flags ? `${lexeme}:$
 
 /** Turns what was typed into the tsqueries that find and rank restaurants. */
 export function textMatchOf(terms: Term[]): TextMatch {
+  if (!terms.length) return { required: NOTHING, ranks: [NOTHING] };
   const words = terms.filter(({ first, last }) => first === last);
   const isLast = (term: Term): boolean => term.last === words.length;
   // Alone, "in" is on its way to "Indian".
@@ -58,7 +60,7 @@ export function textMatchOf(terms: Term[]): TextMatch {
     (where: string): Reading =>
     (term) => [
       ...sounded(where)(term),
-      ...(corrections.get(term) ?? []).map(({ sound }) => operand(`~${sound}`, where)),
+      ...(corrections.get(term) ?? []).map((sound) => operand(`~${sound}`, where)),
     ];
 
   // A word is found by itself or joined to its neighbours: "mc donalds" finds McDonald's.

@@ -1,18 +1,12 @@
 import { metresBetween, type Position } from '@aaiye/rules/geo';
 import { dayOf } from '@aaiye/rules/time';
-import { id } from '@aaiye/schemas/fields';
 import { type Page } from '@aaiye/schemas/page';
 import { type RestaurantCard } from '@aaiye/schemas/restaurant';
-import {
-  type Cuisine,
-  type SearchFilters,
-  type SearchQuery,
-  type Whereabouts,
-} from '@aaiye/schemas/search';
-import { z } from 'zod';
+import { type Cuisine, type SearchQuery, type Whereabouts } from '@aaiye/schemas/search';
 
 import { type Context } from '../core/context';
-import { paginate, wholeList } from '../core/paging';
+import { paginate, wholeList, type Window } from '../core/paging';
+import { findCity } from '../queries/cities';
 import { listCityCuisines } from '../queries/cuisines';
 import {
   listByDiscount,
@@ -20,72 +14,68 @@ import {
   listByRating,
   type Result,
   type Search,
+  type SortKey,
 } from '../queries/search';
-import { conditionsOf, originOf } from '../queries/search-filters';
+import { conditionsOf } from '../queries/search-filters';
 import { listTerms, matches, rankBy } from '../queries/search-text';
+import { RANKED, SORTED } from './search-orders';
 import { textMatchOf } from './search-text';
-
-interface Order {
-  name: string;
-  list: typeof listByRating;
-  /** It starts with the order's name, so that a cursor from another order is refused. */
-  cursor: z.ZodType<[string, number[], string]>;
-}
-
-function order(name: string, list: Order['list'], sortKey: z.ZodType<number[]>): Order {
-  return { name, list, cursor: z.tuple([z.literal(name), sortKey, id]) };
-}
-
-const [real, whole] = [z.number(), z.int32()];
-const SORTED = {
-  distance: order('distance', listByDistance, z.tuple([real])),
-  rating: order('rating', listByRating, z.tuple([real, whole])),
-  discount: order('discount', listByDiscount, z.tuple([whole, real, whole])),
-};
-const RANKED = {
-  distance: order('match, distance', listByDistance, z.tuple([whole, real])),
-  rating: order('match, rating', listByRating, z.tuple([whole, real, whole])),
-};
 
 function positionOf({ lat, lng }: Whereabouts): Position | undefined {
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
 }
 
-export function searchOf(query: Whereabouts & SearchFilters, now: Date): Search {
-  const { cityId } = query;
-  const origin = originOf(cityId, positionOf(query));
-  return { cityId, today: dayOf(now), origin, conditions: conditionsOf(query, origin, now) };
+function usualSortOf(whereabouts: Whereabouts): 'distance' | 'rating' {
+  return positionOf(whereabouts) ? 'distance' : 'rating';
 }
 
+async function searchOf({ db, clock }: Context, query: SearchQuery): Promise<Search> {
+  const { cityId, q, sort, distanceKm, limit } = query;
+  const now = clock.now();
+  const conditions = conditionsOf(query, now);
+  const search = { cityId, today: dayOf(now), conditions };
+  if (!q) return { ...search, reusesPlan: !conditions.length && !distanceKm && !limit };
+
+  const { required, ranks } = textMatchOf(await listTerms(db, cityId, q));
+  if (required) conditions.push(matches(required));
+  return { ...search, rank: sort ? undefined : rankBy(ranks) };
+}
+
+async function listResults(
+  ctx: Context,
+  query: SearchQuery,
+  window: Window<SortKey>,
+): Promise<Result[]> {
+  const { sort = usualSortOf(query), distanceKm: km } = query;
+  const search = await searchOf(ctx, query);
+  if (km || sort === 'distance') {
+    const centre = positionOf(query) ?? (await findCity(ctx.db, query.cityId));
+    if (!centre) return [];
+    if (km) search.area = { centre, km };
+    if (sort === 'distance') return listByDistance(ctx.db, search, centre, window);
+  }
+  return (sort === 'rating' ? listByRating : listByDiscount)(ctx.db, search, window);
+}
+
+/** Changes the results in place, to save copying every card. */
 export function cardsOf(results: Result[], whereabouts: Whereabouts): RestaurantCard[] {
   const position = positionOf(whereabouts);
-  return results.map(({ sortKey, ...card }) => {
-    if (position) card.distanceM = Math.round(metresBetween(position, card));
-    return card;
-  });
+  for (const result of results) {
+    result.rank = result.chord = undefined;
+    result.distanceM = position && Math.round(metresBetween(position, result));
+  }
+  return results;
 }
 
 export async function searchRestaurants(
-  { db, clock }: Context,
+  ctx: Context,
   query: SearchQuery,
 ): Promise<Page<RestaurantCard>> {
-  const { q, sort, cityId } = query;
-  const usualSort = positionOf(query) ? 'distance' : 'rating';
-  const { name, list, cursor } = q && !sort ? RANKED[usualSort] : SORTED[sort ?? usualSort];
-
-  const search = searchOf(query, clock.now());
-  if (q) {
-    const terms = await listTerms(db, cityId, q);
-    if (!terms.length) return wholeList([]);
-    const { required, ranks } = textMatchOf(terms);
-    if (required) search.conditions.push(matches(required));
-    if (!sort) search.rank = rankBy(ranks);
-  }
-
+  const { q, sort } = query;
+  const { cursor, keyOf } = sort ? SORTED[sort] : (q ? RANKED : SORTED)[usualSortOf(query)];
   const page = await paginate(query, cursor, {
-    fetch: ({ after, limit }) =>
-      list(db, search, { after: after && { sortKey: after[1], id: after[2] }, limit }),
-    keyOf: (result) => [name, result.sortKey, result.id],
+    keyOf,
+    fetch: ({ after, limit }) => listResults(ctx, query, { after: after?.[1], limit }),
   });
   return { ...page, items: cardsOf(page.items, query) };
 }
