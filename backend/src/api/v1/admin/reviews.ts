@@ -1,0 +1,11 @@
+import { adminReviewApi } from '@aaiye/schemas/admin/review';
+
+import { decideOnReview, listReviewsForAdmin } from '../../../services/review-reports';
+import { type Route, route } from '../../route';
+
+export const adminReviewRoutes: Route[] = [
+  route(adminReviewApi.list, (ctx, { query }) => listReviewsForAdmin(ctx, query)),
+  route(adminReviewApi.decide, (ctx, { params, body }) =>
+    decideOnReview(ctx, params.id, body.decision),
+  ),
+];

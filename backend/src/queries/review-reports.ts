@@ -1,0 +1,51 @@
+import { type ReportReason } from '@aaiye/rules/review';
+import { type AdminReview, type AdminReviewsQuery } from '@aaiye/schemas/admin/review';
+import sql from 'sql-template-tag';
+
+import { type Db } from '../core/database';
+import { insertFields, setFields } from './fields';
+import { newestFirst, reviewColumns, type ReviewWindow } from './reviews';
+
+const adminColumns = sql`${reviewColumns},
+  (select name from restaurants where id = v.restaurant_id) as "restaurantName",
+  (
+    select coalesce(json_agg(tally order by count desc, reason), '[]') from (
+      select reason, count(*) from review_reports
+      where review_id = v.id and decided_at is null group by reason
+    ) tally
+  ) as reports`;
+
+export async function insertReport(
+  db: Db,
+  fields: { reviewId: string; userId: string; reason: ReportReason; createdAt: Date },
+): Promise<void> {
+  await db.run(sql`insert into review_reports ${insertFields(fields)}`);
+}
+
+export async function closeReports(db: Db, reviewId: string, now: Date): Promise<void> {
+  await db.run(sql`
+    update review_reports set decided_at = ${now}
+    where review_id = ${reviewId} and decided_at is null`);
+}
+
+export function listFlaggedReviews(
+  db: Db,
+  status: AdminReviewsQuery['status'],
+  window: ReviewWindow,
+): Promise<AdminReview[]> {
+  const isReported = sql`id in (select review_id from review_reports where decided_at is null)`;
+  return db.rows(sql`
+    select ${adminColumns} from reviews v
+    where not deleted and ${status === 'hidden' ? sql`hidden` : isReported} ${newestFirst(window)}`);
+}
+
+/** With `hidden` left out, the review stays as it is. */
+export function setReviewHidden(
+  db: Db,
+  id: string,
+  hidden?: boolean,
+): Promise<AdminReview | undefined> {
+  return db.maybe(sql`
+    update reviews v set ${setFields({ hidden })}
+    where id = ${id} and not deleted returning ${adminColumns}`);
+}
