@@ -92,6 +92,29 @@ test('only restaurants that take payment in the app promise savings on it', () =
   }
 });
 
+test('offers of every type run today, at most restaurants but not all', () => {
+  const offering = restaurants.filter(({ offers }) => offers.length > 0);
+  expect(offering.length / restaurants.length).toBeCloseTo(0.67, 1);
+  expect(distinct(offering.flatMap(({ offers }) => offers.map(({ type }) => type)))).toHaveLength(
+    5,
+  );
+  for (const { name, offers } of offering.filter(({ paysInApp }) => !paysInApp))
+    expect(
+      offers.filter(({ requiresInAppPay }) => requiresInAppPay),
+      name,
+    ).toEqual([]);
+});
+
+test.each(cities)("the festival's deals in $name beat every everyday offer", (city) => {
+  const offers = city.restaurants.flatMap((each) => each.offers);
+  const percents = (isFestive) =>
+    offers
+      .filter(({ festivalId }) => Boolean(festivalId) === isFestive)
+      .map(({ percent }) => percent);
+  expect(percents(true).length).toBeGreaterThanOrEqual(3);
+  expect(Math.min(...percents(true))).toBeGreaterThan(Math.max(...percents(false)));
+});
+
 test.each(['rating', 'distance'])(
   "the test staff can confirm a booking at Mumbai's first card by %s",
   async (sort) => {
@@ -126,6 +149,30 @@ test.each(['diner', 'member'])('the test %s has past visits and one to come', as
   expect(await list(diner, '/bookings', { when: 'upcoming' })).toMatchObject([
     { status: 'confirmed' },
   ]);
+});
+
+test('most restaurants are rated, a few are new, and every review follows a visit', async () => {
+  const ratings = restaurants.filter((each) => each.ratingCount).map((each) => each.ratingAvg);
+  expect(ratings.length).toBeGreaterThan(restaurants.length * 0.8);
+  expect(ratings.length).toBeLessThan(restaurants.length);
+  expect(ratings.filter((rating) => rating < 3.3 || rating > 4.85)).toEqual([]);
+  const unfounded = await world.db.rows(sql`
+    select id from reviews v where not exists (
+      select from bookings b
+      where (b.user_id, b.restaurant_id, b.status) = (v.user_id, v.restaurant_id, 'completed')
+        and b.updated_at <= v.created_at and v.created_at <= ${NOON}
+    )`);
+  expect(unfounded).toEqual([]);
+});
+
+test('the test diner has one visit still to review', async () => {
+  const diner = await world.signIn(TEST_LOGINS.diner);
+  const toReview = [];
+  for (const { restaurantId, restaurant } of await list(diner, '/bookings')) {
+    const { review, barrier } = await ok(diner.get(`/restaurants/${restaurantId}/reviews/mine`));
+    if (!review && !barrier) toReview.push(restaurant.name);
+  }
+  expect(toReview).toEqual([FLAGSHIP_NAME]);
 });
 
 // The services refuse a booking that breaks a rule, which would stop the server from starting.

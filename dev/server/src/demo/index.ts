@@ -6,6 +6,7 @@ import { addOffers } from './offers';
 import { addPeople } from './people';
 import { addPictures } from './pictures';
 import { addRestaurants } from './restaurants';
+import { addReviews } from './reviews';
 
 /** Invented content that is the same every time, dated from the clock's today. */
 export async function addDemoContent(ctx: Context): Promise<void> {
@@ -15,4 +16,5 @@ export async function addDemoContent(ctx: Context): Promise<void> {
   await addYearlyFestival(ctx, restaurants);
   const people = await addPeople(ctx, restaurants);
   await addBookings(ctx, restaurants, people);
+  await addReviews(ctx, restaurants, people);
 }

@@ -14,7 +14,7 @@ export interface Visit extends BookingRequest {
 }
 
 /** The context as it was at an earlier moment, so that history is made by the real rules. */
-function backAt(ctx: Context, moment: Date): Context {
+export function backAt(ctx: Context, moment: Date): Context {
   return { ...ctx, clock: { now: () => moment } };
 }
 
