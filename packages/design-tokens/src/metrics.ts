@@ -10,6 +10,8 @@ export const sizes = {
   tabBar: 62,
   thumb: 72,
   emblem: 88,
+  /** The width of a small card in a strip. */
+  tile: 200,
 } as const;
 
 export const iconSizes = { sm: 14, md: 20, lg: 24, xl: 40 } as const;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { isOpenAt } from './hours';
+import { isOpenAt, nextChangeAfter } from './hours';
 import { instantAt, minutesOf, timeAt } from './time';
 
 const march = (dayAndTime) => new Date(`2027-03-${dayAndTime.replace(' ', 'T')}+05:30`);
@@ -52,4 +52,27 @@ test('any hours agree with walking the clock from each opening to its closing', 
       expect(open).toEqual(week.filter((minute) => walked.has(minute)));
     }),
   );
+});
+
+test.each([
+  ['closes after midnight', [[5, '18:00', '02:00']], '12 23:00', '13 02:00'],
+  ['opens again in a week', [[5, '12:00', '15:00']], '12 15:00', '19 12:00'],
+  [
+    'runs on into the next span',
+    [
+      [5, '18:00', '00:00'],
+      [6, '00:00', '03:00'],
+    ],
+    '12 19:00',
+    '13 03:00',
+  ],
+])('the next change of a place that %s', (_, spans, when, change) => {
+  const hours = spans.map(([day, open, close]) => ({ day, open, close }));
+  expect(nextChangeAfter(hours, march(when))).toEqual(march(change));
+});
+
+test('a place that never closes, or never opens, has no next change', () => {
+  const always = [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '06:00', close: '06:00' }));
+  expect(nextChangeAfter(always, march('12 10:00'))).toBeNull();
+  expect(nextChangeAfter([], march('12 10:00'))).toBeNull();
 });

@@ -2,6 +2,7 @@ import {
   addDays,
   type Day,
   dayOf,
+  instantAt,
   MINUTES_PER_DAY,
   minutesOf,
   type Time,
@@ -42,4 +43,19 @@ export function isOpenAt(hours: readonly OpeningSpan[], instant: Date): boolean 
   return (
     isOpenOn(hours, today, minute) || isOpenOn(hours, addDays(today, -1), minute + MINUTES_PER_DAY)
   );
+}
+
+/** When a place that is open next closes, or one that is closed next opens. Null if it never does. */
+export function nextChangeAfter(hours: readonly OpeningSpan[], instant: Date): Date | null {
+  const isOpen = isOpenAt(hours, instant);
+  const edges = Array.from({ length: 9 }, (_, index) => addDays(dayOf(instant), index - 1)).flatMap(
+    (day) =>
+      hours
+        .filter((span) => span.day === weekdayOf(day))
+        .map(rangeOf)
+        .flatMap(({ from, to }) => [instantAt(day, from), instantAt(day, to)]),
+  );
+  // Where one span runs straight into the next, nothing changes at their edge.
+  const changes = edges.filter((edge) => edge > instant && isOpenAt(hours, edge) !== isOpen);
+  return changes.sort((a, b) => a.getTime() - b.getTime())[0] ?? null;
 }

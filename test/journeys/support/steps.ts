@@ -20,3 +20,18 @@ export async function signInAs(page, number, name?) {
   await page.getByLabel('Your name').fill(name);
   await tap(page, 'Continue');
 }
+
+/** Cuts the network and launches the app again. Its own files still load, as an installed app's do. */
+export async function coldStartOffline(page, path = '/') {
+  const root = process.env.APP_BUILD;
+  await page.route(/^[^?]*:\d+\/(?!api\/|dev\/)/, (route) => {
+    const file = root + decodeURIComponent(new URL(route.request().url()).pathname);
+    return route.fulfill({ path: /\.\w+$/.test(file) ? file : `${root}/index.html` });
+  });
+  await page.context().setOffline(true);
+  await page.goto(path);
+}
+
+/** Everything that the app has written to the phone. */
+export const storedOn = (page) =>
+  page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));

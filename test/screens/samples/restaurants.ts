@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { homeApi } from '@aaiye/schemas/home';
 import { restaurantApi, restaurantCard } from '@aaiye/schemas/restaurant';
 import { searchApi } from '@aaiye/schemas/search';
 
@@ -52,9 +53,20 @@ export const tapri = aRestaurant({
   takesBookings: false,
 });
 
-export const cardOf = (restaurant, fields?) => restaurantCard.parse({ ...restaurant, ...fields });
+export const cardOf = (restaurant, fields?) =>
+  restaurantCard.parse({ offer: null, ...restaurant, ...fields });
+
+export const homeOf = (cards, fields?) => ({
+  trendingCuisines: ['Biryani'],
+  nearYou: page(cards),
+  offers: [],
+  luxury: [],
+  festival: null,
+  ...fields,
+});
 
 export function serveRestaurants(restaurants = [kokum, tapri]) {
+  server.on(homeApi.get, homeOf(restaurants.map((each) => cardOf(each))));
   server.on(searchApi.restaurants, page(restaurants.map((each) => cardOf(each))));
   server.on(restaurantApi.get, ({ params }) => restaurants.find(({ id }) => id === params.id));
 }

@@ -10,3 +10,13 @@ jest.mock('react-native-reanimated/mock', () => ({
 
 // FlashList's set-up gives rows a size, but also swaps the list for an export that is gone.
 jest.dontMock('@shopify/flash-list');
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+// With nothing measured, the real sheet would never open.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));

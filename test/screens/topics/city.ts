@@ -1,5 +1,5 @@
 import { cityApi } from '@aaiye/schemas/city';
-import { searchApi } from '@aaiye/schemas/search';
+import { homeApi } from '@aaiye/schemas/home';
 import { meApi } from '@aaiye/schemas/user';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
@@ -11,7 +11,7 @@ import { page, server } from '../support/server';
 import { expectShown, leaveAndReturn, tap } from '../support/steps';
 
 const IN_PUNE = { lat: 18.5362, lng: 73.8939 };
-const lastSearch = () => server.callsTo(searchApi.restaurants).at(-1).query;
+const lastSearch = () => server.callsTo(homeApi.get).at(-1).query;
 
 describe('the city picker', () => {
   test('opens on the first launch, without asking for location', async () => {

@@ -5,12 +5,17 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import { useIsSignedIn, useSessionStore } from '@/store/session';
 
 import { call } from './client';
-import { ACCOUNT, type Mutation, queryClient } from './query-client';
+import { ACCOUNT, keptOffline, type Mutation, queryClient } from './query-client';
 
 export const ME = [ACCOUNT, 'me'];
 
 export function useMe(): UseQueryResult<User> {
-  return useQuery({ queryKey: ME, queryFn: () => call(meApi.get, {}), enabled: useIsSignedIn() });
+  return useQuery({
+    queryKey: ME,
+    queryFn: () => call(meApi.get, {}),
+    enabled: useIsSignedIn(),
+    ...keptOffline,
+  });
 }
 
 export function useUpdateMe(): Mutation<ProfilePatch, User> {

@@ -10,30 +10,38 @@ import { useIsSignedIn } from '@/store/session';
 
 import { call, forgetUnansweredWrites } from './client';
 import { type ApiError } from './error';
-import { byCursor, type PagedResult } from './paging';
-import { ACCOUNT, type Mutation, queryClient, useLive } from './query-client';
+import { byCursor, fromLists, type PagedOptions, type PagedResult } from './paging';
+import { ACCOUNT, keptOffline, type Mutation, queryClient, useLive } from './query-client';
 import { SLOTS } from './slots';
 
 export type BookingsWhen = 'upcoming' | 'past';
 
 const bookingKey = (id: string): string[] => [ACCOUNT, 'booking', id];
 
-export function useBookings(when: BookingsWhen): PagedResult<Booking> {
-  return useInfiniteQuery({
+function bookingsQuery(when: BookingsWhen): PagedOptions<Booking> {
+  return {
     queryKey: [ACCOUNT, 'bookings', when],
     queryFn: ({ pageParam: cursor }) => call(bookingApi.list, { query: { when, cursor } }),
-    enabled: useIsSignedIn(),
     ...byCursor,
-    ...useLive(),
-  });
+    ...keptOffline,
+  };
 }
 
-/** `known` is shown until the server has answered. */
-export function useBooking(id: string, known?: Booking): UseQueryResult<Booking> {
+export function useBookings(when: BookingsWhen): PagedResult<Booking> {
+  return useInfiniteQuery({ ...bookingsQuery(when), enabled: useIsSignedIn(), ...useLive() });
+}
+
+/** Keeps coming bookings on the phone even if their tab is never opened before the signal goes. */
+export function useKeptBookings(): PagedResult<Booking> {
+  return useInfiniteQuery({ ...bookingsQuery('upcoming'), enabled: useIsSignedIn() });
+}
+
+export function useBooking(id: string): UseQueryResult<Booking> {
   return useQuery({
     queryKey: bookingKey(id),
     queryFn: () => call(bookingApi.get, { params: { id } }),
-    placeholderData: known,
+    ...fromLists<Booking>([ACCOUNT, 'bookings'], id),
+    ...keptOffline,
     enabled: useIsSignedIn(),
     ...useLive(),
   });

@@ -2,6 +2,7 @@ import { type City, cityApi } from '@aaiye/schemas/city';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { call } from './client';
+import { keptOffline } from './query-client';
 
 async function fetchCities(cursor?: string): Promise<City[]> {
   const { items, nextCursor } = await call(cityApi.list, { query: { cursor } });
@@ -10,5 +11,5 @@ async function fetchCities(cursor?: string): Promise<City[]> {
 
 /** All of them, since the nearest could be on any page. */
 export function useCities(): UseQueryResult<City[]> {
-  return useQuery({ queryKey: ['cities'], queryFn: () => fetchCities() });
+  return useQuery({ queryKey: ['cities'], queryFn: () => fetchCities(), ...keptOffline });
 }

@@ -1,22 +1,27 @@
-import { type Restaurant, restaurantApi, type RestaurantCard } from '@aaiye/schemas/restaurant';
-import { searchApi, type SearchQuery } from '@aaiye/schemas/search';
-import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { restaurantApi, type RestaurantDetail } from '@aaiye/schemas/restaurant';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { call } from './client';
-import { byCursor, type PagedResult } from './paging';
+import { findListedCard } from './listed-cards';
+import { keptOffline } from './query-client';
 
-export function useRestaurants(query: SearchQuery): PagedResult<RestaurantCard> {
-  return useInfiniteQuery({
-    queryKey: ['restaurants', query],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      call(searchApi.restaurants, { query: { ...query, cursor } }, signal),
-    ...byCursor,
-  });
-}
-
-export function useRestaurant(id: string): UseQueryResult<Restaurant> {
-  return useQuery({
+function restaurantQuery(id: string): UseQueryOptions<RestaurantDetail> {
+  return {
     queryKey: ['restaurant', id],
     queryFn: () => call(restaurantApi.get, { params: { id } }),
-  });
+    ...keptOffline,
+  };
+}
+
+export function useRestaurant(id: string): UseQueryResult<RestaurantDetail> {
+  return useQuery(restaurantQuery(id));
+}
+
+/** For the restaurant's page, which opens at once, and offline, from the card that was tapped. */
+export function useRestaurantOrItsCard(id: string): UseQueryResult<RestaurantDetail> {
+  const fromCard = (): RestaurantDetail | undefined => {
+    const card = findListedCard(id);
+    return card && { ...card, hours: [], slots: [], capacityPerSlot: 0, offers: [] };
+  };
+  return useQuery({ ...restaurantQuery(id), placeholderData: fromCard });
 }

@@ -5,11 +5,14 @@ import { AppState } from 'react-native';
 
 import { connectTo, forgetUnansweredWrites } from '@/api/client';
 import { ACCOUNT, queryClient } from '@/api/query-client';
+import { keepSavingQueries, restoreSavedQueries } from '@/api/saved-queries';
 import { useServices } from '@/services';
 import { type TokenStore } from '@/services/token-store';
 import { useCityStore } from '@/store/city';
 import { tickClock } from '@/store/clock';
-import { locate } from '@/store/position';
+import { followNetwork } from '@/store/network';
+import { locate, locateAtLaunch } from '@/store/position';
+import { forgetAllSearches } from '@/store/search';
 import { useSessionStore } from '@/store/session';
 import { FONT_FILES } from '@/theme/fonts';
 
@@ -26,6 +29,7 @@ function followSession(tokenStore: TokenStore): () => void {
     queryClient.removeQueries({ queryKey: [ACCOUNT] });
     queryClient.getMutationCache().clear();
     forgetUnansweredWrites();
+    forgetAllSearches();
   });
 }
 
@@ -37,12 +41,15 @@ export function useBoot(): boolean {
 
   useEffect(() => {
     connectTo(serverUrl);
-    void locate({ ask: false });
-    void Promise.allSettled([restoreSession(tokenStore), useCityStore.persist.rehydrate()]).then(
-      () => setIsRestored(true),
-    );
+    followNetwork();
+    locateAtLaunch();
+    void Promise.allSettled([
+      restoreSession(tokenStore).then(restoreSavedQueries),
+      useCityStore.persist.rehydrate(),
+    ]).then(() => setIsRestored(true));
 
     const stopFollowing = followSession(tokenStore);
+    const stopSaving = keepSavingQueries();
     const clock = setInterval(tickClock, 1000);
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
@@ -50,6 +57,7 @@ export function useBoot(): boolean {
     });
     return () => {
       stopFollowing();
+      stopSaving();
       clearInterval(clock);
       appState.remove();
     };

@@ -11,9 +11,10 @@ import {
 import { create } from 'zustand';
 
 // The position lives in memory alone. It is never written to the phone.
-const usePositionStore = create<{ position?: Position }>(() => ({}));
+const usePositionStore = create<{ position?: Position; isAwaited?: boolean }>(() => ({}));
 
 const CITY_REACH_M = 80_000;
+const LAUNCH_WAIT_MS = 1500;
 const FIX_TIMEOUT_MS = 10_000;
 /** A smaller move would reload every list for nothing. */
 const JITTER_M = 50;
@@ -50,6 +51,18 @@ export async function locate({ ask }: { ask: boolean }): Promise<Position | unde
   const isJitter = known && position && metresBetween(known, position) < JITTER_M;
   if (!isJitter) usePositionStore.setState({ position });
   return position;
+}
+
+export function locateAtLaunch(): void {
+  const stopWaiting = (): void => usePositionStore.setState({ isAwaited: false });
+  usePositionStore.setState({ isAwaited: true });
+  setTimeout(stopWaiting, LAUNCH_WAIT_MS);
+  void locate({ ask: false }).then(stopWaiting);
+}
+
+/** True for a moment at launch, so that a list isn't fetched by rating and then again by distance. */
+export function useIsPositionAwaited(): boolean {
+  return usePositionStore(({ isAwaited }) => isAwaited === true);
 }
 
 /** For a button that asks where the phone is. */

@@ -30,7 +30,7 @@ export function SignInStep({ title, hint, action, onBack, children }: Props): Re
         {children}
       </Body>
       <ActionBar>
-        <Button {...action} />
+        <Button needsNetwork {...action} />
       </ActionBar>
     </Screen>
   );

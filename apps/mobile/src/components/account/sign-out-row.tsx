@@ -23,6 +23,7 @@ export function SignOutRow(): ReactNode {
         confirmLabel={t('profile.signOut')}
         keepLabel={t('profile.stay')}
         progress={signOut}
+        worksOffline
         onConfirm={() => signOut.mutate()}
         onClose={() => setIsAsking(false)}
       />

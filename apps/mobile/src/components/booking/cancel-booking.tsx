@@ -21,6 +21,7 @@ export function CancelBooking({ booking }: { booking: Booking }): ReactNode {
     <>
       <Button
         look="danger"
+        needsNetwork
         compact
         grow
         label={t('booking.cancel.action')}

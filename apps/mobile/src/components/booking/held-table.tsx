@@ -28,7 +28,7 @@ interface Props {
 export function HeldTable({ known, whenLost }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { data: booking = known } = useBooking(known.id, known);
+  const { data: booking = known } = useBooking(known.id);
   const { id, status, partySize } = booking;
   const look = STATUS_LOOKS[status];
 

@@ -18,6 +18,7 @@ import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Stepper } from '@/components/ui/stepper';
 import { arrivalDay, dayLabel, sittingLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
+import { useIsOffline } from '@/store/network';
 import { sizes } from '@/theme';
 
 import { HeldTable } from './held-table';
@@ -32,6 +33,7 @@ interface Props {
 export function QuickBook({ restaurantId, partySize, onPartySizeChange }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const isOffline = useIsOffline();
   const needsSignIn = useNeedsSignIn();
   const freeSlots = useNextFreeSlots(restaurantId, partySize);
   const book = useBookTable();
@@ -48,7 +50,7 @@ export function QuickBook({ restaurantId, partySize, onPartySizeChange }: Props)
     else book.mutate({ restaurantId, date, slot, partySize });
   };
 
-  const times = (
+  const times = !isOffline && (
     <Section
       title={t('booking.quick.title', { count: partySize })}
       subtitle={t(needsSignIn ? 'booking.quick.guestHint' : 'booking.quick.hint')}

@@ -1,20 +1,23 @@
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useIsStaff } from '@/api/account';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { NightHeader } from '@/components/ui/night-header';
+import { Rail } from '@/components/ui/rail';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useCity } from '@/store/city';
-import { sizes } from '@/theme';
+import { startSearch } from '@/store/search';
+import { radii, sizes, space, themedStyles } from '@/theme';
 
-export function HomeHeader(): ReactNode {
+export function HomeHeader({ cuisines }: { cuisines: string[] }): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const city = useCity();
   const isStaff = useIsStaff();
@@ -47,10 +50,38 @@ export function HomeHeader(): ReactNode {
           />
         )}
       </Row>
+      <Touchable onPress={() => startSearch({ focus: true })} style={styles.search}>
+        <Icon name="search" color="onNightSoft" />
+        <Text color="onNightSoft" numberOfLines={1}>
+          {t('home.search')}
+        </Text>
+      </Touchable>
+      {cuisines.length > 0 && (
+        <Rail role="group" aria-label={t('home.trending')}>
+          {cuisines.map((cuisine, index) => (
+            <Chip
+              key={cuisine}
+              look="night"
+              icon={index === 0 ? 'trending-up' : undefined}
+              label={cuisine}
+              onPress={() => startSearch({ filters: { cuisine } })}
+            />
+          ))}
+        </Rail>
+      )}
     </NightHeader>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   city: { flex: 1, minHeight: sizes.target, justifyContent: 'center' },
-});
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: sizes.target,
+    paddingHorizontal: space.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.nightRaised,
+  },
+}));

@@ -3,6 +3,7 @@ import { type RestaurantCard as CardData } from '@aaiye/schemas/restaurant';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Bone, Skeleton } from '@/components/ui/skeleton';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { dotted } from '@/lib/text';
 import { PHOTO_ASPECT } from '@/theme';
 
+import { OfferBadge } from './offer-badge';
 import { RatingBadge } from './rating-badge';
 import { RestaurantPhoto } from './restaurant-photo';
 
@@ -19,7 +21,10 @@ export function RestaurantCard({ restaurant }: { restaurant: CardData }): ReactN
   const { id, name, cuisines, locality, distanceM, costForTwo } = restaurant;
   return (
     <Card flush onPress={() => router.push(`/restaurant/${id}`)}>
-      <RestaurantPhoto restaurant={restaurant} size="card" />
+      <View>
+        <RestaurantPhoto restaurant={restaurant} size="card" />
+        <OfferBadge offer={restaurant.offer} inset="md" />
+      </View>
       <Column gap="xs" pad="lg">
         <Row gap="md" align="flex-start">
           <Text type="heading" numberOfLines={2} grow>

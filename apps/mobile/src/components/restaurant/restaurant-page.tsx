@@ -1,22 +1,25 @@
+import { ReviewsSection } from '@/components/review/reviews-section';
 import { DEFAULT_PARTY_SIZE } from '@aaiye/rules/booking';
-import { type Restaurant } from '@aaiye/schemas/restaurant';
+import { type RestaurantDetail } from '@aaiye/schemas/restaurant';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api/account';
 import { QuickBook } from '@/components/booking/quick-book';
+import { OffersSection } from '@/components/offer/offers-section';
 import { Button } from '@/components/ui/button';
 import { CoverPage } from '@/components/ui/cover-page';
 import { Notice } from '@/components/ui/notice';
 import { ActionBar } from '@/components/ui/screen';
 
 import { LocationCard } from './location-card';
-import { RestaurantPhoto } from './restaurant-photo';
+import { Perks } from './perks';
+import { PhotoGallery } from './photo-gallery';
 import { RestaurantSummary } from './restaurant-summary';
 import { WeekHours } from './week-hours';
 
-export function RestaurantPage({ restaurant }: { restaurant: Restaurant }): ReactNode {
+export function RestaurantPage({ restaurant }: { restaurant: RestaurantDetail }): ReactNode {
   const { t } = useTranslation();
   const { data: me } = useMe();
   const [chosenSize, setChosenSize] = useState<number>();
@@ -25,7 +28,7 @@ export function RestaurantPage({ restaurant }: { restaurant: Restaurant }): Reac
 
   return (
     <>
-      <CoverPage title={name} cover={<RestaurantPhoto restaurant={restaurant} size="full" />}>
+      <CoverPage title={name} cover={<PhotoGallery restaurant={restaurant} />}>
         <RestaurantSummary restaurant={restaurant} />
         {takesBookings ? (
           <QuickBook restaurantId={id} partySize={partySize} onPartySizeChange={setChosenSize} />
@@ -36,12 +39,16 @@ export function RestaurantPage({ restaurant }: { restaurant: Restaurant }): Reac
             message={t('restaurant.noBookingsHint')}
           />
         )}
+        <OffersSection offers={restaurant.offers} />
+        <Perks restaurant={restaurant} />
+        <ReviewsSection restaurant={restaurant} />
         <LocationCard place={restaurant} />
         <WeekHours hours={hours} />
       </CoverPage>
       {takesBookings && (
         <ActionBar>
           <Button
+            needsNetwork
             label={t('restaurant.book')}
             onPress={() => router.push(`/restaurant/${id}/book?partySize=${partySize}`)}
           />

@@ -3,22 +3,28 @@ import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
+import { useKeptBookings } from '@/api/bookings';
 import { usePushes } from '@/lib/use-pushes';
 import { useColors, useIsDark } from '@/theme';
+
+import { OfflineFrame } from './offline-frame';
 
 export function AppStack(): ReactNode {
   const colors = useColors();
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   usePushes();
+  useKeptBookings();
   useEffect(() => hide(), []);
 
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="sign-in" options={{ animation: 'slide_from_bottom' }} />
-      </Stack>
+      <OfflineFrame>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="sign-in" options={{ animation: 'slide_from_bottom' }} />
+        </Stack>
+      </OfflineFrame>
     </ThemeProvider>
   );
 }

@@ -14,6 +14,8 @@ interface Props {
   keepLabel: string;
   /** The mutation that `onConfirm` starts. The sheet shows its progress and its failure. */
   progress?: { isPending: boolean; error: Error | null };
+  /** A mutation is disabled offline unless this is set. */
+  worksOffline?: boolean;
   onConfirm: () => void;
   onClose: () => void;
 }
@@ -26,7 +28,13 @@ export function ConfirmSheet(props: Props): ReactNode {
       <Text color="inkSoft">{message}</Text>
       <Column gap="sm">
         <ErrorNotice error={progress?.error} />
-        <Button look="danger" label={confirmLabel} busy={progress?.isPending} onPress={onConfirm} />
+        <Button
+          look="danger"
+          label={confirmLabel}
+          busy={progress?.isPending}
+          needsNetwork={progress && !props.worksOffline}
+          onPress={onConfirm}
+        />
         <Button look="quiet" label={keepLabel} onPress={onClose} />
       </Column>
     </Sheet>

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { itemsOf, type PagedResult } from '@/api/paging';
 import { space, useColors } from '@/theme';
@@ -16,6 +16,7 @@ interface Props<Item> {
   header?: ReactNode;
   skeleton: ReactNode;
   empty: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 function ListEnd({ query }: { query: PagedResult<unknown> }): ReactNode {
@@ -36,6 +37,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   skeleton,
   empty,
+  ref,
 }: Props<Item>): ReactNode {
   const items = itemsOf(query.data);
   // The query also refreshes by itself, which must not show the spinner.
@@ -43,6 +45,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={ref}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
@@ -64,9 +67,10 @@ export function PagedList<Item extends { id: string }>({
       // By default a new first row would arrive out of sight, above the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       onEndReachedThreshold={2}
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
-      refreshing={isPulled}
+      refreshing={isPulled && !query.isPaused}
       onRefresh={() => {
         setIsPulled(true);
         void query.refetch().finally(() => setIsPulled(false));

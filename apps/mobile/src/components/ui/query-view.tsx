@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { type ApiError } from '@/api/error';
 import { goBack } from '@/lib/navigation';
+import { useIsOffline } from '@/store/network';
 
 import { EmptyState } from './empty-state';
 
-type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
+type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error'> & {
   refetch(): unknown;
 };
 
@@ -25,6 +26,7 @@ export function isGone(error: ApiError | null): boolean {
 /** A query's data, or its skeleton, or its error with a retry. Data outlasts a failed refresh. */
 export function QueryView<Data>({ query, skeleton, children }: Props<Data>): ReactNode {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const { data, error } = query;
 
   if (error && isGone(error)) {
@@ -32,12 +34,21 @@ export function QueryView<Data>({ query, skeleton, children }: Props<Data>): Rea
     return <EmptyState icon="help" tone="neutral" title={error.message} action={action} />;
   }
   if (data !== undefined) return children(data);
-  if (!error && !query.isPaused) return skeleton;
+  if (isOffline)
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title={t('common.needsNetwork')}
+        message={t('common.needsNetworkHint')}
+      />
+    );
+  if (!error) return skeleton;
   return (
     <EmptyState
       icon="cloud-offline-outline"
       tone="neutral"
-      title={error?.message ?? t('common.failed')}
+      title={error.message}
       message={t('common.failedHint')}
       action={{ label: t('common.retry'), look: 'tinted', onPress: () => query.refetch() }}
     />

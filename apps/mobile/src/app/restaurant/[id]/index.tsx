@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 
-import { useRestaurant } from '@/api/restaurants';
+import { useRestaurantOrItsCard } from '@/api/restaurants';
 import { RestaurantCardsSkeleton } from '@/components/restaurant/restaurant-card';
 import { RestaurantPage } from '@/components/restaurant/restaurant-page';
 import { QueryScreen } from '@/components/ui/query-screen';
@@ -9,7 +9,7 @@ import { QueryScreen } from '@/components/ui/query-screen';
 export default function RestaurantRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen query={useRestaurant(id)} skeleton={<RestaurantCardsSkeleton />}>
+    <QueryScreen query={useRestaurantOrItsCard(id)} skeleton={<RestaurantCardsSkeleton />}>
       {(restaurant) => <RestaurantPage key={id} restaurant={restaurant} />}
     </QueryScreen>
   );

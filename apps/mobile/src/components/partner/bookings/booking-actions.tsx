@@ -46,6 +46,7 @@ export function BookingActions({ booking }: { booking: PartnerBooking }): ReactN
               label={labelOf(choice)}
               spokenLabel={`${labelOf(choice)} ${guest.name}`}
               busy={mark.isPending && mark.variables === choice}
+              needsNetwork
               disabled={mark.isPending && mark.variables !== choice}
               onPress={() => (choice === 'rejected' ? setIsAsking(true) : mark.mutate(choice))}
             />

@@ -70,6 +70,7 @@ export function SaveBar(props: Props): ReactNode {
         label={t('partner.schedule.save')}
         disabled={!hasChanges}
         busy={preview.isPending || save.isPending}
+        needsNetwork
         onPress={review}
       />
       {preview.isSuccess && (

@@ -1,0 +1,28 @@
+import { formatDay, formatTime } from '@aaiye/rules/format';
+import { isOpenAt, nextChangeAfter, type OpeningSpan } from '@aaiye/rules/hours';
+import { DAY_MS, dayOf, later, timeOf } from '@aaiye/rules/time';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/badge';
+import { useNow } from '@/store/clock';
+
+/** "Open until 11 pm", or when it next opens. Nothing if the hours aren't known. */
+export function OpeningBadge({ hours }: { hours: OpeningSpan[] }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const isOpen = isOpenAt(hours, now);
+  const change = nextChangeAfter(hours, now);
+  if (!change) return isOpen && <Badge tone="good" label={t('restaurant.allDay')} />;
+
+  // "Until 1 am" needs no day, but "Opens 1 pm" would be read as today.
+  const needsDay = isOpen ? change >= later(now, DAY_MS) : dayOf(change) !== dayOf(now);
+  const time = formatTime(timeOf(change)).replace(':00', '');
+  const when = needsDay ? `${formatDay(dayOf(change), 'EEE')}, ${time}` : time;
+  return (
+    <Badge
+      tone={isOpen ? 'good' : 'caution'}
+      label={t(isOpen ? 'restaurant.openUntil' : 'restaurant.opens', { when })}
+    />
+  );
+}
