@@ -6,7 +6,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{packages/*,backend,dev/server}/src/**/*.test.ts'],
+          include: ['{packages/*,backend,dev/server,bench}/src/**/*.test.ts'],
           setupFiles: 'test/support/seed-properties.ts',
           isolate: false,
         },
