@@ -15,6 +15,8 @@ import { validate } from './validate';
 
 export const idempotencyKey = text(1, 200).optional();
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
 type Call<E extends Endpoint> = InputOf<E> & {
   caller: E['access'] extends 'public' | 'optional' ? Caller | undefined : Caller;
   idempotencyKey: string | undefined;
@@ -49,7 +51,8 @@ async function send(
   res.status(creates ? 201 : 200);
   res.setHeader('cache-control', immutable ? 'public, max-age=31536000, immutable' : 'no-store');
   if (answer instanceof File) res.type(answer.type).send(Buffer.from(await answer.arrayBuffer()));
-  else res.json(answer ?? {});
+  // `res.json` would parse and rebuild the content type for every answer.
+  else res.setHeader('content-type', JSON_TYPE).end(JSON.stringify(answer ?? {}));
 }
 
 /** Serves an endpoint: admits the caller, validates the input, calls `handle` and answers. */

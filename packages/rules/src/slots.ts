@@ -1,14 +1,5 @@
 import { isOpenOn, type OpeningSpan } from './hours';
-import {
-  addDays,
-  type Day,
-  dayOf,
-  daysBetween,
-  instantAt,
-  MINUTES_PER_DAY,
-  minutesOf,
-  type Time,
-} from './time';
+import { addDays, type Day, dayOf, instantAt, MINUTES_PER_DAY, minutesOf, type Time } from './time';
 
 export const BOOKING_HORIZON_DAYS = 30;
 
@@ -44,11 +35,12 @@ export function findSitting(
   slot: Time,
   now: Date,
 ): Sitting | SlotRefusal {
-  if (daysBetween(dayOf(now), date) > BOOKING_HORIZON_DAYS) return 'too_far_ahead';
+  const bookingOpensAt = instantAt(date, -BOOKING_HORIZON_DAYS * MINUTES_PER_DAY);
+  if (now.getTime() < bookingOpensAt.getTime()) return 'too_far_ahead';
   if (!timetable.slots.includes(slot)) return 'not_offered';
   const startsAt = startOf(timetable.hours, date, slot);
   if (!startsAt) return 'outside_hours';
-  return startsAt > now ? { date, slot, startsAt } : 'started';
+  return startsAt.getTime() > now.getTime() ? { date, slot, startsAt } : 'started';
 }
 
 /** A date's sittings that can still be booked, earliest first. */
