@@ -36,8 +36,9 @@ return array[
   left(word, 3) || substr(word, 5, 1), left(word, 4)
 ];
 
--- Each word, each two neighbours joined and each whole phrase joined: as spelt, and after a ~ as
--- it sounds. A phrase's initials follow a ^. Weight A is the whole name, and B a part of it.
+-- Each word, each two neighbours joined and each whole phrase joined, after a + if of the name.
+-- Each comes again after a ~ as it sounds. The whole name follows a =, and initials a ^.
+-- Unlike weights, these marks are known to the index and to the planner's statistics.
 create function search_terms_of(name text, others text[]) returns tsvector
 language plpgsql immutable parallel safe set search_path from current as $$
 declare
@@ -46,27 +47,25 @@ declare
   previous text;
   whole text;
   initials text;
-  part_weight text := ':1B';
-  whole_weight text := ':1A';
+  mark text := ' +';
   spelt text := '';
-  abbreviated text := '';
+  soundless text := '';
 begin
   -- `words_of` drops it, but it is the first thing that a diner types.
-  if name ilike 'the %' then spelt := ' the:1'; end if;
+  if name ilike 'the %' then soundless := ' the'; end if;
   foreach phrase in array name || others loop
     previous := ''; whole := ''; initials := '';
     foreach word in array words_of(phrase) loop
-      spelt := spelt || ' ' || word || part_weight;
-      if previous <> '' then spelt := spelt || ' ' || previous || word || part_weight; end if;
+      spelt := spelt || mark || word;
+      if previous <> '' then spelt := spelt || mark || previous || word; end if;
       previous := word; whole := whole || word; initials := initials || left(word, 1);
     end loop;
-    if whole <> '' and (whole_weight <> part_weight or length(initials) > 2) then
-      spelt := spelt || ' ' || whole || whole_weight;
-    end if;
-    if length(initials) > 1 then abbreviated := abbreviated || ' ^' || initials; end if;
-    part_weight := ':1'; whole_weight := ':1';
+    if length(initials) > 2 then spelt := spelt || mark || whole; end if;
+    if length(initials) > 1 then soundless := soundless || ' ^' || initials; end if;
+    if mark = ' +' then soundless := soundless || ' =' || whole; end if;
+    mark := ' ';
   end loop;
-  return (spelt || replace(sound_of(spelt), ' ', ' ~') || abbreviated)::tsvector;
+  return (spelt || replace(sound_of(spelt), ' ', ' ~') || soundless)::tsvector;
 end
 $$;
 

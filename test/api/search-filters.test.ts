@@ -74,7 +74,7 @@ for (const { offers, hours, ...fields } of places) {
 const FLAGS = ['paysInApp', 'supersaver', 'memberPartner', 'fiveStarBuffet', 'openNow', 'buffet'];
 const filters = fc.record({
   ...Object.fromEntries(FLAGS.map((flag) => [flag, sometimes(oneOf(true, true, false))])),
-  q: oneOf(undefined, undefined, 'lantern', 'kettle amber'),
+  q: oneOf(undefined, undefined, undefined, 'lantern', 'la', 'kettle amber'),
   cuisine: sometimes(oneOf('thai', 'Goan', 'THAI, north indian', 'Indian')),
   distanceKm: sometimes(oneOf(1, 3, 5, 10)),
   minRating: sometimes(oneOf(0, 3.5, 4.5)),

@@ -40,14 +40,14 @@ const namesFor = async (q, query = {}) =>
 test.each([
   ['Nawab Biryani House', ['biriyani', 'briyani', 'briya', 'navab', 'house nawab', 'nwaab house']],
   ['Dosa Junction', ['dhosa', 'dossa', 'dosa juncton', 'dosa in juhu', 'dosa resturant near me']],
-  ['Paneer Bhawan', ['panir', 'paner bhavan', 'north indian food', 'sector 15']],
+  ['Paneer Bhawan', ['panir', 'paner bhavan', 'north indian food', 'sec 15']],
   ['Red Lantern', ['red lantern', 'chineese salt lake', 'lantern saltlake', 'lantern sl']],
   ["McTavish's", ['mctavishs', 'mc tavishs', 'McTavish’s', 'mctavish juhu', 'mc tavsihs']],
   ['Pizza Loft', ['pizzaloft', 'pizaloft', 'pizzalfot', 'pijja', 'italian indira nagar']],
   ['Barbecue Republic', ['barbeque republic', 'bbq republic', 'barbequerepublic']],
   ['Crème Café', ['creme cafe', 'CRÈME', 'cafe creme']],
   ['The Fig & Olive', ['fig and olive', 'fig & olive', 'fig n olive', 'the fig', 'and']],
-  ['Phulka Zaika', ['fulka', 'jaika', 'tanduri']],
+  ['Phulka Zaika', ['fulka', 'jaika', 'phulka ka zaika', 'tanduri']],
   ['100% Rasoi', ['100%', '"rasoi"']],
   ['मसाला घर', ['मसाला', 'घर मसा']],
 ])('%s comes first however it is typed', async (name, typings) => {

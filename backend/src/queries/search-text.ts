@@ -13,13 +13,15 @@ export interface Term extends Word {
   first: number;
   last: number;
   /** The city's words that start within a slip of it. */
-  lookalikes: Word[];
+  lookalikes: (Word & { uses: number })[];
 }
 
 /** A tsquery that every result matches, and those that rank a result, best first. */
 export interface TextMatch {
   required?: string;
   ranks: string[];
+  /** Whether it may match a good part of the city. This changes the work, never the results. */
+  isBroad: boolean;
 }
 
 /** Each word of the text, each two neighbours and the whole, as `search_terms_of` stores them. */
@@ -28,7 +30,8 @@ export function listTerms(db: Db, cityId: string, text: string): Promise<Term[]>
     with typed as materialized (select words_of(${text}) as words),
     terms as materialized (
       select first, last, spelling, sound_of(spelling) as sound
-      from typed, generate_subscripts(words, 1) as first,
+      from typed, unnest(words) with ordinality as each (word, place),
+        lateral (select place::integer) as starts (first),
         lateral (
           select first union select first + 1 union select cardinality(words) where first = 1
         ) as ends (last),
@@ -37,7 +40,7 @@ export function listTerms(db: Db, cityId: string, text: string): Promise<Term[]>
     )
     select terms.*, (
       select coalesce(json_agg(known), '[]') from (
-        select t.value as spelling, t.sound from city_tallies t
+        select t.value as spelling, t.sound, sum(t.uses) as uses from city_tallies t
         where t.city_id = ${unseen(cityId, 'uuid')} and t.kind = 'word'
           and (slips_of(t.value) || slips_of(t.sound))
             && (slips_of(terms.spelling) || slips_of(terms.sound))

@@ -38,10 +38,11 @@ export type SortKey = [...values: number[], id: string];
 
 /** `table` is the one whose index is walked. It checks the box, so far rows are never fetched. */
 function where(search: Search, table: 'r' | 'b', isNext: Sql | undefined): Sql {
-  const { cityId, conditions, area, reusesPlan } = search;
+  const { cityId, conditions, area, rank, reusesPlan } = search;
   const all = [
     sql`${raw(table)}.city_id = ${reusesPlan ? unseen(cityId, 'uuid') : cityId} and r.listed`,
-    area && sql`${inBox(table, area)} and ${chordTo(area.centre)} <= ${chordOf(area.km)}`,
+    area && !rank && inBox(table, area),
+    area && sql`${chordTo(area.centre)} <= ${chordOf(area.km)}`,
     isNext,
     ...conditions,
   ];

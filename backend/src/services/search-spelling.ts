@@ -8,17 +8,36 @@ const SHORTEST_UNFINISHED_WITH_A_SLIP = 5;
 const SHORTEST_UNMISTAKABLE = 6;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 
-/** Letters added, dropped, changed or swapped with a neighbour. */
-export const slipsBetween = (a: string, b: string): number => editDistance(a, b).steps;
+// As addresses shorten them, each with the sound of the full word.
+const SHORT_FORMS = new Map([
+  ['rd', 'road'],
+  ['mkt', 'market'],
+  ['ngr', 'nagar'],
+  ['sec', 'sektor'],
+  ['ext', 'extension'],
+  ['extn', 'extension'],
+]);
 
-function slipsTo(typed: string, known: string, isUnfinished: boolean): number {
-  const starts = isUnfinished ? [0, 1].map((more) => known.slice(0, typed.length + more)) : [];
-  const targets = [...new Set([known, ...starts])];
-  return Math.min(
-    ...targets
-      .filter((target) => Math.abs(target.length - typed.length) <= 2)
-      .map((target) => slipsBetween(typed, target)),
-  );
+/** A slip is a letter added, dropped, changed or swapped with its neighbour. */
+export function isWithin(slips: number, a: string, b: string): boolean {
+  return Math.abs(a.length - b.length) <= slips && editDistance(a, b).steps <= slips;
+}
+
+type Parts = (known: string, typed: string) => string[];
+const wholeOf: Parts = (known) => [known];
+const startsOf: Parts = (known, { length }) =>
+  known.length > length ? [known.slice(0, length), known.slice(0, length + 1)] : [];
+
+function soundsWithin(slips: number, term: Term, partsOf: Parts = wholeOf): string[] {
+  const isNear = (typed: string, known: string): boolean =>
+    partsOf(known, typed).some((part) => isWithin(slips, typed, part));
+  return term.lookalikes
+    .filter(
+      ({ spelling, sound }) =>
+        isNear(term.spelling, spelling) ||
+        (term.sound.length > SHORTEST_WITH_A_SLIP && isNear(term.sound, sound)),
+    )
+    .map(({ sound }) => sound);
 }
 
 function isKnown({ spelling, sound, lookalikes }: Term, isLast: boolean): boolean {
@@ -37,29 +56,32 @@ function respellingsOf(word: string): string[] {
   });
 }
 
-/** The sounds of the words that the diner may have meant instead. */
-export function correctionsOf(term: Term, wordCount: number): string[] {
+/** The sounds of the words that the diner may have meant instead, and may have been starting. */
+export interface Guesses {
+  corrections: string[];
+  completions: string[];
+}
+
+export function guessesFor(term: Term, wordCount: number): Guesses {
+  const inFull = SHORT_FORMS.get(term.spelling);
+  if (inFull) return { corrections: [inFull], completions: [] };
+
   const { length } = term.spelling;
   const isLast = term.last === wordCount;
-  const isAlone = wordCount === 1;
-  // Sector 15 is not Sector 18.
-  if (length < SHORTEST_WITH_A_SLIP + Number(isAlone) || /\d/.test(term.spelling)) return [];
-  // "Cake" isn't a slip for "cafe". Beside other words, those weed out such a guess.
   const isReal = isKnown(term, isLast);
-  if (isReal && isAlone && length < SHORTEST_UNMISTAKABLE) return [];
+  // "Cake" isn't a slip for "cafe". Beside other words, those weed out such a guess.
+  const shortestAlone = isReal ? SHORTEST_UNMISTAKABLE : SHORTEST_WITH_A_SLIP + 1;
+  const isTooShort = length < (wordCount === 1 ? shortestAlone : SHORTEST_WITH_A_SLIP);
+  // Nor is Sector 15 a slip for Sector 18.
+  if (isTooShort || /\d/.test(term.spelling)) return { corrections: [], completions: [] };
 
-  const needsAGuess = !isReal && term.first === term.last;
-  const isUnfinished = needsAGuess && isLast && length >= SHORTEST_UNFINISHED_WITH_A_SLIP;
-  const others = term.lookalikes.filter(({ sound }) => sound !== term.sound);
-  const slips = others.map((known) =>
-    Math.min(
-      slipsTo(term.spelling, known.spelling, isUnfinished),
-      term.sound.length > SHORTEST_WITH_A_SLIP ? slipsTo(term.sound, known.sound, isUnfinished) : 2,
-    ),
-  );
-  const allowed = needsAGuess && length >= SHORTEST_WITH_TWO_SLIPS && !slips.includes(1) ? 2 : 1;
-  const nearest = others.filter((_, index) => (slips[index] ?? Infinity) <= allowed);
-  // Words run together, as in "burgerkign", are in no word list.
-  if (allowed === 2 && !nearest.length && wordCount <= 2) return respellingsOf(term.sound);
-  return nearest.map(({ sound }) => sound);
+  const corrections = soundsWithin(1, term);
+  if (isReal || term.first !== term.last) return { corrections, completions: [] };
+  if (length >= SHORTEST_WITH_TWO_SLIPS) {
+    if (!corrections.length) corrections.push(...soundsWithin(2, term));
+    // Words run together, as in "burgerkign", are in no word list.
+    if (!corrections.length) corrections.push(...respellingsOf(term.sound));
+  }
+  const mayBeUnfinished = isLast && length >= SHORTEST_UNFINISHED_WITH_A_SLIP;
+  return { corrections, completions: mayBeUnfinished ? soundsWithin(1, term, startsOf) : [] };
 }

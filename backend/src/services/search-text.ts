@@ -1,86 +1,109 @@
 import { type Term, type TextMatch } from '../queries/search-text';
-import { correctionsOf, slipsBetween } from './search-spelling';
+import { type Guesses, guessesFor, isWithin } from './search-spelling';
 
 const FILLERS = (
   'and around at best food for good in me near nearby nearest of place places restaurant ' +
-  'restaurants restro the to top with'
+  'restaurants restro the to top with da de di ka ke ki'
 ).split(' ');
 const SHORTEST_SOUND_PREFIX = 3;
 const LONGEST_LONE_FILLER = 5;
+const SHORTEST_COUNTED_PREFIX = 4;
+const USES_OF_A_COMMON_WORD = 700;
 
-/** The ways to find a term, as tsquery operands. See `search_terms_of` for the marks and weights. */
-type Reading = (term: Term) => string[];
-const WHOLE_NAME = 'A';
-const NAME = 'AB';
-const ANYWHERE = '';
-const NOTHING = '~';
+// These are the marks of `search_terms_of`, in the database.
+const WHOLE_NAME = '=';
+const NAME = ['+'];
+const ANYWHERE = ['+', ''];
+const SOUND = '~';
+const INITIALS = '^';
+const NOTHING = SOUND;
 
-function isFiller({ spelling }: Term, isLast: boolean): boolean {
+type GuessedTerm = Term & Guesses & { isLast: boolean };
+/** One way to find a term in one kind of phrase, as tsquery operands. */
+type Reading = (term: GuessedTerm, mark: string) => string[];
+
+const prefixIf = (isPrefix: boolean): string => (isPrefix ? ':*' : '');
+
+const spelt: Reading = ({ spelling }, mark) => [mark + spelling];
+const begun: Reading = ({ spelling, isLast }, mark) => [mark + spelling + prefixIf(isLast)];
+const abbreviated: Reading = ({ spelling }) =>
+  /^[^aeiou]{2,4}$/.test(spelling) ? [INITIALS + spelling] : [];
+const sounded: Reading = ({ sound }, mark) => [SOUND + mark + sound];
+const corrected: Reading = ({ corrections }, mark) =>
+  corrections.map((sound) => SOUND + mark + sound);
+const looselyBegun: Reading = ({ sound, isLast, completions }, mark) => [
+  SOUND + mark + sound + prefixIf(isLast && sound.length >= SHORTEST_SOUND_PREFIX),
+  ...completions.map((completion) => SOUND + mark + completion),
+];
+
+type Tier = [marks: string[], ...readings: Reading[]];
+const EXACT_TIERS: Tier[] = [
+  [NAME, spelt],
+  [NAME, begun],
+  [ANYWHERE, begun, abbreviated],
+];
+const NEAR_TIERS: Tier[] = [
+  [NAME, begun, sounded],
+  [NAME, begun, sounded, corrected],
+  [ANYWHERE, begun, abbreviated, sounded],
+  [ANYWHERE, begun, abbreviated, sounded, corrected],
+  [NAME, begun, looselyBegun, corrected],
+];
+const LOOSEST: Tier = [ANYWHERE, begun, abbreviated, looselyBegun, corrected];
+
+function isFiller(spelling: string, isLast: boolean): boolean {
   return (
-    FILLERS.some((filler) => filler === spelling) ||
-    (isLast && FILLERS.some((filler) => filler.startsWith(spelling))) ||
-    (spelling.startsWith('re') && slipsBetween(spelling, 'restaurant') <= 2)
+    FILLERS.some((filler) => (isLast ? filler.startsWith(spelling) : filler === spelling)) ||
+    (spelling.startsWith('re') && isWithin(2, spelling, 'restaurant'))
   );
 }
 
-const operand = (lexeme: string, flags: string): string => (flags ? `${lexeme}:${flags}` : lexeme);
+function isCommon({ spelling, sound, isLast, corrections, lookalikes }: GuessedTerm): boolean {
+  if (isLast && spelling.length < SHORTEST_COUNTED_PREFIX) return true;
+  const meant = lookalikes.filter(
+    (known) => known.sound.startsWith(sound) || corrections.includes(known.sound),
+  );
+  return meant.reduce((total, { uses }) => total + uses, 0) >= USES_OF_A_COMMON_WORD;
+}
 
 /** Turns what was typed into the tsqueries that find and rank restaurants. */
-export function textMatchOf(terms: Term[]): TextMatch {
-  if (!terms.length) return { required: NOTHING, ranks: [NOTHING] };
+export function textMatchOf(typed: Term[]): TextMatch {
+  const count = Math.max(0, ...typed.map(({ last }) => last));
+  if (!count) return { required: NOTHING, ranks: [NOTHING], isBroad: false };
+  const terms = typed.map((term) => ({
+    ...term,
+    isLast: term.last === count,
+    ...guessesFor(term, count),
+  }));
   const words = terms.filter(({ first, last }) => first === last);
-  const isLast = (term: Term): boolean => term.last === words.length;
   // Alone, "in" is on its way to "Indian".
   const needed = words.filter(
-    (word) =>
-      (words.length === 1 && word.spelling.length <= LONGEST_LONE_FILLER) ||
-      !isFiller(word, isLast(word)),
+    ({ spelling, isLast }) =>
+      (count === 1 && spelling.length <= LONGEST_LONE_FILLER) || !isFiller(spelling, isLast),
   );
-  const corrections = new Map(terms.map((term) => [term, correctionsOf(term, words.length)]));
-
-  const spelt =
-    (where: string): Reading =>
-    ({ spelling }) => [operand(spelling, where)];
-  const begun =
-    (where: string): Reading =>
-    (term) =>
-      spelt(isLast(term) ? `*${where}` : where)(term);
-  const sounded =
-    (where: string): Reading =>
-    (term) => {
-      const isPrefix = isLast(term) && term.sound.length >= SHORTEST_SOUND_PREFIX;
-      const mayBeInitials = term.first === term.last && /^[^aeiou]{2,4}$/.test(term.spelling);
-      return [
-        ...begun(where)(term),
-        operand(`~${term.sound}`, isPrefix ? `*${where}` : where),
-        ...(mayBeInitials && where === ANYWHERE ? [`^${term.spelling}`] : []),
-      ];
-    };
-  const corrected =
-    (where: string): Reading =>
-    (term) => [
-      ...sounded(where)(term),
-      ...(corrections.get(term) ?? []).map((sound) => operand(`~${sound}`, where)),
-    ];
 
   // A word is found by itself or joined to its neighbours: "mc donalds" finds McDonald's.
-  function findAll(wanted: Term[], reading: Reading): string {
-    const anyOf = ({ first: place }: Term): Set<string> =>
-      new Set(terms.filter(({ first, last }) => first <= place && place <= last).flatMap(reading));
-    return wanted.map((word) => `(${[...anyOf(word)].join('|')})`).join('&');
+  function findAll(wanted: Term[], [marks, ...readings]: Tier): string {
+    const waysToFind = ({ first: place }: Term): string[] =>
+      terms
+        .filter(({ first, last }) => first <= place && place <= last)
+        .flatMap((term) => readings.flatMap((read) => marks.flatMap((mark) => read(term, mark))));
+    return wanted.map((word) => `(${[...new Set(waysToFind(word))].join('|')})`).join('&');
   }
   const named = (wanted: Term[]): string =>
-    wanted.length ? operand(wanted.map(({ spelling }) => spelling).join(''), WHOLE_NAME) : '';
-
-  const ranks = [words, needed].flatMap((wanted) => [
+    WHOLE_NAME + wanted.map(({ spelling }) => spelling).join('');
+  const exactly = (wanted: Term[]): string[] => [
     named(wanted),
-    ...[spelt(NAME), begun(NAME), begun(ANYWHERE)].map((reading) => findAll(wanted, reading)),
-  ]);
-  for (const reading of [sounded(NAME), corrected(NAME), sounded(ANYWHERE)]) {
-    ranks.push(findAll(needed, reading));
-  }
-  return {
-    required: findAll(needed, corrected(ANYWHERE)),
-    ranks: [...new Set(ranks)].filter(Boolean),
-  };
+    ...EXACT_TIERS.map((tier) => findAll(wanted, tier)),
+  ];
+
+  // "Restaurants near me" means all of them, unless one is called just that.
+  if (!needed.length) return { ranks: [named(words)], isBroad: true };
+  const ranks = [
+    ...exactly(words),
+    ...exactly(needed),
+    ...NEAR_TIERS.map((tier) => findAll(needed, tier)),
+  ];
+  const required = `${findAll(needed, LOOSEST)}|${named(needed)}`;
+  return { required, ranks: [...new Set(ranks)], isBroad: needed.every(isCommon) };
 }

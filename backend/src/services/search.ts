@@ -17,7 +17,7 @@ import {
   type SortKey,
 } from '../queries/search';
 import { conditionsOf } from '../queries/search-filters';
-import { listTerms, matches, rankBy } from '../queries/search-text';
+import { listTerms, matches, rankBy, type TextMatch } from '../queries/search-text';
 import { RANKED, SORTED } from './search-orders';
 import { textMatchOf } from './search-text';
 
@@ -29,32 +29,52 @@ function usualSortOf(whereabouts: Whereabouts): 'distance' | 'rating' {
   return positionOf(whereabouts) ? 'distance' : 'rating';
 }
 
-async function searchOf({ db, clock }: Context, query: SearchQuery): Promise<Search> {
-  const { cityId, q, sort, distanceKm, limit } = query;
-  const now = clock.now();
-  const conditions = conditionsOf(query, now);
-  const search = { cityId, today: dayOf(now), conditions };
-  if (!q) return { ...search, reusesPlan: !conditions.length && !distanceKm && !limit };
+function narrowed(search: Search, text: string | undefined): Search {
+  return text ? { ...search, conditions: [...search.conditions, matches(text)] } : search;
+}
 
-  const { required, ranks } = textMatchOf(await listTerms(db, cityId, q));
-  if (required) conditions.push(matches(required));
-  return { ...search, rank: sort ? undefined : rankBy(ranks) };
+/** Ranking all that a common word matches is slow, and its best ranks soon fill a first page. */
+async function listRankByRank(
+  { ranks, required }: TextMatch,
+  limit: number,
+  listMatches: (text: string | undefined) => Promise<Result[]>,
+): Promise<Result[]> {
+  const found = new Map<string, Result>();
+  for (const [rank, text] of [...ranks, required].entries()) {
+    for (const result of await listMatches(text)) {
+      if (!found.has(result.id)) found.set(result.id, Object.assign(result, { rank }));
+    }
+    if (found.size >= limit) break;
+  }
+  return [...found.values()].slice(0, limit);
 }
 
 async function listResults(
-  ctx: Context,
+  { db, clock }: Context,
   query: SearchQuery,
   window: Window<SortKey>,
 ): Promise<Result[]> {
-  const { sort = usualSortOf(query), distanceKm: km } = query;
-  const search = await searchOf(ctx, query);
-  if (km || sort === 'distance') {
-    const centre = positionOf(query) ?? (await findCity(ctx.db, query.cityId));
-    if (!centre) return [];
-    if (km) search.area = { centre, km };
-    if (sort === 'distance') return listByDistance(ctx.db, search, centre, window);
+  const { cityId, q, sort = usualSortOf(query), distanceKm: km } = query;
+  const isMeasured = km || sort === 'distance';
+  const centre = isMeasured ? (positionOf(query) ?? (await findCity(db, cityId))) : undefined;
+  if (isMeasured && !centre) return [];
+  const list = (search: Search): Promise<Result[]> =>
+    centre && sort === 'distance'
+      ? listByDistance(db, search, centre, window)
+      : (sort === 'rating' ? listByRating : listByDiscount)(db, search, window);
+
+  const now = clock.now();
+  const conditions = conditionsOf(query, now);
+  const area = centre && km ? { centre, km } : undefined;
+  const search = { cityId, today: dayOf(now), conditions, area };
+  if (!q) return list({ ...search, reusesPlan: !conditions.length && !area && !query.limit });
+
+  const match = textMatchOf(await listTerms(db, cityId, q));
+  if (query.sort) return list(narrowed(search, match.required));
+  if (match.isBroad && !window.after) {
+    return listRankByRank(match, window.limit, (text) => list(narrowed(search, text)));
   }
-  return (sort === 'rating' ? listByRating : listByDiscount)(ctx.db, search, window);
+  return list({ ...narrowed(search, match.required), rank: rankBy(match.ranks) });
 }
 
 /** Changes the results in place, to save copying every card. */
