@@ -6,5 +6,8 @@ import './topics/booking-status';
 import './topics/city';
 import './topics/home';
 import './topics/my-bookings';
+import './topics/offers';
 import './topics/restaurant';
+import './topics/reviews';
+import './topics/search';
 import './topics/sign-in';

@@ -26,6 +26,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone keeps a covered screen's layout. Without one, lists measure 0 and lose their place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -9,6 +9,7 @@ import { forgetUnansweredWrites } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import { ServicesContext } from '@/services';
 import { useCityStore } from '@/store/city';
+import { forgetAllSearches } from '@/store/search';
 import { useSessionStore } from '@/store/session';
 
 import { serveSamples } from '../samples';
@@ -23,6 +24,7 @@ beforeEach(async () => {
   // The app is loaded once, so what it holds in memory is emptied by hand.
   queryClient.clear();
   forgetUnansweredWrites();
+  forgetAllSearches();
   useSessionStore.setState({ session: null });
   await AsyncStorage.clear();
   serveSamples();

@@ -10,6 +10,8 @@ export interface MapProps {
   pins: MapPin[];
   selectedId?: string;
   onSelect?: (id: string) => void;
+  /** The height of whatever floats over its bottom edge. Pins are framed above that. */
+  coveredBelow?: number;
 }
 
 export interface MapFrame extends Position {

@@ -13,7 +13,7 @@ const LANES = Array.from({ length: 16 }, (_, index) => index * 41 + (index % 3) 
 const ROADS = 'M-20 250C90 230 150 150 420 140M150 -20C170 120 260 240 250 420M-20 60L420 340';
 
 /** Pins in their true places relative to each other, over invented streets. It loads no tiles. */
-export function SketchMap({ pins, selectedId, onSelect }: MapProps): ReactNode {
+export function SketchMap({ pins, selectedId, onSelect, coveredBelow = 0 }: MapProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const frame = frameOf(pins);
@@ -35,33 +35,36 @@ export function SketchMap({ pins, selectedId, onSelect }: MapProps): ReactNode {
         <Path d={ROADS} stroke={colors.line} strokeWidth={12} fill="none" />
         <Path d={ROADS} stroke={colors.cautionWash} strokeWidth={9} fill="none" />
       </Svg>
-      {pins.map((pin) => {
-        const isSelected = pin.id === selectedId;
-        const place: ViewStyle = {
-          left: `${50 + (100 * (pin.lng - frame.lng)) / frame.lngSpan}%`,
-          top: `${50 - (100 * (pin.lat - frame.lat)) / frame.latSpan}%`,
-          zIndex: isSelected ? 1 : 0,
-        };
-        const head = (
-          <View style={[styles.head, isSelected && styles.selected]}>
-            <Icon name="restaurant" size={isSelected ? 'md' : 'sm'} color="page" />
-          </View>
-        );
-        return onSelect ? (
-          <Touchable
-            key={pin.id}
-            aria-label={pin.name}
-            onPress={() => onSelect(pin.id)}
-            style={[styles.pin, place]}
-          >
-            {head}
-          </Touchable>
-        ) : (
-          <View key={pin.id} style={[styles.pin, place]}>
-            {head}
-          </View>
-        );
-      })}
+      <View style={[StyleSheet.absoluteFill, { bottom: coveredBelow }]}>
+        {pins.map((pin) => {
+          const isSelected = pin.id === selectedId;
+          const place: ViewStyle = {
+            left: `${50 + (100 * (pin.lng - frame.lng)) / frame.lngSpan}%`,
+            top: `${50 - (100 * (pin.lat - frame.lat)) / frame.latSpan}%`,
+            zIndex: isSelected ? 1 : 0,
+          };
+          const head = (
+            <View style={[styles.head, isSelected && styles.selected]}>
+              {(isSelected || !onSelect) && <Icon name="restaurant" color="page" />}
+            </View>
+          );
+          return onSelect ? (
+            <Touchable
+              key={pin.id}
+              aria-label={pin.name}
+              aria-current={isSelected}
+              onPress={() => onSelect(pin.id)}
+              style={[styles.pin, place]}
+            >
+              {head}
+            </Touchable>
+          ) : (
+            <View key={pin.id} style={[styles.pin, place]}>
+              {head}
+            </View>
+          );
+        })}
+      </View>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { sizes, space, themedStyles } from '@/theme';
 
 const TABS = [
   { route: 'index', label: 'common.tabs.home', icon: 'restaurant' },
+  { route: 'search', label: 'search.tab', icon: 'search' },
   { route: 'bookings', label: 'common.tabs.bookings', icon: 'calendar' },
   { route: 'profile', label: 'common.tabs.profile', icon: 'person' },
 ] as const;

@@ -1,9 +1,13 @@
 export { booking } from './booking';
 export { city } from './city';
 export { common } from './common';
+export { festival } from './festival';
 export { home } from './home';
 export { partner } from './partner';
 export { profile } from './profile';
 export { restaurant } from './restaurant';
+export { review } from './review';
+export { search } from './search';
 export { signIn } from './sign-in';
 export { unsaved } from './unsaved';
+export { offer } from './offer';

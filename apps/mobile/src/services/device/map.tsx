@@ -11,7 +11,7 @@ export function hasDeviceMap(): boolean {
   return Platform.OS === 'ios' || Boolean(process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY);
 }
 
-export function DeviceMap({ pins, selectedId, onSelect }: MapProps): ReactNode {
+export function DeviceMap({ pins, selectedId, onSelect, coveredBelow = 0 }: MapProps): ReactNode {
   const colors = useColors();
   const { lat, lng, latSpan, lngSpan } = frameOf(pins);
   return (
@@ -25,6 +25,7 @@ export function DeviceMap({ pins, selectedId, onSelect }: MapProps): ReactNode {
         latitudeDelta: latSpan,
         longitudeDelta: lngSpan,
       }}
+      mapPadding={{ top: 0, right: 0, bottom: coveredBelow, left: 0 }}
       pointerEvents={onSelect ? 'auto' : 'none'}
       liteMode={!onSelect}
       toolbarEnabled={false}
@@ -35,6 +36,7 @@ export function DeviceMap({ pins, selectedId, onSelect }: MapProps): ReactNode {
           key={`${pin.id},${pin.id === selectedId}`}
           coordinate={{ latitude: pin.lat, longitude: pin.lng }}
           accessibilityLabel={pin.name}
+          zIndex={pin.id === selectedId ? 1 : 0}
           pinColor={pin.id === selectedId ? colors.good : colors.action}
           onPress={() => onSelect?.(pin.id)}
         />

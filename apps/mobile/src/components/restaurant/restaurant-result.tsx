@@ -1,0 +1,78 @@
+import { formatDistance, formatRupees } from '@aaiye/rules/format';
+import { type RestaurantCard } from '@aaiye/schemas/restaurant';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { offerHeadline } from '@/components/offer/offer-headline';
+import { Icon } from '@/components/ui/icon';
+import { Bone, Skeleton } from '@/components/ui/skeleton';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { dotted } from '@/lib/text';
+import { sizes } from '@/theme';
+
+import { RatingBadge } from './rating-badge';
+import { RestaurantPhoto } from './restaurant-photo';
+
+interface Props {
+  restaurant: RestaurantCard;
+  onPress: () => void;
+}
+
+/** A restaurant in a long list, dense enough that several fit above the keyboard. */
+export function RestaurantResult({ restaurant, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { name, cuisines, locality, distanceM, costForTwo, offer } = restaurant;
+  const lines = [
+    dotted(
+      costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
+      cuisines.join(', '),
+    ),
+    dotted(distanceM !== undefined && formatDistance(distanceM), locality),
+  ];
+  return (
+    <Touchable role="link" onPress={onPress}>
+      <Row gap="md" align="flex-start">
+        <RestaurantPhoto restaurant={restaurant} size="thumb" />
+        <Column grow gap="xxs">
+          <Row gap="sm" align="flex-start">
+            <Text type="lead" numberOfLines={2} grow>
+              {name}
+            </Text>
+            <RatingBadge restaurant={restaurant} />
+          </Row>
+          {lines.filter(Boolean).map((line, index) => (
+            <Text key={index} type="small" color="inkSoft" numberOfLines={1}>
+              {line}
+            </Text>
+          ))}
+          {offer && (
+            <Row gap="xs">
+              <Icon name="pricetag" size="sm" color="good" />
+              <Text type="smallStrong" color="good">
+                {offerHeadline(offer)}
+              </Text>
+            </Row>
+          )}
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
+
+export function RestaurantResultsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {Array.from({ length: 6 }, (_, row) => (
+        <Row key={row} gap="md">
+          <Bone width={sizes.thumb} height={sizes.thumb} />
+          <Column grow gap="sm">
+            <Bone width="60%" />
+            <Bone width="85%" />
+          </Column>
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,58 @@
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRestaurants } from '@/api/search';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { useServices } from '@/services';
+import { useSearchQuery, useSearchStore } from '@/store/search';
+import { space } from '@/theme';
+
+import { CentreNote } from './centre-note';
+import { FilterBar } from './filter-bar';
+import { ResultList } from './result-list';
+import { ResultMap } from './result-map';
+import { SearchField } from './search-field';
+
+export function SearchPage(): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { MapView } = useServices();
+  const isOnMap = useSearchStore((search) => search.isOnMap);
+  const query = useSearchQuery();
+  const results = useRestaurants(query);
+  const first = results.data?.pages[0]?.items[0];
+
+  return (
+    <>
+      <Column gap="sm" pad="lg" style={{ paddingTop: top + space.md, paddingBottom: space.sm }}>
+        <Row gap="sm">
+          <SearchField isBusy={results.isPlaceholderData} />
+          {MapView && (
+            <IconButton
+              icon={isOnMap ? 'list' : 'map-outline'}
+              label={t(isOnMap ? 'search.showList' : 'search.showMap')}
+              onPress={() => useSearchStore.setState({ isOnMap: !isOnMap })}
+            />
+          )}
+        </Row>
+        <FilterBar query={query} />
+      </Column>
+      {/* With nothing to pin, the list tells why: loading, failed or empty. */}
+      {isOnMap && MapView && first ? (
+        <>
+          <Column style={styles.note}>
+            <CentreNote />
+          </Column>
+          <ResultMap key={first.id} MapView={MapView} results={results} />
+        </>
+      ) : (
+        <ResultList query={query} results={results} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: space.lg } });
