@@ -76,6 +76,16 @@ test('an exact spelling outranks a nearer lookalike', async () => {
   expect(await namesFor('bhavan', { cityId })).toEqual(['Gulab Bhavan', 'Gulab Bhawan']);
 });
 
+test.each([
+  ['adhra', 'Andhra', 'Madras'],
+  ['koreean', 'Korean', 'Coriander'],
+])('%s means the cuisine %s, not a place called %s', async (q, cuisine, name) => {
+  const cityId = (await world.addCity()).id;
+  await world.addRestaurant({ cityId, name });
+  await world.addRestaurant({ cityId, name: 'Meant', cuisines: [cuisine], lat: 19.2 });
+  expect((await namesFor(q, { cityId }))[0]).toBe('Meant');
+});
+
 test('a short real word and a number are not taken for slips', async () => {
   expect(await namesFor('cake')).toEqual(['Cake Walk']);
   expect(await namesFor('sector 18')).toEqual(['Red Lantern Terrace']);

@@ -5,6 +5,7 @@ import { type Term } from '../queries/search-text';
 // In letters. The shorter a word, the more other words lie one slip from it.
 const SHORTEST_WITH_A_SLIP = 3;
 const SHORTEST_UNFINISHED_WITH_A_SLIP = 5;
+const SHORTEST_SOUND_WITH_A_SLIP = 5;
 const SHORTEST_UNMISTAKABLE = 6;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 
@@ -28,16 +29,19 @@ const wholeOf: Parts = (known) => [known];
 const startsOf: Parts = (known, { length }) =>
   known.length > length ? [known.slice(0, length), known.slice(0, length + 1)] : [];
 
+/** Slips in the spelling if there are any, as slips in the sound reach much further. */
 function soundsWithin(slips: number, term: Term, partsOf: Parts = wholeOf): string[] {
-  const isNear = (typed: string, known: string): boolean =>
-    partsOf(known, typed).some((part) => isWithin(slips, typed, part));
-  return term.lookalikes
-    .filter(
-      ({ spelling, sound }) =>
-        isNear(term.spelling, spelling) ||
-        (term.sound.length > SHORTEST_WITH_A_SLIP && isNear(term.sound, sound)),
-    )
-    .map(({ sound }) => sound);
+  const nearIn = (form: 'spelling' | 'sound'): string[] =>
+    term.lookalikes
+      .filter((known) =>
+        partsOf(known[form], term[form]).some((part) => isWithin(slips, term[form], part)),
+      )
+      .map(({ sound }) => sound)
+      .filter((sound) => sound !== term.sound);
+  const bySpelling = nearIn('spelling');
+  return bySpelling.length || term.sound.length < SHORTEST_SOUND_WITH_A_SLIP
+    ? bySpelling
+    : nearIn('sound');
 }
 
 function isKnown({ spelling, sound, lookalikes }: Term, isLast: boolean): boolean {

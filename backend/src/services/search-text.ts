@@ -66,6 +66,13 @@ function isCommon({ spelling, sound, isLast, corrections, lookalikes }: GuessedT
   return meant.reduce((total, { uses }) => total + uses, 0) >= USES_OF_A_COMMON_WORD;
 }
 
+function isMisspelt({ spelling, sound, corrections, lookalikes }: GuessedTerm): boolean {
+  return (
+    !lookalikes.some((known) => known.spelling.startsWith(spelling)) &&
+    lookalikes.some((known) => known.sound === sound || corrections.includes(known.sound))
+  );
+}
+
 /** Turns what was typed into the tsqueries that find and rank restaurants. */
 export function textMatchOf(typed: Term[]): TextMatch {
   const count = Math.max(0, ...typed.map(({ last }) => last));
@@ -97,11 +104,18 @@ export function textMatchOf(typed: Term[]): TextMatch {
     ...EXACT_TIERS.map((tier) => findAll(wanted, tier)),
   ];
 
-  // "Restaurants near me" means all of them, unless one is called just that.
-  if (!needed.length) return { ranks: [named(words)], isBroad: true };
+  // "Restaurants near me" means all of them, after any that has those words in its name.
+  if (!needed.length) {
+    return {
+      ranks: [named(words), findAll(words, [NAME, begun, sounded, corrected])],
+      isBroad: true,
+    };
+  }
   const ranks = [
-    ...exactly(words),
-    ...exactly(needed),
+    // Hardly anything has a lone misspelt word as typed, so one rank does for all that have.
+    ...(count === 1 && words.every(isMisspelt)
+      ? exactly(words).slice(-1)
+      : [...exactly(words), ...exactly(needed)]),
     ...NEAR_TIERS.map((tier) => findAll(needed, tier)),
   ];
   const required = `${findAll(needed, LOOSEST)}|${named(needed)}`;
