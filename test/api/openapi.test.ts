@@ -5,6 +5,8 @@ import { z } from 'zod';
 
 import { FRIDAY, FRIDAY_NIGHTS } from '../support/bookings';
 import { ok } from '../support/client';
+import { offerAt, SPRING_FEAST } from '../support/offers';
+import { complete, pastDiner, writeReview } from '../support/reviews';
 import { useWorld } from '../support/use-world';
 
 const world = await useWorld();
@@ -85,6 +87,15 @@ test('a real answer from every JSON route has exactly its described shape', asyn
     phone: world.admin.user.phone,
     restaurantIds: [restaurant.id],
   });
+
+  const festival = await check('post /admin/festivals', SPRING_FEAST);
+  await check('patch /admin/festivals/:id', { name: 'Holi Feast' }, festival);
+  const offer = await check('post /admin/offers', offerAt(restaurant));
+  await check('patch /admin/offers/:id', { festivalId: festival.id }, offer);
+  await check('get /festivals/:id', undefined, festival);
+  await check('get /festivals/:id/deals', { cityId: city.id }, festival);
+  await check('get /restaurants/:id/offers', undefined, restaurant);
+
   await check('get /restaurants', place);
   await check('patch /admin/restaurants/:id', { cuisines: ['Goan'] }, restaurant);
   await check('get /cuisines', place);
@@ -94,7 +105,12 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   await check('get /restaurants/:id/next-slots', { partySize: 2 }, restaurant);
 
   const day = { restaurantId: restaurant.id, date: FRIDAY };
-  const booking = await check('post /bookings', { ...day, slot: '20:00', partySize: 2 });
+  const booking = await check('post /bookings', {
+    ...day,
+    slot: '20:00',
+    partySize: 2,
+    offerId: offer.id,
+  });
   await check('get /bookings');
   await check('get /bookings/:id', undefined, booking);
 
@@ -106,6 +122,21 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   await check('post /partner/restaurants/:id/schedule/preview', shut, restaurant);
   await check('put /partner/restaurants/:id/schedule', shut, restaurant);
   await check('post /bookings/:id/cancel', undefined, booking);
+
+  const visited = await world.addRestaurant();
+  const table = { restaurantId: visited.id, date: FRIDAY, slot: '20:00', partySize: 2 };
+  await complete(world, await check('post /bookings', table));
+  const words = { stars: 5, text: 'A lovely evening.' };
+  const review = await check('post /restaurants/:id/reviews', words, visited);
+  await check('patch /reviews/:id', { stars: 4 }, review);
+  await check('get /restaurants/:id/reviews', undefined, visited);
+  await check('get /restaurants/:id/reviews/summary', undefined, visited);
+  await check('get /restaurants/:id/reviews/mine', undefined, visited);
+  await check('delete /reviews/:id', undefined, review);
+  const reported = await ok(writeReview(await pastDiner(world, visited), visited));
+  await check('post /reviews/:id/reports', { reason: 'spam' }, reported);
+  await check('get /admin/reviews');
+  await check('post /admin/reviews/:id/decision', { decision: 'hide' }, reported);
 
   await check('patch /me', { cityId: city.id });
   await check('get /me');

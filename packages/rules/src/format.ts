@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { type Day, type Time } from './time';
+import { addDays, type Day, type Time } from './time';
 
 /** Indian digit grouping: 1,00,000. */
 export function formatCount(count: number): string {
@@ -28,6 +28,12 @@ export function formatTime(time: Time): string {
 /** "Fri, 12 Mar", or any other date-fns pattern. The device's zone plays no part. */
 export function formatDay(day: Day, pattern: string = 'EEE, d MMM'): string {
   return format(parseISO(day), pattern);
+}
+
+const A_SUNDAY = '2023-01-01';
+
+export function formatWeekday(weekday: number, pattern: 'EEE' | 'EEEE' = 'EEEE'): string {
+  return formatDay(addDays(A_SUNDAY, weekday), pattern);
 }
 
 export function formatDistance(metres: number): string {

@@ -40,6 +40,9 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+/** The weekdays in the order that people list them. */
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
 /** 0 is Sunday. */
 export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay();

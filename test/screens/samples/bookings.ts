@@ -16,6 +16,8 @@ export const aBooking = ({ date = TODAY, slot = '20:00', ...fields } = {}) => ({
   slot,
   startsAt: at(slot, date),
   partySize: 2,
+  offerId: null,
+  offer: null,
   note: null,
   status: 'pending',
   statusChangedAt: NOW,

@@ -30,6 +30,7 @@ export const aRestaurant = (fields) => ({
   ratingCount: 0,
   trendingScore: 0,
   takesBookings: true,
+  offers: [],
   ...fields,
 });
 

@@ -14,9 +14,9 @@ import { type DemoRestaurant } from './restaurants';
 type Deal = Pick<NewOffer, 'type' | 'description'>;
 
 const DEALS: Deal[] = [
-  { type: 'percentBill', description: 'Festival prices on everything you order' },
-  { type: 'percentBill', description: 'The biggest discount of our year, for the whole table' },
-  { type: 'percentFood', description: "On every dish, the chef's festival specials too" },
+  { type: 'percentBill', description: 'Festival prices on the whole menu' },
+  { type: 'percentBill', description: 'Our biggest discount of the year' },
+  { type: 'percentFood', description: 'On every dish, festival specials too' },
 ];
 
 const SPECIALITIES: Partial<Record<Kitchen, Deal>> = {

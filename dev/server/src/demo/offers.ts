@@ -35,7 +35,7 @@ const ON_THE_HOUSE: Record<Kitchen, string> = {
 // The test staff's restaurants have offers to choose from on every day of the week.
 const NOT_LEFT_TO_CHANCE: Record<string, Deal[]> = {
   [FLAGSHIP_NAME]: [
-    ['percentBill', 15, 'On everything you order, at lunch and dinner'],
+    ['percentBill', 15, 'On everything you order'],
     ['percentDrinks', 30, 'On cocktails, coolers and lassis'],
     ['freeDish', null, 'Gulab jamun with rabri for the table'],
   ],

@@ -11,7 +11,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useNeedsSignIn } from '@/api/account';
 import { useBookTable } from '@/api/bookings';
+import { useOffers } from '@/api/offers';
 import { useSlots } from '@/api/slots';
+import { offerHeadline } from '@/components/offer/offer-headline';
+import { OfferPicker } from '@/components/offer/offer-picker';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -55,9 +58,9 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
       ...preset,
     },
   });
-  const [date, slot, partySize, note] = useWatch({
+  const [date, slot, partySize, offerId, note] = useWatch({
     control,
-    name: ['date', 'slot', 'partySize', 'note'],
+    name: ['date', 'slot', 'partySize', 'offerId', 'note'],
   });
   const slots = useSlots(restaurant.id, date);
   // After a request that got no answer, the missing seats may be the diner's own.
@@ -65,6 +68,10 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
   const chosen = slots.data?.find(
     (each) => each.slot === slot && (each.seatsLeft >= partySize || isUnanswered),
   );
+  const offers = useOffers(restaurant.id, date);
+  const offer = offers.data?.find(({ id }) => id === offerId);
+  // The choice stays in the form, so that it comes back with a date on which the offer runs.
+  const isOfferDropped = Boolean(offerId && offers.data && !offer);
 
   const choose = (values: Partial<BookingRequest>): void => {
     if (book.isPending) return;
@@ -72,9 +79,13 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
     setValues(values);
   };
   const submit = handleSubmit((request) =>
-    book.mutate(request, { onSuccess: ({ id }) => router.replace(`/booking/${id}`) }),
+    book.mutate(isOfferDropped ? { ...request, offerId: null } : request, {
+      onSuccess: ({ id }) => router.replace(`/booking/${id}`),
+      onError: ({ code }) => code === 'offer_unavailable' && offers.refetch(),
+    }),
   );
   const guests = t('common.guests', { count: partySize });
+  const table = chosen ? dotted(sittingLabel(chosen, now), guests) : t('booking.form.chooseTime');
 
   return (
     <>
@@ -112,6 +123,7 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
             )
           }
         </QueryView>
+        <OfferPicker offers={offers} value={offerId} onChange={(id) => choose({ offerId: id })} />
         <FormTextField
           control={control}
           name="note"
@@ -132,11 +144,20 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
         ) : (
           <ErrorNotice error={book.error} />
         )}
+        {isOfferDropped && !book.error && (
+          <Notice
+            tone="caution"
+            icon="pricetag"
+            title={t('offer.choice.dropped')}
+            message={t('offer.choice.droppedHint')}
+          />
+        )}
         <Text type="strong" color={chosen ? 'ink' : 'inkSoft'} centered aria-live="polite">
-          {chosen ? dotted(sittingLabel(chosen, now), guests) : t('booking.form.chooseTime')}
+          {dotted(table, offer && offerHeadline(offer))}
         </Text>
         <Button
           label={t(needsSignIn ? 'booking.form.signInFirst' : 'booking.form.submit')}
+          needsNetwork
           disabled={!chosen}
           busy={book.isPending}
           onPress={needsSignIn ? () => router.push('/sign-in') : submit}

@@ -5,7 +5,9 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { KeptOffer } from '@/components/offer/kept-offer';
 import { RestaurantRow } from '@/components/restaurant/restaurant-row';
+import { OwnReview } from '@/components/review/own-review';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
@@ -25,7 +27,7 @@ import { StatusMeaning } from './status-meaning';
 export function BookingPage({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { status, restaurant, restaurantId, date, partySize, note } = booking;
+  const { status, restaurant, restaurantId, date, partySize, offer, note } = booking;
 
   return (
     <>
@@ -40,6 +42,7 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
           <StatusMeaning centered booking={booking} />
         </Column>
         <Column gap="md">
+          {status === 'completed' && <OwnReview restaurantId={restaurantId} />}
           <Card>
             <ListRow
               icon="calendar-outline"
@@ -48,6 +51,12 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
             />
             <Divider />
             <ListRow icon="people-outline" title={t('common.guests', { count: partySize })} />
+            {offer && (
+              <>
+                <Divider />
+                <KeptOffer offer={offer} reader="diner" />
+              </>
+            )}
             {note && (
               <>
                 <Divider />

@@ -1,5 +1,5 @@
 import { partySize } from '@aaiye/schemas/booking';
-import { day, queryNumber, time } from '@aaiye/schemas/fields';
+import { day, id, queryNumber, time } from '@aaiye/schemas/fields';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import { BookingForm } from '@/components/booking/booking-form';
 import { QueryScreen } from '@/components/ui/query-screen';
 
 const presetParams = z
-  .object({ date: day, slot: time, partySize: queryNumber(partySize) })
+  .object({ date: day, slot: time, partySize: queryNumber(partySize), offerId: id })
   .partial();
 
 export default function BookRoute(): ReactNode {

@@ -7,6 +7,7 @@ import { t } from 'i18next';
 import { type ReactNode } from 'react';
 
 import { StatusBadge } from '@/components/booking/status-badge';
+import { KeptOffer } from '@/components/offer/kept-offer';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -27,7 +28,7 @@ function whatComesNext(booking: PartnerBooking, now: Date): string | undefined {
 }
 
 export function GuestCard({ booking }: { booking: PartnerBooking }): ReactNode {
-  const { guest, partySize, note, status } = booking;
+  const { guest, partySize, offer, note, status } = booking;
   const next = whatComesNext(booking, useNow());
 
   return (
@@ -47,6 +48,7 @@ export function GuestCard({ booking }: { booking: PartnerBooking }): ReactNode {
             onPress={() => openURL(`tel:${guest.phone}`)}
           />
         </Row>
+        {offer && <KeptOffer offer={offer} reader="staff" />}
         {Boolean(note) && (
           <Row gap="sm" align="flex-start">
             <Icon name="chatbubble-ellipses-outline" color="inkSoft" />

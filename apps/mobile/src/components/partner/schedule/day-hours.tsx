@@ -1,5 +1,4 @@
-import { formatDay } from '@aaiye/rules/format';
-import { addDays } from '@aaiye/rules/time';
+import { formatWeekday } from '@aaiye/rules/format';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,8 +16,6 @@ import { finishedSpans, type TypedSpan } from './draft';
 import { SpanFields } from './span-fields';
 
 const MAX_SPANS_A_DAY = 6;
-const A_SUNDAY = '2023-01-01';
-const nameOf = (weekday: number): string => formatDay(addDays(A_SUNDAY, weekday), 'EEEE');
 
 interface Props {
   weekday: number;
@@ -41,7 +38,7 @@ export function DayHours(props: Props): ReactNode {
     <Column>
       <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.summary}>
         <Text type="strong" grow>
-          {nameOf(weekday)}
+          {formatWeekday(weekday)}
         </Text>
         <Text color={!isFinished && showsErrors ? 'bad' : 'inkSoft'} style={styles.hours}>
           {isFinished ? hoursLabel(finished, weekday) : t('partner.hours.unfinished')}
@@ -49,12 +46,12 @@ export function DayHours(props: Props): ReactNode {
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" />
       </Touchable>
       {isExpanded && (
-        <Column gap="md" role="group" aria-label={nameOf(weekday)} style={styles.fields}>
+        <Column gap="md" role="group" aria-label={formatWeekday(weekday)} style={styles.fields}>
           {spans.map((span, index) => (
             <SpanFields
               key={index}
               span={span}
-              nextDayName={nameOf(weekday + 1)}
+              nextDayName={formatWeekday(weekday + 1)}
               showsErrors={showsErrors}
               onChange={(changed) =>
                 onChange(spans.map((each) => (each === span ? changed : each)))

@@ -1,11 +1,10 @@
+import { MONDAY_FIRST } from '@aaiye/rules/time';
 import { type ReactNode } from 'react';
 
 import { Column } from '@/components/ui/stack';
 
 import { DayHours } from './day-hours';
 import { type Draft } from './draft';
-
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 interface Props {
   week: Draft['week'];

@@ -1,0 +1,15 @@
+export const festival = {
+  title: 'Festival',
+  dates: '{{first}} to {{last}}',
+  stage: { coming: 'Coming soon', running: 'On now', lastDay: 'Last day', ended: 'Ended' },
+  coming: 'The deals begin on {{day}}',
+  comingHint: 'They count for tables on the days of the festival.',
+  deals: 'Deals in {{city}}',
+  dealsHint: 'Largest first',
+  book: 'Book',
+  bookAt: 'Book {{name}} with {{offer}}',
+  noDeals: 'No deals in {{city}} right now',
+  noDealsHint: 'Many restaurants have offers all year.',
+  ended: 'This festival has ended',
+  seeRestaurants: 'See restaurants',
+};
