@@ -78,6 +78,7 @@ test('an exact spelling outranks a nearer lookalike', async () => {
 
 test.each([
   ['adhra', 'Andhra', 'Madras'],
+  ['anddhra', 'Andhra', 'Chandra'],
   ['koreean', 'Korean', 'Coriander'],
 ])('%s means the cuisine %s, not a place called %s', async (q, cuisine, name) => {
   const cityId = (await world.addCity()).id;

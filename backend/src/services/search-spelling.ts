@@ -36,8 +36,7 @@ function soundsWithin(slips: number, term: Term, partsOf: Parts = wholeOf): stri
       .filter((known) =>
         partsOf(known[form], term[form]).some((part) => isWithin(slips, term[form], part)),
       )
-      .map(({ sound }) => sound)
-      .filter((sound) => sound !== term.sound);
+      .map(({ sound }) => sound);
   const bySpelling = nearIn('spelling');
   return bySpelling.length || term.sound.length < SHORTEST_SOUND_WITH_A_SLIP
     ? bySpelling
