@@ -1,7 +1,9 @@
 import { type Logger } from 'pino';
 
+import { type PaymentGateway } from '../gateways/payment';
 import { type PushSender } from '../gateways/push';
 import { type SmsSender } from '../gateways/sms';
+import { type SubscriptionStore } from '../gateways/store';
 import { type Clock } from './clock';
 import { type Db } from './database';
 import { type Limits } from './limits';
@@ -9,6 +11,10 @@ import { type Limits } from './limits';
 export interface Gateways {
   sms: SmsSender;
   push: PushSender;
+  /** Payments are off without one. */
+  payments?: PaymentGateway;
+  /** The membership isn't sold without one. */
+  store?: SubscriptionStore;
 }
 
 /** Everything that an entry point hands in. Services take it as their first argument. */

@@ -2,14 +2,18 @@ import { MINUTE_MS } from '@aaiye/rules/time';
 
 import { completeFinishedVisits, confirmUnansweredBookings } from '../services/booking-status';
 import { forgetLapsedRecords } from '../services/housekeeping';
+import { followUpPayments } from '../services/payments/follow-up';
 import { deliverPushes } from '../services/push-delivery';
 import { refreshTrending } from '../services/trending';
+import { expireLapsedCredit } from '../services/wallet';
 import { type Job } from './runner';
 
 /** Delivery comes last, so that one pass also sends what the jobs before it have queued. */
 export const JOBS: Job[] = [
   { name: 'auto-confirm', everyMs: 5000, sweep: confirmUnansweredBookings },
   { name: 'auto-complete', everyMs: MINUTE_MS, sweep: completeFinishedVisits },
+  { name: 'payments', everyMs: 2000, sweep: followUpPayments },
+  { name: 'credit-expiry', everyMs: MINUTE_MS, sweep: expireLapsedCredit },
   { name: 'trending', everyMs: 15 * MINUTE_MS, sweep: refreshTrending },
   { name: 'housekeeping', everyMs: 10 * MINUTE_MS, sweep: forgetLapsedRecords },
   { name: 'pushes', everyMs: 500, sweep: deliverPushes },

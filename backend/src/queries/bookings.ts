@@ -107,3 +107,13 @@ export function advanceOverdueBookings(
   ))`;
   return db.rows(statusUpdate(to, now, overdue));
 }
+
+export function completeSeatedBookings(
+  db: Db,
+  userId: string,
+  restaurantId: string,
+  now: Date,
+): Promise<Booking[]> {
+  const seated = sql`user_id = ${userId} and restaurant_id = ${restaurantId} and status = 'seated'`;
+  return db.rows(statusUpdate('completed', now, seated));
+}

@@ -14,7 +14,12 @@ import { type Caller, requireStaffOf } from '../core/caller';
 import { type Context } from '../core/context';
 import { type Db } from '../core/database';
 import { conflict, found, ownedBy, type Refusal } from '../core/errors';
-import { advanceOverdueBookings, lockBooking, setBookingStatus } from '../queries/bookings';
+import {
+  advanceOverdueBookings,
+  completeSeatedBookings,
+  lockBooking,
+  setBookingStatus,
+} from '../queries/bookings';
 import { getPartnerBooking } from '../queries/partner-bookings';
 import { announceBookings } from './booking-pushes';
 
@@ -67,6 +72,16 @@ export function markBooking(
     await move(tx, bookingId, status, now);
     return getPartnerBooking(tx, bookingId);
   });
+}
+
+/** Paying the bill ends a visit. */
+export async function completeSeatedVisit(
+  tx: Db,
+  userId: string,
+  restaurantId: string,
+  now: Date,
+): Promise<void> {
+  await announceBookings(tx, await completeSeatedBookings(tx, userId, restaurantId, now));
 }
 
 function advanceAfter(

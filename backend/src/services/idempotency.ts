@@ -12,6 +12,19 @@ export interface Attempt {
   request: unknown;
 }
 
+const hashOf = (request: unknown): Buffer => sha256(JSON.stringify(request));
+
+/** What an earlier attempt with this key was answered, if there was one. */
+export async function firstAnswerTo<Answer>(
+  ctx: Context,
+  { userId, key, request }: Attempt,
+): Promise<Answer | undefined> {
+  const first = key && (await findAnswer(ctx.db, userId, key));
+  if (!first) return undefined;
+  if (first.requestHash.equals(hashOf(request))) return first.answer as Answer;
+  throw conflict('idempotency_key_reused', 'That Idempotency-Key was used for another request');
+}
+
 /**
  * Runs `work` in a transaction, at most once for a key, and gives a repeat the first answer.
  * The key is saved with the work, so a repeat fails on it at the latest, and only then is
@@ -23,7 +36,7 @@ export async function onceFor<Answer>(
   work: (tx: Db) => Promise<Answer>,
 ): Promise<Answer> {
   if (key === undefined) return ctx.db.transaction(work);
-  const requestHash = sha256(JSON.stringify(request));
+  const requestHash = hashOf(request);
   try {
     return await ctx.db.transaction(async (tx) => {
       const answer = await work(tx);
@@ -31,9 +44,8 @@ export async function onceFor<Answer>(
       return answer;
     });
   } catch (error) {
-    const first = await findAnswer(ctx.db, userId, key);
+    const first = await firstAnswerTo<Answer>(ctx, { userId, key, request });
     if (!first) throw error;
-    if (first.requestHash.equals(requestHash)) return first.answer as Answer;
-    throw conflict('idempotency_key_reused', 'That Idempotency-Key was used for another request');
+    return first;
   }
 }

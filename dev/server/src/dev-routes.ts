@@ -1,9 +1,11 @@
 import { validate } from '@aaiye/backend/api/validate';
+import { type Context } from '@aaiye/backend/core/context';
 import { type JobRunner } from '@aaiye/backend/jobs/runner';
 import { instant, queryNumber } from '@aaiye/schemas/fields';
 import express, { Router } from 'express';
 import { z } from 'zod';
 
+import { gatewayRoutes } from './gateway-routes';
 import { type StandIns } from './stand-ins';
 
 const messagesQuery = z.object({
@@ -15,9 +17,14 @@ const messagesQuery = z.object({
   afterId: queryNumber(z.number()).default(0),
 });
 
-export function devRoutes({ clock, inbox }: StandIns, jobs: JobRunner): Router {
+export function devRoutes(
+  ctx: Context,
+  { clock, inbox, gateway }: StandIns,
+  jobs: JobRunner,
+): Router {
   return Router()
     .use(express.json())
+    .use('/gateway', gatewayRoutes(ctx, gateway))
     .get('/messages', (req, res) => {
       const { to, afterId } = validate(messagesQuery, req.query, 'query');
       res.json({ items: inbox.list(to).filter(({ id }) => id > afterId) });

@@ -69,7 +69,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const jobs = startJobs(ctx, JOBS);
   const app = express()
     .use(cors({ origin: LOCAL_PAGES, exposedHeaders: SERVER_TIME_HEADER, maxAge: 600 }))
-    .use('/dev', devRoutes(standIns, jobs), workbench(), errorHandler(log));
+    .use('/dev', devRoutes(ctx, standIns, jobs), workbench(), errorHandler(log));
   if (options.pages) app.use(options.pages);
   const listener = await listen(app.use(createApp(ctx)), host, port);
 

@@ -1,7 +1,9 @@
 import { type ComponentType, createContext, use } from 'react';
 
 import { type MapProps } from './map';
+import { type PaymentCollector } from './payment-collector';
 import { type PushService } from './push';
+import { type SubscriptionService } from './subscriptions';
 import { type TokenStore } from './token-store';
 
 export interface Services {
@@ -9,6 +11,10 @@ export interface Services {
   serverUrl: string;
   tokenStore: TokenStore;
   push: PushService;
+  /** Without one, the app doesn't offer to take payment. */
+  paymentCollector?: PaymentCollector;
+  /** Without one, the app doesn't offer the membership for sale. */
+  subscriptions?: SubscriptionService;
   /** Null where no map can be drawn. Screens then show the address alone. */
   MapView: ComponentType<MapProps> | null;
 }

@@ -2,6 +2,7 @@ import { type Route } from '../route';
 import { adminCityRoutes } from './admin/cities';
 import { adminFestivalRoutes } from './admin/festivals';
 import { adminOfferRoutes } from './admin/offers';
+import { adminRefundRoutes } from './admin/refunds';
 import { adminRestaurantRoutes } from './admin/restaurants';
 import { adminReviewRoutes } from './admin/reviews';
 import { adminStaffRoutes } from './admin/staff';
@@ -12,6 +13,7 @@ import { festivalRoutes } from './festivals';
 import { meRoutes } from './me';
 import { offerRoutes } from './offers';
 import { partnerRoutes } from './partner';
+import { paymentRoutes } from './payments';
 import { photoRoutes } from './photos';
 import { restaurantRoutes } from './restaurants';
 import { reviewRoutes } from './reviews';
@@ -24,6 +26,7 @@ export const ROUTES: Route[] = [
   ...offerRoutes,
   ...festivalRoutes,
   ...bookingRoutes,
+  ...paymentRoutes,
   ...reviewRoutes,
   ...partnerRoutes,
   ...cityRoutes,
@@ -35,4 +38,5 @@ export const ROUTES: Route[] = [
   ...adminFestivalRoutes,
   ...adminReviewRoutes,
   ...adminStaffRoutes,
+  ...adminRefundRoutes,
 ];

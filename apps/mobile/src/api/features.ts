@@ -1,0 +1,21 @@
+import { type Features, featuresApi } from '@aaiye/schemas/features';
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices } from '@/services';
+
+import { call } from './client';
+import { keptOffline } from './query-client';
+
+/** What can be bought. It takes both the server's gateway or store and this app's side of it. */
+export function useFeatures(): Features {
+  const { paymentCollector, subscriptions } = useServices();
+  const { data } = useQuery({
+    queryKey: ['features'],
+    queryFn: () => call(featuresApi.get, {}),
+    ...keptOffline,
+  });
+  return {
+    payments: Boolean(paymentCollector && data?.payments),
+    membership: Boolean(subscriptions && data?.membership),
+  };
+}

@@ -1,0 +1,62 @@
+import { later, MINUTE_MS } from '@aaiye/rules/time';
+import { type Payment } from '@aaiye/schemas/payment';
+
+import { type Context } from '../../core/context';
+import { type Db } from '../../core/database';
+import { newShortCode } from '../../core/short-code';
+import { movePayment, type StatusChange } from '../../queries/payments';
+import { completeSeatedVisit } from '../booking-status';
+import { announcePayment } from './announce';
+import { refundCredit, releaseCredit, settleCredit } from './credit';
+
+// Each of these gives undefined, and does nothing, if someone else changed the payment first.
+// Locks are always taken in one order: the payment, its diner's wallet, then what it paid for.
+
+type Outcome = Promise<Payment | undefined>;
+
+function transition(
+  ctx: Context,
+  id: string,
+  from: Payment['status'],
+  change: StatusChange,
+  effects?: (tx: Db, payment: Payment) => Promise<void>,
+): Outcome {
+  return ctx.db.transaction(async (tx) => {
+    const payment = await movePayment(tx, id, from, change);
+    if (!payment) return undefined;
+    await effects?.(tx, payment);
+    await announcePayment(tx, payment);
+    return payment;
+  });
+}
+
+export function markPaid(ctx: Context, id: string): Outcome {
+  const now = ctx.clock.now();
+  const change = {
+    status: 'paid',
+    paidAt: now,
+    receiptCode: newShortCode(),
+    followUpAt: null,
+  } as const;
+  return transition(ctx, id, 'created', change, async (tx, payment) => {
+    await settleCredit(tx, payment, now);
+    await completeSeatedVisit(tx, payment.userId, payment.restaurantId, now);
+  });
+}
+
+export function markFailed(ctx: Context, id: string, failure: Payment['failure']): Outcome {
+  const followUpAt = later(ctx.clock.now(), MINUTE_MS);
+  return transition(ctx, id, 'created', { status: 'failed', failure, followUpAt }, releaseCredit);
+}
+
+/** Money has come for a payment that had failed. It is owed back. */
+export function markLate(ctx: Context, id: string): Outcome {
+  const now = ctx.clock.now();
+  return transition(ctx, id, 'failed', { status: 'refunded', refundedAt: now, followUpAt: now });
+}
+
+export function markRefunded(ctx: Context, id: string, refundReason: string): Outcome {
+  const now = ctx.clock.now();
+  const change = { status: 'refunded', refundedAt: now, refundReason, followUpAt: now } as const;
+  return transition(ctx, id, 'paid', change, (tx, payment) => refundCredit(tx, payment, now));
+}

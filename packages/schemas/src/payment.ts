@@ -1,0 +1,128 @@
+import { z } from 'zod';
+
+import { billRequest, breakdown, paise } from './bill';
+import { endpoint } from './endpoint';
+import { byId, day, id, instant, nothing } from './fields';
+import { offer } from './offer';
+import { pageOf, pageQuery } from './page';
+import { restaurantFields } from './restaurant';
+
+const status = z.enum(['created', 'paid', 'failed', 'refunded']);
+
+export const paymentFields = z.object({
+  id,
+  userId: id,
+  restaurantId: id,
+  ...breakdown.shape,
+  discountSource: z.enum(['membership', ...offer.shape.type.options]).nullable(),
+  discountPercent: z.int().nullable(),
+  gatewayOrderId: z.string(),
+  status,
+  failure: z
+    .enum(['declined', 'cancelled', 'abandoned'])
+    .nullable()
+    .describe('Why it failed. On a refunded payment it means that the money came too late'),
+  receiptCode: z.string().nullable().describe('Given when it is paid'),
+  createdAt: instant,
+  expiresAt: instant.describe('When it is abandoned, if still open'),
+  paidAt: instant.nullable(),
+  refundedAt: instant.nullable(),
+});
+
+export const payment = paymentFields
+  .extend({
+    restaurant: restaurantFields.pick({ name: true, locality: true, cuisines: true, photos: true }),
+  })
+  .meta({ id: 'Payment' });
+export type Payment = z.infer<typeof payment>;
+
+export const paymentRequest = billRequest.extend({
+  expectedPayable: paise
+    .nullish()
+    .describe('What the diner saw. If it has changed, nothing is charged'),
+});
+export type PaymentRequest = z.infer<typeof paymentRequest>;
+
+const paymentsQuery = pageQuery.extend({ status: status.optional() });
+export type PaymentsQuery = z.infer<typeof paymentsQuery>;
+
+export const paymentApi = {
+  create: endpoint({
+    method: 'post',
+    path: '/payments',
+    summary: 'Open a payment for a bill, holding its promo credit',
+    access: 'user',
+    body: paymentRequest,
+    response: payment,
+    creates: true,
+    idempotent: true,
+    conflicts: ['payments_off', 'pays_at_table', 'amount_changed'],
+  }),
+  list: endpoint({
+    method: 'get',
+    path: '/payments',
+    summary: "The caller's payments, newest first",
+    access: 'user',
+    query: paymentsQuery,
+    response: pageOf(payment),
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/payments/:id',
+    summary: "One of the caller's payments. The gateway is asked about an open one",
+    access: 'user',
+    params: byId,
+    response: payment,
+  }),
+  report: endpoint({
+    method: 'post',
+    path: '/payments/:id/outcome',
+    summary: 'Say how collecting went. The server asks the gateway, whose word decides',
+    access: 'user',
+    params: byId,
+    body: z.object({ outcome: z.enum(['paid', 'failed']) }),
+    response: payment,
+  }),
+  callback: endpoint({
+    method: 'post',
+    path: '/payments/callback',
+    summary: "The gateway's notice of a change. It only prompts the server to ask the gateway",
+    access: 'public',
+    body: z.looseObject({}),
+    response: nothing,
+    conflicts: ['payments_off'],
+  }),
+};
+
+export const partnerPayment = paymentFields
+  .omit({ userId: true, cashback: true, gatewayOrderId: true, failure: true, expiresAt: true })
+  .extend({
+    receiptCode: z.string(),
+    paidAt: instant,
+    guestName: z.string(),
+    owed: paise.describe('`payable` plus `promoUsed`, which Aaiye funds'),
+  })
+  .meta({ id: 'PartnerPayment' });
+export type PartnerPayment = z.infer<typeof partnerPayment>;
+
+const takings = z
+  .object({ count: z.int(), owed: z.int() })
+  .describe("The day's payments that stand paid");
+export type Takings = z.infer<typeof takings>;
+
+const partnerPaymentsQuery = pageQuery.extend({
+  restaurantId: id,
+  date: day.optional().describe('Today by default'),
+});
+export type PartnerPaymentsQuery = z.infer<typeof partnerPaymentsQuery>;
+
+export const partnerPaymentApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/partner/payments',
+    summary: 'The bills paid at a restaurant on a date, newest first',
+    access: 'staff',
+    query: partnerPaymentsQuery,
+    response: pageOf(partnerPayment).extend({ takings }),
+  }),
+};
