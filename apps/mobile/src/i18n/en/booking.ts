@@ -46,7 +46,8 @@ export const booking = {
     completed: 'Completed',
   },
   meaning: {
-    pending: 'Your seats are held. The restaurant will answer within {{minutes}} minutes.',
+    pending:
+      'Your seats are held. Unless the restaurant declines, it is confirmed within {{minutes}} minutes.',
     confirmed: 'Your table is booked. Give your name at the door.',
     rejected: "The restaurant couldn't take this booking. Another time may work.",
     cancelled: 'This booking is cancelled, and its seats are free again.',
