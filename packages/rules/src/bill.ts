@@ -103,7 +103,7 @@ function discountsOn(
 export function workOutBill(terms: BillTerms, choices: BillChoices): Bill | BillRefusal {
   const { billAmount, usePromo, offerId, coveredAmount } = choices;
   if (billAmount > MAX_BILL) return 'too_large';
-  if ((coveredAmount ?? 0) > billAmount) return 'covers_too_much';
+  if ((coveredAmount ?? billAmount) > billAmount) return 'covers_too_much';
   if (offerId && ![...terms.offers, terms.bookedOffer].some((offer) => offer?.id === offerId)) {
     return 'unknown_offer';
   }

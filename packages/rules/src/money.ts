@@ -12,7 +12,9 @@ const WHOLE_RUPEES = /^(?:\d*|\d{1,3}(?:,\d{2,3})*,\d{3})$/;
 
 /** Paise from rupees as people type them: `1,024.10`, `₹ 19.99`, `Rs. 500/-`. */
 export function parseRupees(typed: string): number | RupeesProblem {
-  const text = typed.replace(/\s/g, '').replace(CURRENCY_MARKS, '');
+  // A space between digits groups them as a comma does, so 12 50 is never read as 1,250.
+  const grouped = typed.replace(/(\d)\s+(?=\d)/g, '$1,');
+  const text = grouped.replace(/\s/g, '').replace(CURRENCY_MARKS, '');
   if (text === '' || text === '.') return 'empty';
   if (/^[-−]/.test(text)) return 'negative';
 
