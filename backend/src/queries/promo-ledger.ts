@@ -1,8 +1,7 @@
 import { type LedgerLine, type WalletSummary } from '@aaiye/schemas/wallet';
-import sql, { bulk, empty } from 'sql-template-tag';
+import sql, { bulk } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
-import { type Window } from '../core/paging';
 import { selectFields } from './fields';
 
 const lineColumns = selectFields('l', [
@@ -42,7 +41,8 @@ export async function enterInLedger(
 export function listLedger(
   db: Db,
   userId: string,
-  { after, limit }: Window<[number]>,
+  beforeLine: number,
+  limit: number,
 ): Promise<LedgerLine[]> {
   return db.rows(sql`
     select l.id::text, ${lineColumns}, (
@@ -50,11 +50,14 @@ export function listLedger(
       where p.id = l.ref_id
     ) as place
     from promo_ledger l
-    where user_id = ${userId} ${after ? sql`and l.id < ${after[0]}` : empty}
+    where user_id = ${userId} and l.id < ${beforeLine}
     order by l.id desc limit ${limit}`);
 }
 
-export function getWalletSummary(db: Db, userId: string): Promise<WalletSummary> {
+export function getWalletSummary(
+  db: Db,
+  userId: string,
+): Promise<WalletSummary & { lastLine: number }> {
   return db.one(sql`
     select promo_balance as balance, (
       select coalesce(sum(promo_used), 0) from payments where user_id = u.id and status = 'created'
@@ -62,6 +65,8 @@ export function getWalletSummary(db: Db, userId: string): Promise<WalletSummary>
       select json_build_object('amount', sum(remaining), 'expiresAt', expires_at)
       from promo_credits where user_id = u.id and remaining > 0
       group by expires_at order by expires_at limit 1
-    ) as "nextExpiry"
+    ) as "nextExpiry", (
+      select coalesce(max(id), 0) from promo_ledger where user_id = u.id
+    ) as "lastLine"
     from users u where id = ${userId}`);
 }

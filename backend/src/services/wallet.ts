@@ -9,11 +9,13 @@ import { expireCredits, listOwnersOfLapsedCredit, lockWallets } from '../queries
 import { getWalletSummary, listLedger } from '../queries/promo-ledger';
 
 export async function getWallet(ctx: Context, userId: string, query: PageQuery): Promise<Wallet> {
+  const { lastLine, ...summary } = await getWalletSummary(ctx.db, userId);
+  // Lines entered since the balance was read are left out, so that the two always agree.
   const ledger = await paginate(query, z.tuple([z.int()]), {
-    fetch: (window) => listLedger(ctx.db, userId, window),
+    fetch: ({ after = [lastLine + 1], limit }) => listLedger(ctx.db, userId, after[0], limit),
     keyOf: (line) => [Number(line.id)],
   });
-  return { ...(await getWalletSummary(ctx.db, userId)), ...ledger };
+  return { ...summary, ...ledger };
 }
 
 export function expireLapsedCredit(ctx: Context): Promise<number> {

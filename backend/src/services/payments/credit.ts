@@ -34,6 +34,8 @@ export async function releaseCredit(tx: Db, payment: Payment): Promise<void> {
 export async function settleCredit(tx: Db, payment: Payment, now: Date): Promise<void> {
   const { id, userId, promoUsed, cashback } = payment;
   const expiresAt = addDays(dayOf(now), CASHBACK_LIFE_DAYS);
+  // Under the wallet's lock, which a new credit takes too, its lines are numbered in order.
+  if (promoUsed) await lockWallets(tx, [userId]);
   if (cashback) await insertCredit(tx, { userId, amount: cashback, expiresAt, earnedBy: id });
   await enterInLedger(
     tx,
