@@ -60,6 +60,7 @@ create index payments_by_diner on payments (user_id, created_at, id);
 create index open_payments_by_diner on payments (user_id) where status = 'created';
 create index payments_by_restaurant on payments (restaurant_id, paid_at, id)
   where paid_at is not null;
+create index payments_for_trending on payments (paid_at) where status = 'paid';
 create index payments_to_follow_up on payments (follow_up_at) where follow_up_at is not null;
 
 create function refuse_change() returns trigger language plpgsql as $$

@@ -28,6 +28,9 @@ export async function hasVisited(db: Db, userId: string, restaurantId: string): 
   const visit = await db.maybe(sql`
     select from bookings
     where user_id = ${userId} and restaurant_id = ${restaurantId} and status = 'completed'
+    union all
+    select from payments
+    where user_id = ${userId} and restaurant_id = ${restaurantId} and status = 'paid'
     limit 1`);
   return visit !== undefined;
 }

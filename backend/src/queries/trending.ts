@@ -13,6 +13,9 @@ export function updateTrendingScores(
       select restaurant_id from bookings
       where created_at between ${since} and ${until}
         and status not in ('cancelled', 'rejected', 'noShow')
+      union all
+      select restaurant_id from payments
+      where paid_at between ${since} and ${until} and status = 'paid'
     ), outdated as (
       select id, coalesce(score, 0) as score
       from (select restaurant_id as id, count(*) as score from visits group by 1) as fresh

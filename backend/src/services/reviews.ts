@@ -31,7 +31,7 @@ const LATEST_COUNT = 3;
 const VISIT_REQUIRED: ReviewBarrier = {
   code: 'visit_required',
   message:
-    'Reviews come only from people who have eaten here. You can write one once a booking of yours here is completed.',
+    'Reviews come only from people who have eaten here. You can write one once a booking of yours here is completed, or you have paid a bill here in the app.',
 };
 const OWN_RESTAURANT: ReviewBarrier = {
   code: 'own_restaurant',
