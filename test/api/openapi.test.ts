@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { FRIDAY, FRIDAY_NIGHTS } from '../support/bookings';
 import { ok } from '../support/client';
 import { offerAt, SPRING_FEAST } from '../support/offers';
+import { atGateway } from '../support/payments';
 import { complete, pastDiner, writeReview } from '../support/reviews';
 import { useWorld } from '../support/use-world';
 
@@ -137,6 +138,29 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   await check('post /reviews/:id/reports', { reason: 'spam' }, reported);
   await check('get /admin/reviews');
   await check('post /admin/reviews/:id/decision', { decision: 'hide' }, reported);
+
+  await check('get /features');
+  const till = await world.addRestaurant({ paysInApp: true, cashbackPercent: 10 });
+  const bill = { restaurantId: till.id, billAmount: 2000_00, usePromo: true };
+  await check('post /admin/offers', offerAt(till));
+  await check('get /restaurants/:id/bill-terms', undefined, till);
+  await check('post /payments/quote', bill);
+  const payment = await check('post /payments', bill);
+  await atGateway(world, payment);
+  await check('post /payments/callback', { orderId: payment.gatewayOrderId });
+  await check('post /payments/:id/outcome', { outcome: 'paid' }, payment);
+  await check('get /payments/:id', undefined, payment);
+  await check('get /payments');
+  await check('get /wallet');
+  await check('get /partner/payments', { restaurantId: till.id });
+  await check('get /admin/payments/:id/refund', undefined, payment);
+  await check('post /admin/payments/:id/refund', { reason: 'Charged twice' }, payment);
+
+  const { proof } = await ok(world.dev.post('/store', {}));
+  await check('post /membership', { proof });
+  await check('post /membership/notification', { subscriptionId: proof });
+  await check('get /membership');
+  await check('get /membership/overview');
 
   await check('patch /me', { cityId: city.id });
   await check('get /me');

@@ -1,3 +1,4 @@
+import { allItems } from './answers';
 import { ok } from './client';
 
 /** Opens a payment for a bill of ₹2,000 without promo credit, unless told otherwise. */
@@ -28,3 +29,22 @@ export async function earnCredit(world, diner, paise) {
     await payBill(world, diner, restaurant, { billAmount: Math.min(left, 250_00) * 5 });
   }
 }
+
+export const report = (diner, { id }, outcome) =>
+  diner.post(`/payments/${id}/outcome`, { outcome });
+
+export const callBack = (client, payment) =>
+  client.post('/payments/callback', { orderId: payment.gatewayOrderId });
+
+export const refund = (admin, { id }, reason = 'Charged twice') =>
+  admin.post(`/admin/payments/${id}/refund`, { reason });
+
+export const walletOf = (diner) => ok(diner.get('/wallet'));
+
+/** A diner's ledger as `[kind, amount]`, oldest first. */
+export const ledgerOf = async (diner) =>
+  (await allItems(diner, '/wallet')).map(({ kind, amount }) => [kind, amount]).reverse();
+
+/** A payment as it is recorded. Unlike reading it by its id, this doesn't ask the gateway. */
+export const recorded = async (diner, { id }) =>
+  (await allItems(diner, '/payments')).find((each) => each.id === id);
