@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@aaiye/rules/time';
 
 import { completeFinishedVisits, confirmUnansweredBookings } from '../services/booking-status';
 import { forgetLapsedRecords } from '../services/housekeeping';
+import { followUpMemberships } from '../services/memberships';
 import { followUpPayments } from '../services/payments/follow-up';
 import { deliverPushes } from '../services/push-delivery';
 import { refreshTrending } from '../services/trending';
@@ -13,6 +14,7 @@ export const JOBS: Job[] = [
   { name: 'auto-confirm', everyMs: 5000, sweep: confirmUnansweredBookings },
   { name: 'auto-complete', everyMs: MINUTE_MS, sweep: completeFinishedVisits },
   { name: 'payments', everyMs: 2000, sweep: followUpPayments },
+  { name: 'memberships', everyMs: MINUTE_MS, sweep: followUpMemberships },
   { name: 'credit-expiry', everyMs: MINUTE_MS, sweep: expireLapsedCredit },
   { name: 'trending', everyMs: 15 * MINUTE_MS, sweep: refreshTrending },
   { name: 'housekeeping', everyMs: 10 * MINUTE_MS, sweep: forgetLapsedRecords },

@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { gatewayRoutes } from './gateway-routes';
 import { type StandIns } from './stand-ins';
+import { storeRoutes } from './store-routes';
 
 const messagesQuery = z.object({
   // A bare + in a query string arrives as a space.
@@ -19,12 +20,13 @@ const messagesQuery = z.object({
 
 export function devRoutes(
   ctx: Context,
-  { clock, inbox, gateway }: StandIns,
+  { clock, inbox, gateway, store }: StandIns,
   jobs: JobRunner,
 ): Router {
   return Router()
     .use(express.json())
     .use('/gateway', gatewayRoutes(ctx, gateway))
+    .use('/store', storeRoutes(ctx, store))
     .get('/messages', (req, res) => {
       const { to, afterId } = validate(messagesQuery, req.query, 'query');
       res.json({ items: inbox.list(to).filter(({ id }) => id > afterId) });

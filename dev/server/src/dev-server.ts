@@ -13,6 +13,7 @@ import cors from 'cors';
 import express, { type RequestHandler } from 'express';
 
 import { devRoutes } from './dev-routes';
+import { restockStore } from './restock-store';
 import { type Content, seedOnce } from './seed';
 import { createStandIns, type StandIns } from './stand-ins';
 import { workbench } from './workbench';
@@ -65,6 +66,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     secretKey: 'a key for development only',
   };
   await seedOnce(ctx, options.content);
+  await restockStore(db, standIns.store);
 
   const jobs = startJobs(ctx, JOBS);
   const app = express()

@@ -11,6 +11,7 @@ import { bookingRoutes } from './bookings';
 import { cityRoutes } from './cities';
 import { festivalRoutes } from './festivals';
 import { meRoutes } from './me';
+import { membershipRoutes } from './membership';
 import { offerRoutes } from './offers';
 import { partnerRoutes } from './partner';
 import { paymentRoutes } from './payments';
@@ -27,6 +28,7 @@ export const ROUTES: Route[] = [
   ...festivalRoutes,
   ...bookingRoutes,
   ...paymentRoutes,
+  ...membershipRoutes,
   ...reviewRoutes,
   ...partnerRoutes,
   ...cityRoutes,

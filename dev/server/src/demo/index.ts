@@ -2,7 +2,9 @@ import { type Context } from '@aaiye/backend/core/context';
 
 import { addBookings } from './bookings';
 import { addYearlyFestival } from './festival';
+import { addMembership } from './membership';
 import { addOffers } from './offers';
+import { addPayments } from './payments';
 import { addPeople } from './people';
 import { addPictures } from './pictures';
 import { addRestaurants } from './restaurants';
@@ -15,6 +17,9 @@ export async function addDemoContent(ctx: Context): Promise<void> {
   await addOffers(ctx, restaurants);
   await addYearlyFestival(ctx, restaurants);
   const people = await addPeople(ctx, restaurants);
+  await addMembership(ctx, people);
+  // Before the bookings, or an old bill would complete the visit of a party seated now.
+  await addPayments(ctx, restaurants, people);
   await addBookings(ctx, restaurants, people);
   await addReviews(ctx, restaurants, people);
 }

@@ -3,24 +3,30 @@ import { type Gateways } from '@aaiye/backend/core/context';
 import { type SettableClock, settableClock } from './clock';
 import { type StandInGateway, standInGateway } from './gateway';
 import { createInbox, type Inbox } from './inbox';
+import { type StandInStore, standInStore } from './store';
 
 /** The outside world. Servers that share a database share one of these. */
 export interface StandIns {
   clock: SettableClock;
   inbox: Inbox;
   gateway: StandInGateway;
+  store: StandInStore;
   gateways: Gateways;
 }
 
 export function createStandIns(): StandIns {
   const inbox = createInbox();
   const gateway = standInGateway();
+  const clock = settableClock();
+  const store = standInStore(clock);
   return {
-    clock: settableClock(),
+    clock,
     inbox,
     gateway,
+    store,
     gateways: {
       payments: gateway,
+      store,
       sms: { send: async (to, text) => inbox.add({ channel: 'sms', to, text }) },
       push: {
         send: async (pushes) =>

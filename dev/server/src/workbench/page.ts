@@ -9,7 +9,7 @@ import { TEST_LOGINS } from '../test-logins';
 const PURPOSES: [keyof typeof TEST_LOGINS, string][] = [
   ['diner', 'Has bookings, coming and past'],
   ['staff', `Hosts at ${FLAGSHIP_NAME}`],
-  ['member', 'A second diner'],
+  ['member', 'An Aaiye Khaas member'],
   ['admin', 'May call every route'],
 ];
 

@@ -1,0 +1,86 @@
+import { expect, onTestFinished, test } from 'vitest';
+
+import { ok } from '../support/client';
+import { atStore, newMember, purchase } from '../support/memberships';
+import { openBill, payBill, refund } from '../support/payments';
+import { useWorld } from '../support/use-world';
+import { ist, TODAY, TOMORROW } from '../support/world';
+
+const world = await useWorld();
+const partner = await world.addRestaurant({ paysInApp: true, memberPartner: true });
+const bill = { restaurantId: partner.id, billAmount: 1000_00 };
+const discountOf = async (diner) => (await ok(diner.post('/payments/quote', bill))).discount;
+const membershipOf = (diner) => ok(diner.get('/membership'));
+
+test('a false proof makes no member', async () => {
+  const diner = await world.signIn();
+  expect((await diner.post('/membership', { proof: 'made up' })).status).toBe(400);
+  expect((await diner.get('/membership')).status).toBe(404);
+});
+
+test('a proof serves one account, even when several send it at once', async () => {
+  const diners = await Promise.all([1, 2, 3, 4].map(() => world.signIn()));
+  const bought = await purchase(world);
+  const answers = await Promise.all(diners.map((diner) => diner.post('/membership', bought)));
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
+  expect((await Promise.all(diners.map(discountOf))).sort()).toEqual([0, 0, 0, 250_00]);
+});
+
+test.each(['pastDue', 'expired'])('%s gives no discount', async (status) => {
+  expect(await discountOf(await newMember(world, { status }))).toBe(0);
+});
+
+test('cancelled with 20 days to run, it gives 25% for those days and none after', async () => {
+  const member = await newMember(world, { currentPeriodEnd: '2027-03-30' });
+  await atStore(world, member, { status: 'cancelledPendingEnd', notify: true });
+  await world.setClock(ist('2027-03-30 23:58'));
+  expect(await discountOf(member)).toBe(250_00);
+  await world.setClock(ist('2027-03-31 00:00'));
+  expect(await discountOf(member)).toBe(0);
+  expect((await membershipOf(member)).status).toBe('expired');
+});
+
+test('a renewal leaves no gap, and arrives with the app closed', async () => {
+  const member = await newMember(world, { currentPeriodEnd: TODAY });
+  world.standIns.clock.set(ist(`${TOMORROW} 00:00`));
+  expect(await discountOf(member)).toBe(250_00);
+  await world.passTime(0);
+  expect(await membershipOf(member)).toMatchObject({
+    status: 'active',
+    currentPeriodEnd: '2027-04-09',
+  });
+});
+
+test('a notification only prompts a look-up, and a lost one is made up for in a day', async () => {
+  const member = await newMember(world);
+  const subscriptionId = member.membership.externalSubscriptionId;
+  await atStore(world, member, { status: 'pastDue' });
+  await ok(world.guest.post('/membership/notification', { subscriptionId, status: 'active' }));
+  expect((await membershipOf(member)).status).toBe('pastDue');
+  await atStore(world, member, { status: 'active' });
+  await world.setClock(ist(`${TOMORROW} 12:10`));
+  expect(await discountOf(member)).toBe(250_00);
+});
+
+test('the overview counts real places, and savings on bills that stayed paid', async () => {
+  await world.addRestaurant({ memberPartner: true, fiveStarBuffet: true });
+  const member = await newMember(world);
+  await payBill(world, member, partner);
+  await ok(refund(world.admin, await payBill(world, member, partner)));
+  await ok(openBill(member, partner));
+  expect((await ok(member.get('/membership/overview'))).saved).toBe(500_00);
+  expect(await ok(world.guest.get('/membership/overview'))).toEqual({
+    membership: null,
+    partnerCount: 2,
+    buffetCount: 1,
+    saved: 0,
+  });
+});
+
+test('without a store the membership is not sold', async () => {
+  const { gateways, store } = world.standIns;
+  onTestFinished(() => void (gateways.store = store));
+  gateways.store = undefined;
+  expect((await world.admin.post('/membership', await purchase(world))).status).toBe(409);
+  expect((await ok(world.guest.get('/features'))).membership).toBe(false);
+});
