@@ -1,20 +1,26 @@
 import { serveAccount } from './accounts';
+import { serveBills } from './bills';
 import { serveBookings } from './bookings';
 import { serveCities } from './cities';
+import { serveMembership } from './membership';
 import { serveOffers } from './offers';
 import { serveRestaurants } from './restaurants';
 import { serveReviews } from './reviews';
 import { serveCuisines } from './search';
 import { serveSlots } from './slots';
+import { serveWallet } from './wallet';
 
 /** The answers that every test starts with. */
 export function serveSamples() {
   serveAccount();
+  serveBills();
   serveBookings();
   serveCities();
   serveCuisines();
+  serveMembership();
   serveOffers();
   serveRestaurants();
   serveReviews();
   serveSlots();
+  serveWallet();
 }

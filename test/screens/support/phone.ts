@@ -24,10 +24,17 @@ export function makePhone({ position, secret, pushesDenied = false, tappedPush }
   const services = {
     serverUrl: 'https://aaiye.test',
     MapView: null,
+    paymentCollector: { collect: async () => 'paid' },
     tokenStore: {
       read: async () => phone.secret,
       write: async (written) => void (phone.secret = written),
       clear: async () => void (phone.secret = null),
+    },
+    subscriptions: {
+      offer: async () => ({ planId: 'quarterly', price: 799_00, months: 3 }),
+      subscribe: async () => (phone.purchase = { proof: 'proof' }),
+      cancelRenewal: async () => {},
+      status: async () => phone.purchase ?? null,
     },
     push: {
       register: async () => (phone.pushesDenied ? null : 'push-token'),

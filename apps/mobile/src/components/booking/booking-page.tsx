@@ -5,6 +5,9 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFeatures } from '@/api/features';
+import { PayBillButton } from '@/components/bill/pay-bill-button';
+import { MemberBuffet } from '@/components/membership/member-buffet';
 import { KeptOffer } from '@/components/offer/kept-offer';
 import { RestaurantRow } from '@/components/restaurant/restaurant-row';
 import { OwnReview } from '@/components/review/own-review';
@@ -26,6 +29,7 @@ import { StatusMeaning } from './status-meaning';
 
 export function BookingPage({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
+  const { payments } = useFeatures();
   const now = useNow();
   const { status, restaurant, restaurantId, date, partySize, offer, note } = booking;
 
@@ -42,6 +46,12 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
           <StatusMeaning centered booking={booking} />
         </Column>
         <Column gap="md">
+          {payments && (status === 'confirmed' || status === 'seated') && (
+            <PayBillButton
+              restaurantId={restaurantId}
+              look={status === 'seated' ? 'primary' : 'tinted'}
+            />
+          )}
           {status === 'completed' && <OwnReview restaurantId={restaurantId} />}
           <Card>
             <ListRow
@@ -55,6 +65,12 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
               <>
                 <Divider />
                 <KeptOffer offer={offer} reader="diner" />
+              </>
+            )}
+            {booking.memberBuffet && (
+              <>
+                <Divider />
+                <MemberBuffet reader="diner" />
               </>
             )}
             {note && (

@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFeatures } from '@/api/features';
 import { offerHeadline } from '@/components/offer/offer-headline';
 import { termsOf } from '@/components/offer/offer-terms';
 import { RatingBadge } from '@/components/restaurant/rating-badge';
@@ -27,6 +28,7 @@ function firstDateToBook({ validFrom, validTo, days }: FestivalDeal, now: Date):
 
 export function DealCard({ deal }: { deal: FestivalDeal }): ReactNode {
   const { t } = useTranslation();
+  const { payments } = useFeatures();
   const colors = useColors();
   const now = useNow();
   const { restaurant } = deal;
@@ -64,7 +66,7 @@ export function DealCard({ deal }: { deal: FestivalDeal }): ReactNode {
           </Text>
           <Text type="small">{deal.description}</Text>
           <Text type="small" color="inkSoft">
-            {termsOf(deal, dayOf(now))}
+            {termsOf(deal, dayOf(now), payments)}
           </Text>
         </Column>
         {date && (

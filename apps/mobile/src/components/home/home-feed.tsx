@@ -3,6 +3,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type HomeResult } from '@/api/home';
+import { UnfinishedPayments } from '@/components/payment/unfinished-payments';
 import { RestaurantCard, RestaurantCardsSkeleton } from '@/components/restaurant/restaurant-card';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -25,6 +26,7 @@ export function HomeFeed({ query }: { query: HomeResult }): ReactNode {
 
   const header = (
     <Column gap="lg" style={{ paddingTop: space.lg }}>
+      <UnfinishedPayments />
       {highlights && items.length > 0 && (
         <>
           {highlights.festival && <FestivalBanner festival={highlights.festival} />}

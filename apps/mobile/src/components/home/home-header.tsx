@@ -3,6 +3,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsStaff } from '@/api/account';
+import { useFeatures } from '@/api/features';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -19,6 +20,7 @@ import { radii, sizes, space, themedStyles } from '@/theme';
 export function HomeHeader({ cuisines }: { cuisines: string[] }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { payments } = useFeatures();
   const city = useCity();
   const isStaff = useIsStaff();
   return (
@@ -50,12 +52,22 @@ export function HomeHeader({ cuisines }: { cuisines: string[] }): ReactNode {
           />
         )}
       </Row>
-      <Touchable onPress={() => startSearch({ focus: true })} style={styles.search}>
-        <Icon name="search" color="onNightSoft" />
-        <Text color="onNightSoft" numberOfLines={1}>
-          {t('home.search')}
-        </Text>
-      </Touchable>
+      <Row gap="sm">
+        <Touchable onPress={() => startSearch({ focus: true })} style={styles.search}>
+          <Icon name="search" color="onNightSoft" />
+          <Text color="onNightSoft" numberOfLines={1}>
+            {t('home.search')}
+          </Text>
+        </Touchable>
+        {payments && (
+          <Button
+            compact
+            icon="receipt-outline"
+            label={t('bill.title')}
+            onPress={() => router.push('/pay')}
+          />
+        )}
+      </Row>
       {cuisines.length > 0 && (
         <Rail role="group" aria-label={t('home.trending')}>
           {cuisines.map((cuisine, index) => (
@@ -76,6 +88,7 @@ export function HomeHeader({ cuisines }: { cuisines: string[] }): ReactNode {
 const useStyles = themedStyles((colors) => ({
   city: { flex: 1, minHeight: sizes.target, justifyContent: 'center' },
   search: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -4,6 +4,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useFeatures } from '@/api/features';
 import { Badge } from '@/components/ui/badge';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
@@ -33,6 +34,7 @@ interface Props {
 /** An offer and its terms. Its notches are the page's colour, so it lies on the page itself. */
 export function Coupon({ offer, note, aside }: Props): ReactNode {
   const { t } = useTranslation();
+  const { payments } = useFeatures();
   const styles = useStyles();
   const today = dayOf(useNow());
 
@@ -51,7 +53,7 @@ export function Coupon({ offer, note, aside }: Props): ReactNode {
           </Row>
           <Text type="small">{offer.description}</Text>
           <Text type="small" color="inkSoft">
-            {termsOf(offer, today)}
+            {termsOf(offer, today, payments)}
           </Text>
           {note && (
             <Text type="small" color="good">

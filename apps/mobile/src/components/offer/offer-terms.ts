@@ -26,12 +26,20 @@ function datesLabel({ validFrom, validTo }: Offer, today: Day): string {
   return t(validFrom === validTo ? 'offer.dates.one' : 'offer.dates.ahead', { first, last });
 }
 
-export function howGiven(offer: OfferSummary): 'atTable' | 'inApp' | 'anyPayment' {
+export function howGiven(
+  offer: OfferSummary,
+  canPayInApp: boolean,
+): 'atTable' | 'inApp' | 'anyPayment' | 'unavailable' {
   if (offer.percent === null) return 'atTable';
+  if (!canPayInApp) return offer.requiresInAppPay ? 'unavailable' : 'atTable';
   return offer.requiresInAppPay ? 'inApp' : 'anyPayment';
 }
 
 /** "Mon to Thu · Until 30 Apr · Pay in the app" */
-export function termsOf(offer: Offer, today: Day): string {
-  return dotted(daysLabel(offer.days), datesLabel(offer, today), t(`offer.how.${howGiven(offer)}`));
+export function termsOf(offer: Offer, today: Day, canPayInApp: boolean): string {
+  return dotted(
+    daysLabel(offer.days),
+    datesLabel(offer, today),
+    t(`offer.how.${howGiven(offer, canPayInApp)}`),
+  );
 }

@@ -2,6 +2,8 @@ import { type Restaurant } from '@aaiye/schemas/restaurant';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFeatures } from '@/api/features';
+import { MemberPerk } from '@/components/membership/member-perk';
 import { Card } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
 import { type IconName } from '@/components/ui/icon';
@@ -36,7 +38,8 @@ function Perk({ icon, tone, title, detail }: PerkProps): ReactNode {
 /** How the bill is paid here, and what the membership brings. */
 export function Perks({ restaurant }: { restaurant: Restaurant }): ReactNode {
   const { t } = useTranslation('translation', { keyPrefix: 'restaurant.perks' });
-  const { paysInApp, cashbackPercent, supersaver, memberPartner, fiveStarBuffet } = restaurant;
+  const paysInApp = useFeatures().payments && restaurant.paysInApp;
+  const { cashbackPercent, supersaver, memberPartner, fiveStarBuffet } = restaurant;
   return (
     <Section title={t('title')}>
       <Card>
@@ -59,10 +62,10 @@ export function Perks({ restaurant }: { restaurant: Restaurant }): ReactNode {
           <Perk icon="flash" tone="good" title={t('supersaver')} detail={t('supersaverHint')} />
         )}
         {memberPartner && (
-          <Perk icon="diamond" tone="gold" title={t('member')} detail={t('memberHint')} />
+          <MemberPerk icon="diamond" title={t('member')} detail={t('memberHint')} />
         )}
         {fiveStarBuffet && (
-          <Perk icon="sparkles" tone="gold" title={t('buffet')} detail={t('buffetHint')} />
+          <MemberPerk icon="sparkles" title={t('buffet')} detail={t('buffetHint')} />
         )}
       </Card>
     </Section>

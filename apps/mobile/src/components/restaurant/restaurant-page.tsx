@@ -1,4 +1,3 @@
-import { ReviewsSection } from '@/components/review/reviews-section';
 import { DEFAULT_PARTY_SIZE } from '@aaiye/rules/booking';
 import { type RestaurantDetail } from '@aaiye/schemas/restaurant';
 import { router } from 'expo-router';
@@ -6,12 +5,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api/account';
+import { PayBillButton, useTakesPayment } from '@/components/bill/pay-bill-button';
 import { QuickBook } from '@/components/booking/quick-book';
 import { OffersSection } from '@/components/offer/offers-section';
+import { ReviewsSection } from '@/components/review/reviews-section';
 import { Button } from '@/components/ui/button';
 import { CoverPage } from '@/components/ui/cover-page';
 import { Notice } from '@/components/ui/notice';
 import { ActionBar } from '@/components/ui/screen';
+import { Row } from '@/components/ui/stack';
 
 import { LocationCard } from './location-card';
 import { Perks } from './perks';
@@ -25,6 +27,7 @@ export function RestaurantPage({ restaurant }: { restaurant: RestaurantDetail })
   const [chosenSize, setChosenSize] = useState<number>();
   const partySize = chosenSize ?? me?.usualPartySize ?? DEFAULT_PARTY_SIZE;
   const { id, name, hours, takesBookings } = restaurant;
+  const takesPayment = useTakesPayment(id);
 
   return (
     <>
@@ -45,13 +48,19 @@ export function RestaurantPage({ restaurant }: { restaurant: RestaurantDetail })
         <LocationCard place={restaurant} />
         <WeekHours hours={hours} />
       </CoverPage>
-      {takesBookings && (
+      {(takesBookings || takesPayment) && (
         <ActionBar>
-          <Button
-            needsNetwork
-            label={t('restaurant.book')}
-            onPress={() => router.push(`/restaurant/${id}/book?partySize=${partySize}`)}
-          />
+          <Row gap="sm" wrap>
+            <PayBillButton grow restaurantId={id} look={takesBookings ? 'tinted' : 'primary'} />
+            {takesBookings && (
+              <Button
+                grow
+                needsNetwork
+                label={t('restaurant.book')}
+                onPress={() => router.push(`/restaurant/${id}/book?partySize=${partySize}`)}
+              />
+            )}
+          </Row>
         </ActionBar>
       )}
     </>

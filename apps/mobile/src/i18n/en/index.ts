@@ -1,9 +1,14 @@
+export { bill } from './bill';
 export { booking } from './booking';
 export { city } from './city';
 export { common } from './common';
 export { festival } from './festival';
 export { home } from './home';
+export { membership } from './membership';
 export { partner } from './partner';
+export { paymentHistory } from './payment-history';
+export { wallet } from './wallet';
+export { payment } from './payment';
 export { profile } from './profile';
 export { restaurant } from './restaurant';
 export { review } from './review';

@@ -21,6 +21,7 @@ export const offer = {
     inApp: 'Pay in the app',
     anyPayment: 'Pay any way',
     atTable: 'Given at the table',
+    unavailable: 'Not available for now',
   },
   choice: {
     title: 'Offer (optional)',
@@ -35,11 +36,13 @@ export const offer = {
       inApp: 'Pay your bill in the app to get it',
       anyPayment: 'Pay in the app, or show this when you ask for the bill',
       atTable: 'Show this at the table',
+      unavailable: 'Not available for now',
     },
     staff: {
       inApp: 'Bill in full. The app takes it off when they pay',
       anyPayment: 'Take it off the bill, unless they pay in the app',
       atTable: 'Give it at the table',
+      unavailable: 'Bill in full. It needs payment in the app, which is off',
     },
   },
 };

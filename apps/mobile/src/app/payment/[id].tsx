@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePayment } from '@/api/payments';
+import { SignedInOnly } from '@/components/account/signed-in-only';
+import { BillPayment } from '@/components/bill/bill-payment';
+import { QueryScreen } from '@/components/ui/query-screen';
+
+export default function PaymentRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { id, ...choices } = useLocalSearchParams<{
+    id: string;
+    offerId?: string;
+    covered?: string;
+  }>();
+  return (
+    <SignedInOnly isScreen icon="receipt-outline" message={t('bill.guestHint')}>
+      <QueryScreen query={usePayment(id)}>
+        {(payment) => <BillPayment payment={payment} choices={choices} />}
+      </QueryScreen>
+    </SignedInOnly>
+  );
+}

@@ -1,0 +1,45 @@
+import { type Restaurant } from '@aaiye/schemas/restaurant';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFeatures } from '@/api/features';
+import { useBillTerms } from '@/api/payments';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryView } from '@/components/ui/query-view';
+import { Body, Header } from '@/components/ui/screen';
+import { RowsSkeleton } from '@/components/ui/skeleton';
+
+import { BillForm } from './bill-form';
+import { type Draft } from './preview';
+
+export function BillPage({
+  restaurant,
+  preset,
+}: {
+  restaurant: Restaurant;
+  preset: Draft;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { payments } = useFeatures();
+  const terms = useBillTerms(restaurant.id);
+  return (
+    <>
+      <Header title={t('bill.title')} subtitle={restaurant.name} />
+      {payments && terms.data?.paysInApp ? (
+        <BillForm restaurant={restaurant} terms={terms.data} preset={preset} />
+      ) : (
+        <Body>
+          <QueryView query={terms} skeleton={<RowsSkeleton rows={2} />}>
+            {() => (
+              <EmptyState
+                icon="cash-outline"
+                title={t('restaurant.perks.paysAtTable')}
+                message={t('restaurant.perks.paysAtTableHint')}
+              />
+            )}
+          </QueryView>
+        </Body>
+      )}
+    </>
+  );
+}

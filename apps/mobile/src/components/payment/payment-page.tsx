@@ -1,0 +1,73 @@
+import { formatPaise } from '@aaiye/rules/format';
+import { type Payment } from '@aaiye/schemas/payment';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { ActionBar, Body, Header } from '@/components/ui/screen';
+import { Column } from '@/components/ui/stack';
+import { goBack } from '@/lib/navigation';
+import { markOutcomeSeen } from '@/store/unseen-payments';
+
+import { OpenActions } from './open-actions';
+import { Receipt } from './receipt';
+import { UnpaidStatus } from './unpaid-status';
+
+interface Props {
+  payment: Payment;
+  /** Who or what is being paid. */
+  payee: string;
+  onRetry: () => void;
+  /** What was bought, and its totals. */
+  children: ReactNode;
+}
+
+export function PaymentPage({ payment, payee, onRetry, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { id, status, cashback, promoUsed } = payment;
+  const isPaid = status === 'paid';
+  const hasEnded = status !== 'created';
+  const credited = isPaid ? cashback : promoUsed;
+  useEffect(() => {
+    if (hasEnded) markOutcomeSeen(id);
+  }, [id, hasEnded]);
+
+  return (
+    <>
+      <Header
+        title={t(isPaid ? 'payment.receipt' : 'payment.title')}
+        subtitle={isPaid ? undefined : payee}
+      />
+      <Body>
+        <Column gap="md">
+          {isPaid ? (
+            <Receipt payment={payment} payee={payee} />
+          ) : (
+            <UnpaidStatus payment={payment} status={status} />
+          )}
+          {hasEnded && credited > 0 && (
+            <Card>
+              <ListRow
+                icon="wallet-outline"
+                title={t(isPaid ? 'payment.earned' : 'payment.creditBack', {
+                  amount: formatPaise(credited),
+                })}
+                detail={t('payment.seeWallet')}
+                onPress={() => router.push('/wallet')}
+              />
+            </Card>
+          )}
+          {children}
+        </Column>
+      </Body>
+      <ActionBar>
+        {status === 'created' && <OpenActions payment={payment} payee={payee} />}
+        {status === 'failed' && <Button label={t('common.retry')} onPress={onRetry} />}
+        {(isPaid || status === 'refunded') && <Button label={t('payment.done')} onPress={goBack} />}
+      </ActionBar>
+    </>
+  );
+}

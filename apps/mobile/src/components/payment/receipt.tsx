@@ -1,0 +1,55 @@
+import { formatDay, formatPaise, formatTime } from '@aaiye/rules/format';
+import { dayOf, timeOf } from '@aaiye/rules/time';
+import { type Payment } from '@aaiye/schemas/payment';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/badge';
+import { Card, Divider } from '@/components/ui/card';
+import { Emblem } from '@/components/ui/emblem';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+
+/** What the diner holds up for the staff. */
+export function Receipt({ payment, payee }: { payment: Payment; payee: string }): ReactNode {
+  const { t } = useTranslation();
+  const paidAt = new Date(payment.paidAt ?? payment.createdAt);
+  const saved = payment.discount + payment.promoUsed;
+  return (
+    <Card>
+      <Column align="center" gap="xs" role="status">
+        <Emblem small icon="checkmark" tone="good" />
+        <Text type="rounded" color="good" role="heading">
+          {t('payment.status.paid')}
+        </Text>
+        <Text type="hero">{formatPaise(payment.payable)}</Text>
+        <Text type="lead" centered>
+          {payee}
+        </Text>
+        <Text
+          color="inkSoft"
+          centered
+        >{`${formatDay(dayOf(paidAt), 'EEE, d MMM yyyy')}, ${formatTime(timeOf(paidAt))}`}</Text>
+        {saved > 0 && (
+          <Badge
+            tone="good"
+            icon="pricetag"
+            label={t('payment.saved', { amount: formatPaise(saved) })}
+          />
+        )}
+      </Column>
+      <Divider />
+      <Column align="center" gap="xxs">
+        <Text type="eyebrow" color="inkSoft">
+          {t('payment.code')}
+        </Text>
+        <Text type="hero" selectable centered>
+          {payment.receiptCode}
+        </Text>
+        <Text type="small" color="inkSoft" centered>
+          {t('payment.codeHint')}
+        </Text>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { formatPaise } from '@aaiye/rules/format';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+
+interface Line {
+  label: string;
+  amount: number;
+}
+
+interface Props {
+  price: Line;
+  discount?: Line & { reason?: string };
+  promoUsed: number;
+  payable: number;
+  isPaid?: boolean;
+  children?: ReactNode;
+}
+
+function TotalsLine({ label, amount }: Line): ReactNode {
+  return (
+    <Row accessible gap="md">
+      <Text color="inkSoft" grow>
+        {label}
+      </Text>
+      <Text type="strong" color={amount < 0 ? 'good' : 'ink'}>
+        {formatPaise(amount)}
+      </Text>
+    </Row>
+  );
+}
+
+/** A price, what comes off it, and what is left to pay. */
+export function Totals({
+  price,
+  discount,
+  promoUsed,
+  payable,
+  isPaid,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Column role="group" aria-label={t('payment.totals.label')} gap="md">
+        <TotalsLine {...price} />
+        {discount && (
+          <Column gap="xxs">
+            <TotalsLine label={discount.label} amount={-discount.amount} />
+            {discount.reason && (
+              <Text type="small" color="inkSoft">
+                {discount.reason}
+              </Text>
+            )}
+          </Column>
+        )}
+        {promoUsed > 0 && <TotalsLine label={t('payment.totals.promo')} amount={-promoUsed} />}
+        <Divider />
+        <Row accessible gap="md" wrap justify="space-between">
+          <Text type="lead">{t(isPaid ? 'payment.totals.paid' : 'payment.totals.payable')}</Text>
+          <Text type="heading">{formatPaise(payable)}</Text>
+        </Row>
+      </Column>
+      {children}
+    </Card>
+  );
+}

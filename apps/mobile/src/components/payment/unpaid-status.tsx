@@ -1,0 +1,45 @@
+import { formatPaise } from '@aaiye/rules/format';
+import { MINUTE_MS } from '@aaiye/rules/time';
+import { type Payment } from '@aaiye/schemas/payment';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Emblem } from '@/components/ui/emblem';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useNow } from '@/store/clock';
+
+const LOOKS = {
+  created: { icon: 'time-outline', tone: 'action' },
+  failed: { icon: 'close', tone: 'bad' },
+  refunded: { icon: 'arrow-undo', tone: 'neutral' },
+} as const;
+
+interface Props {
+  payment: Payment;
+  status: keyof typeof LOOKS;
+}
+
+/** Where the money is, for a payment that doesn't stand paid. */
+export function UnpaidStatus({ payment, status }: Props): ReactNode {
+  const { t } = useTranslation();
+  const minutesLeft = Math.floor((Date.parse(payment.expiresAt) - useNow().getTime()) / MINUTE_MS);
+  const meanings = {
+    created: t('payment.timeLeft', { count: Math.max(1, minutesLeft) }),
+    failed: `${t(`payment.failure.${payment.failure ?? 'declined'}`)} ${t('payment.ifDebited')}`,
+    refunded: t(payment.failure ? 'payment.late' : 'payment.refunded', {
+      amount: formatPaise(payment.payable),
+    }),
+  };
+  return (
+    <Column align="center" gap="sm" pad="sm" role="status" aria-live="polite">
+      <Emblem {...LOOKS[status]} />
+      <Text type="title" role="heading" centered>
+        {t(`payment.status.${status}`)}
+      </Text>
+      <Text color="inkSoft" centered>
+        {meanings[status]}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+import { featuresApi } from '@aaiye/schemas/features';
+import { paymentApi } from '@aaiye/schemas/payment';
+
+import { meera } from '../samples/accounts';
+import { aBooking, serveBookings } from '../samples/bookings';
+import { anOffer } from '../samples/offers';
+import { kokum, serveRestaurants } from '../samples/restaurants';
+import { launch } from '../support/launch';
+import { server } from '../support/server';
+import { expectGone, expectShown, tap } from '../support/steps';
+
+async function openPayment(fields) {
+  const payment = {
+    id: randomUUID(),
+    restaurantId: kokum.id,
+    restaurant: kokum,
+    billAmount: 2000_00,
+    discount: 0,
+    promoUsed: 200_00,
+    payable: 1800_00,
+    cashback: 0,
+    failure: null,
+    expiresAt: '2027-03-12T14:40:00.000Z',
+    ...fields,
+  };
+  server.on(paymentApi.get, () => payment);
+  await launch(`/payment/${payment.id}`, { user: meera });
+  return payment;
+}
+
+describe('paying a bill', () => {
+  test('an open payment can be cancelled, which gives its credit back', async () => {
+    const payment = await openPayment({ status: 'created' });
+    expectShown('Not paid yet', /left to pay/, 'Pay ₹1,800');
+    server.on(paymentApi.report, () =>
+      Object.assign(payment, { status: 'failed', failure: 'cancelled' }),
+    );
+    await tap('Cancel payment');
+    expectShown(/It was cancelled/, '₹200 promo credit is back in your wallet');
+  });
+
+  test('money that came late is said to be going back, with no receipt', async () => {
+    await openPayment({ status: 'refunded', failure: 'abandoned' });
+    expectShown('Refunded', /₹1,800 arrived after this payment had closed/);
+    expectGone('Receipt code');
+  });
+
+  test('is offered on a seated booking', async () => {
+    const booking = aBooking({ status: 'seated' });
+    serveRestaurants([{ ...kokum, paysInApp: true }]);
+    serveBookings({ upcoming: [booking] });
+    await launch(`/booking/${booking.id}`, { user: meera });
+    expectShown('Pay bill');
+  });
+
+  test('is neither offered nor promised while payments are off', async () => {
+    server.on(featuresApi.get, () => ({ payments: false, membership: false }));
+    serveRestaurants([{ ...kokum, paysInApp: true, offers: [anOffer()] }]);
+    await launch(`/restaurant/${kokum.id}`);
+    expectShown('Pay at the restaurant', /Not available for now/);
+    expectGone('Pay bill', /Pay in the app/);
+  });
+});
