@@ -78,6 +78,8 @@ test.each([
 test.each([
   ['/cities', {}],
   ['/bookings', {}],
+  ['/events', {}],
+  ['/tickets', {}],
   ['/restaurants', { cityId, sort: 'rating' }],
   ['/restaurants', { cityId, sort: 'distance' }],
   ['/partner/bookings', { restaurantId: restaurant.id }],

@@ -39,6 +39,7 @@ test('a city with no restaurants has an empty Home', async () => {
     offers: [],
     luxury: [],
     festival: null,
+    events: [],
   });
 });
 

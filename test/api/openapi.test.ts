@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { FRIDAY, FRIDAY_NIGHTS } from '../support/bookings';
 import { ok } from '../support/client';
+import { showIn } from '../support/events';
 import { offerAt, SPRING_FEAST } from '../support/offers';
 import { atGateway } from '../support/payments';
 import { complete, pastDiner, writeReview } from '../support/reviews';
@@ -100,6 +101,7 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   await check('get /restaurants', place);
   await check('patch /admin/restaurants/:id', { cuisines: ['Goan'] }, restaurant);
   await check('get /cuisines', place);
+  const event = await check('post /admin/events', showIn(city));
   await check('get /home', place);
   await check('get /restaurants/:id', undefined, restaurant);
   await check('get /restaurants/:id/slots', { date: FRIDAY }, restaurant);
@@ -155,6 +157,20 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   await check('get /partner/payments', { restaurantId: till.id });
   await check('get /admin/payments/:id/refund', undefined, payment);
   await check('post /admin/payments/:id/refund', { reason: 'Charged twice' }, payment);
+
+  await check('patch /admin/events/:id', { joinUrl: 'https://meet.example/mic' }, event);
+  await check('put /admin/events/:id/door-staff', { phones: [phone] }, event);
+  await check('get /admin/events/:id', undefined, event);
+  await check('get /events');
+  await check('get /events/:id', undefined, event);
+  await check('post /tickets', { eventId: event.id, tier: 'Free', qty: 2, usePromo: false });
+  const [ticket] = (await check('get /tickets')).items;
+  await check('get /tickets/:id', undefined, ticket);
+  await check('post /partner/check-ins/preview', ticket);
+  await check('post /partner/check-ins', ticket);
+  await check('post /admin/events/:id/cancel', { reason: 'Rain' }, event);
+  await check('get /partner/events');
+  await check('get /partner/events/:id', undefined, event);
 
   const { proof } = await ok(world.dev.post('/store', {}));
   await check('post /membership', { proof });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@aaiye/rules/time';
 
 import { completeFinishedVisits, confirmUnansweredBookings } from '../services/booking-status';
+import { undoCancelledOrders } from '../services/events/cancelling';
 import { forgetLapsedRecords } from '../services/housekeeping';
 import { followUpMemberships } from '../services/memberships';
 import { followUpPayments } from '../services/payments/follow-up';
@@ -13,6 +14,7 @@ import { type Job } from './runner';
 export const JOBS: Job[] = [
   { name: 'auto-confirm', everyMs: 5000, sweep: confirmUnansweredBookings },
   { name: 'auto-complete', everyMs: MINUTE_MS, sweep: completeFinishedVisits },
+  { name: 'cancelled-events', everyMs: 2000, sweep: undoCancelledOrders },
   { name: 'payments', everyMs: 2000, sweep: followUpPayments },
   { name: 'memberships', everyMs: MINUTE_MS, sweep: followUpMemberships },
   { name: 'credit-expiry', everyMs: MINUTE_MS, sweep: expireLapsedCredit },

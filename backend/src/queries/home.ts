@@ -1,16 +1,17 @@
-import { type Day } from '@aaiye/rules/time';
+import { dayOf } from '@aaiye/rules/time';
 import { festival } from '@aaiye/schemas/festival';
 import { type Home } from '@aaiye/schemas/home';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 import { cuisinesOf } from './cuisines';
+import { comingEvents } from './events';
 import { selectFields } from './fields';
 import { unseen } from './search-filters';
 
 const festivalColumns = selectFields('f', festival.keyof().options);
 
-interface CityToday extends Pick<Home, 'trendingCuisines' | 'festival'> {
+interface CityToday extends Pick<Home, 'trendingCuisines' | 'festival' | 'events'> {
   /** The least cost for two in the costliest quarter of those whose cost is known. */
   luxuryCost: number | null;
 }
@@ -21,7 +22,7 @@ export const costsAtLeast = (rupees: number): Sql =>
 export function describeCity(
   db: Db,
   cityId: string,
-  today: Day,
+  now: Date,
   cuisineCount: number,
 ): Promise<CityToday> {
   return db.one(sql`
@@ -40,8 +41,11 @@ export function describeCity(
       (
         select to_json(running) from (
           select ${festivalColumns} from festivals f
-          where not archived and ${today} between start_date and end_date
+          where not archived and ${dayOf(now)} between start_date and end_date
           order by start_date desc, id limit 1
         ) as running
-      ) as festival`);
+      ) as festival,
+      to_json(array(
+        select coming from (${comingEvents({ now }, { cityId })} limit 6) as coming
+      )) as events`);
 }

@@ -1,3 +1,4 @@
+import { type TicketPrice } from '@aaiye/rules/tickets';
 import { type Breakdown } from '@aaiye/schemas/bill';
 import { type Payment, payment, paymentFields } from '@aaiye/schemas/payment';
 import sql, { empty } from 'sql-template-tag';
@@ -8,24 +9,44 @@ import { insertFields, selectFields, setFields } from './fields';
 
 export const paymentColumns = sql`${selectFields('p', paymentFields.keyof().options)}, (
   select to_json(summary) from (
-    select ${selectFields('r', payment.shape.restaurant.keyof().options)}
+    select ${selectFields('r', payment.shape.restaurant.unwrap().keyof().options)}
     from restaurants r where r.id = p.restaurant_id
   ) summary
-) as restaurant`;
+) as restaurant, (
+  select json_build_object(
+    'eventId', e.id, 'title', e.title, 'picture', e.picture, 'category', e.category,
+    'tier', (select name from event_tiers where id = p.tier_id), 'qty', p.qty,
+    'ticketId', case when p.paid_at is not null then p.id end
+  )
+  from events e where e.id = p.event_id
+) as tickets`;
 
-/** What is being paid for, and its amounts. */
-export interface Charge
+export interface BillCharge
   extends Breakdown, Pick<Payment, 'restaurantId' | 'discountSource' | 'discountPercent'> {
   offerBookingId: string | null;
 }
 
-interface NewPayment extends Charge, Pick<Payment, 'id' | 'userId' | 'gatewayOrderId'> {
+interface TicketCharge extends TicketPrice {
+  eventId: string;
+  tierId: string;
+  qty: number;
+}
+
+/** What is being paid for and its amounts, with any open order that must make way for it. */
+export type Charge = (BillCharge | TicketCharge) & {
+  replaces?: { id: string; tierId: string } | null;
+};
+
+interface Opening extends Pick<Payment, 'id' | 'userId' | 'gatewayOrderId'> {
   createdAt: Date;
   expiresAt: Date;
   followUpAt: Date;
 }
 
-export function insertPayment(db: Db, fields: NewPayment): Promise<Payment> {
+export function insertPayment(
+  db: Db,
+  fields: (BillCharge | TicketCharge) & Opening,
+): Promise<Payment> {
   return db.one(sql`insert into payments as p ${insertFields(fields)} returning ${paymentColumns}`);
 }
 

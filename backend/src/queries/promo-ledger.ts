@@ -46,8 +46,11 @@ export function listLedger(
 ): Promise<LedgerLine[]> {
   return db.rows(sql`
     select l.id::text, ${lineColumns}, (
-      select r.name from payments p join restaurants r on r.id = p.restaurant_id
-      where p.id = l.ref_id
+      select coalesce(
+        (select name from restaurants where id = p.restaurant_id),
+        (select title from events where id = p.event_id)
+      )
+      from payments p where p.id = l.ref_id
     ) as place
     from promo_ledger l
     where user_id = ${userId} and l.id < ${beforeLine}

@@ -16,6 +16,7 @@ export function updateTrendingScores(
       union all
       select restaurant_id from payments
       where paid_at between ${since} and ${until} and status = 'paid'
+        and restaurant_id is not null
     ), outdated as (
       select id, coalesce(score, 0) as score
       from (select restaurant_id as id, count(*) as score from visits group by 1) as fresh

@@ -5,14 +5,16 @@ import sql from 'sql-template-tag';
 import { type Db } from '../core/database';
 import { selectFields, setFields } from './fields';
 
-/** The role and restaurants of `u`. The role is derived, so the two can never disagree. */
+/** The role, restaurants and doors of `u`. The role is derived, so they can never disagree. */
 export const standingColumns = sql`
   case
     when u.is_admin then 'admin'
     when exists (select from restaurant_staff where user_id = u.id) then 'staff'
+    when exists (select from door_staff where user_id = u.id) then 'staff'
     else 'diner'
   end as role,
-  array(select restaurant_id from restaurant_staff where user_id = u.id) as "restaurantIds"`;
+  array(select restaurant_id from restaurant_staff where user_id = u.id) as "restaurantIds",
+  array(select event_id from door_staff where user_id = u.id) as "eventIds"`;
 
 const userColumns = selectFields('u', [
   'id',

@@ -13,14 +13,15 @@ const SHELF_SIZE = 10;
 
 export async function getHome(ctx: Context, whereabouts: Whereabouts): Promise<Home> {
   const { cityId } = whereabouts;
-  const today = dayOf(ctx.clock.now());
+  const now = ctx.clock.now();
+  const today = dayOf(now);
   async function largestDiscounts(...conditions: Search['conditions']): Promise<RestaurantCard[]> {
     const search = { cityId, today, conditions, reusesPlan: true };
     return cardsOf(await listDiscounted(ctx.db, search, { limit: SHELF_SIZE }), whereabouts);
   }
 
   const [{ luxuryCost, ...city }, nearYou, offers] = await Promise.all([
-    describeCity(ctx.db, cityId, today, CUISINE_CHIPS),
+    describeCity(ctx.db, cityId, now, CUISINE_CHIPS),
     searchRestaurants(ctx, whereabouts),
     largestDiscounts(),
   ]);

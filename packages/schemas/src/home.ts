@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { endpoint } from './endpoint';
+import { event } from './event';
 import { festival } from './festival';
 import { pageOf } from './page';
 import { restaurantCard } from './restaurant';
@@ -15,6 +16,7 @@ export const home = z
       .array(restaurantCard)
       .describe("Those of the city's costliest quarter with a discount today"),
     festival: festival.nullable().describe('The festival running today'),
+    events: z.array(event).describe('The soonest few that are open to everyone'),
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof home>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { billRequest, breakdown, paise } from './bill';
 import { endpoint } from './endpoint';
+import { eventFields } from './event';
 import { byId, day, id, instant, nothing } from './fields';
 import { offer } from './offer';
 import { pageOf, pageQuery } from './page';
@@ -12,11 +13,11 @@ const status = z.enum(['created', 'paid', 'failed', 'refunded']);
 export const paymentFields = z.object({
   id,
   userId: id,
-  restaurantId: id,
+  restaurantId: id.nullable().describe('Null for tickets'),
   ...breakdown.shape,
   discountSource: z.enum(['membership', ...offer.shape.type.options]).nullable(),
   discountPercent: z.int().nullable(),
-  gatewayOrderId: z.string(),
+  gatewayOrderId: z.string().nullable().describe('Null for free tickets'),
   status,
   failure: z
     .enum(['declined', 'cancelled', 'abandoned'])
@@ -29,9 +30,19 @@ export const paymentFields = z.object({
   refundedAt: instant.nullable(),
 });
 
+const orderedTickets = eventFields.pick({ title: true, picture: true, category: true }).extend({
+  eventId: id,
+  tier: z.string(),
+  qty: z.int(),
+  ticketId: id.nullable().describe('Null until it is paid'),
+});
+
 export const payment = paymentFields
   .extend({
-    restaurant: restaurantFields.pick({ name: true, locality: true, cuisines: true, photos: true }),
+    restaurant: restaurantFields
+      .pick({ name: true, locality: true, cuisines: true, photos: true })
+      .nullable(),
+    tickets: orderedTickets.nullable().describe('Null for a bill'),
   })
   .meta({ id: 'Payment' });
 export type Payment = z.infer<typeof payment>;
@@ -97,6 +108,7 @@ export const paymentApi = {
 export const partnerPayment = paymentFields
   .omit({ userId: true, cashback: true, gatewayOrderId: true, failure: true, expiresAt: true })
   .extend({
+    restaurantId: id,
     receiptCode: z.string(),
     paidAt: instant,
     guestName: z.string(),

@@ -12,6 +12,7 @@ export const user = z
     cityId: id.nullable(),
     role: z.enum(['diner', 'staff', 'admin']),
     restaurantIds: z.array(id),
+    eventIds: z.array(id).describe('The events whose door they keep'),
     promoBalance: z.int().describe('Paise'),
     usualPartySize: z.int().describe('The commonest size among recent bookings'),
     createdAt: instant,

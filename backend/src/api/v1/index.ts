@@ -1,5 +1,6 @@
 import { type Route } from '../route';
 import { adminCityRoutes } from './admin/cities';
+import { adminEventRoutes } from './admin/events';
 import { adminFestivalRoutes } from './admin/festivals';
 import { adminOfferRoutes } from './admin/offers';
 import { adminRefundRoutes } from './admin/refunds';
@@ -9,6 +10,7 @@ import { adminStaffRoutes } from './admin/staff';
 import { authRoutes } from './auth';
 import { bookingRoutes } from './bookings';
 import { cityRoutes } from './cities';
+import { eventRoutes } from './events';
 import { festivalRoutes } from './festivals';
 import { meRoutes } from './me';
 import { membershipRoutes } from './membership';
@@ -28,6 +30,7 @@ export const ROUTES: Route[] = [
   ...festivalRoutes,
   ...bookingRoutes,
   ...paymentRoutes,
+  ...eventRoutes,
   ...membershipRoutes,
   ...reviewRoutes,
   ...partnerRoutes,
@@ -38,6 +41,7 @@ export const ROUTES: Route[] = [
   ...adminRestaurantRoutes,
   ...adminOfferRoutes,
   ...adminFestivalRoutes,
+  ...adminEventRoutes,
   ...adminReviewRoutes,
   ...adminStaffRoutes,
   ...adminRefundRoutes,

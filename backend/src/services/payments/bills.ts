@@ -8,7 +8,7 @@ import { type Caller } from '../../core/caller';
 import { type Context } from '../../core/context';
 import { conflict, found, invalid } from '../../core/errors';
 import { findBillTerms } from '../../queries/bill-terms';
-import { type Charge } from '../../queries/payments';
+import { type BillCharge } from '../../queries/payments';
 import { requireGateway } from '../features';
 import { openPayment } from './open';
 
@@ -40,7 +40,7 @@ export async function getBillTerms(
   return caller.restaurantIds.includes(restaurantId) ? { ...terms, cashbackPercent: 0 } : terms;
 }
 
-async function priceBill(ctx: Context, caller: Caller, request: BillRequest): Promise<Charge> {
+async function priceBill(ctx: Context, caller: Caller, request: BillRequest): Promise<BillCharge> {
   requireGateway(ctx);
   const terms = await getBillTerms(ctx, caller, request.restaurantId);
   if (!terms.paysInApp)

@@ -41,7 +41,7 @@ export async function settleCredit(tx: Db, payment: Payment, now: Date): Promise
     tx,
     payment,
     [
-      { kind: 'billRedeem', amount: -promoUsed },
+      { kind: payment.tickets ? 'ticketRedeem' : 'billRedeem', amount: -promoUsed },
       { kind: 'cashback', amount: cashback, expiresAt },
     ],
     now,

@@ -5,31 +5,59 @@ import { PAYMENT_HOLD_MS } from '@aaiye/rules/payment';
 import { later } from '@aaiye/rules/time';
 import { type Payment } from '@aaiye/schemas/payment';
 
-import { type Context } from '../../core/context';
-import { conflict, onBreach, Refusal } from '../../core/errors';
+import { type Context, type DataContext } from '../../core/context';
+import { conflict, found, onBreach, Refusal } from '../../core/errors';
 import { type Charge, insertPayment } from '../../queries/payments';
+import { lockTierLoads } from '../../queries/tiers';
 import { requireGateway } from '../features';
 import { type Attempt, firstAnswerTo, onceFor } from '../idempotency';
 import { holdCredit } from './credit';
 import { ASK_EVERY_MS } from './follow-up';
+import { markFailed, markPaid } from './transitions';
 
 type PaymentAttempt = Attempt & { request: { expectedPayable?: number | null } };
 
 const MAX_PRICINGS = 5;
-/** Another payment took the credit or the booked offer that this one was priced with. */
+/** Another payment took the credit, the booked offer or the seats that this one was priced with. */
 const OUTRUN = conflict('amount_changed', 'The amount has changed. Nothing was charged');
+const explainBreach = onBreach({
+  booked_offer_is_used_once: () => OUTRUN,
+  buyer_has_one_open_order: () => OUTRUN,
+  tier_is_not_oversold: () => OUTRUN,
+});
 
-async function createOrder(ctx: Context, paymentId: string, amount: number): Promise<string> {
-  return requireGateway(ctx)
-    .createOrder({ paymentId, amount })
-    .catch((err: unknown) => {
-      ctx.log.error({ err }, 'The gateway made no order');
-      throw new Refusal(
-        503,
-        'gateway_unavailable',
-        "Payments aren't going through. Nothing was charged",
-      );
-    });
+/** For `.catch()` on a call to the gateway that must succeed before a payment can be opened. */
+export function explainOutage(ctx: Context): (err: unknown) => never {
+  return (err) => {
+    if (err instanceof Refusal) throw err;
+    ctx.log.error({ err }, 'The gateway gave no answer, so no payment was opened');
+    throw new Refusal(
+      503,
+      'gateway_unavailable',
+      "Payments aren't going through. Nothing was charged",
+    );
+  };
+}
+
+/** Runs in one transaction, so an order that is refused leaves the one before it open. */
+async function record(
+  ctx: DataContext,
+  { replaces, ...charge }: Charge,
+  ids: Pick<Payment, 'id' | 'userId' | 'gatewayOrderId'>,
+): Promise<Payment> {
+  if (replaces && !(await markFailed(ctx, replaces.id, 'cancelled'))) throw OUTRUN;
+  const now = ctx.clock.now();
+  const payment = await insertPayment(ctx.db, {
+    ...charge,
+    ...ids,
+    createdAt: now,
+    expiresAt: later(now, PAYMENT_HOLD_MS),
+    followUpAt: later(now, ASK_EVERY_MS),
+  });
+  if (!(await holdCredit(ctx.db, payment, now))) throw OUTRUN;
+  if (replaces && 'tierId' in charge && charge.tierId !== replaces.tierId)
+    await lockTierLoads(ctx.db, [replaces.tierId, charge.tierId]);
+  return payment.payable ? payment : found(await markPaid(ctx, payment.id), 'payment');
 }
 
 async function openAt(ctx: Context, attempt: PaymentAttempt, charge: Charge): Promise<Payment> {
@@ -43,22 +71,18 @@ async function openAt(ctx: Context, attempt: PaymentAttempt, charge: Charge): Pr
   // The order comes first, so that no lock waits on the gateway. If the rest fails, nobody
   // ever learns the order's id, and so nobody can pay it.
   const id = randomUUID();
-  const gatewayOrderId = await createOrder(ctx, id, charge.payable);
+  const gatewayOrderId = charge.payable
+    ? await requireGateway(ctx)
+        .createOrder({ paymentId: id, amount: charge.payable })
+        .catch(explainOutage(ctx))
+    : null;
 
-  const now = ctx.clock.now();
-  const times = {
-    createdAt: now,
-    expiresAt: later(now, PAYMENT_HOLD_MS),
-    followUpAt: later(now, ASK_EVERY_MS),
-  };
-  return onceFor(ctx, attempt, async (tx) => {
-    const payment = await insertPayment(tx, { ...charge, ...times, id, userId, gatewayOrderId });
-    if (!(await holdCredit(tx, payment, now))) throw OUTRUN;
-    return payment;
-  }).catch(onBreach({ booked_offer_is_used_once: () => OUTRUN }));
+  return onceFor(ctx, attempt, (tx) =>
+    record({ db: tx, clock: ctx.clock }, charge, { id, userId, gatewayOrderId }),
+  ).catch(explainBreach);
 }
 
-/** Prices something, makes the gateway's order and holds the promo credit, once for a key. */
+/** Prices something, makes the gateway's order and holds its credit and seats, once for a key. */
 export async function openPayment(
   ctx: Context,
   attempt: PaymentAttempt,

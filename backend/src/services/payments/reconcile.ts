@@ -10,7 +10,7 @@ import { markFailed, markLate, markPaid } from './transitions';
 /** Has the gateway return a refunded payment's money. If that fails, the follow-up job repeats it. */
 export async function returnMoney(ctx: Context, payment: Payment): Promise<Payment> {
   try {
-    await requireGateway(ctx).refund(payment.gatewayOrderId);
+    if (payment.gatewayOrderId) await requireGateway(ctx).refund(payment.gatewayOrderId);
     await setFollowUp(ctx.db, payment, null);
   } catch (err) {
     ctx.log.warn({ err, paymentId: payment.id }, 'A refund is waiting for the gateway');
@@ -47,9 +47,10 @@ export async function reconcile(
   payment: Payment,
   reason?: 'cancelled',
 ): Promise<Payment> {
-  if (payment.status === 'paid' || payment.status === 'refunded') return payment;
+  const { status, gatewayOrderId } = payment;
+  if (status === 'paid' || status === 'refunded' || !gatewayOrderId) return payment;
   const isOverdue = new Date(payment.expiresAt) <= ctx.clock.now();
-  const order = await requireGateway(ctx).statusOf(payment.gatewayOrderId);
+  const order = await requireGateway(ctx).statusOf(gatewayOrderId);
   return apply(ctx, payment, order, isOverdue ? 'abandoned' : (reason ?? null));
 }
 

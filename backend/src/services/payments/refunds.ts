@@ -27,8 +27,8 @@ export async function previewRefund(ctx: Context, id: string): Promise<RefundPre
 
 /** The refund is recorded before the gateway is told, so a crash between them loses nothing. */
 export async function refundPayment(ctx: Context, id: string, reason: string): Promise<Payment> {
-  await findRefundable(ctx, id);
-  requireGateway(ctx);
+  const { payable } = await findRefundable(ctx, id);
+  if (payable) requireGateway(ctx);
   const refunded = await markRefunded(ctx, id, reason);
   if (!refunded) throw notRefundable('refunded');
   return returnMoney(ctx, refunded);

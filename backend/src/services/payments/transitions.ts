@@ -1,11 +1,12 @@
 import { later, MINUTE_MS } from '@aaiye/rules/time';
 import { type Payment } from '@aaiye/schemas/payment';
 
-import { type Context } from '../../core/context';
+import { type DataContext } from '../../core/context';
 import { type Db } from '../../core/database';
 import { newShortCode } from '../../core/short-code';
 import { movePayment, type StatusChange } from '../../queries/payments';
 import { completeSeatedVisit } from '../booking-status';
+import { issueTicket } from '../events/tickets';
 import { announcePayment } from './announce';
 import { refundCredit, releaseCredit, settleCredit } from './credit';
 
@@ -15,7 +16,7 @@ import { refundCredit, releaseCredit, settleCredit } from './credit';
 type Outcome = Promise<Payment | undefined>;
 
 function transition(
-  ctx: Context,
+  ctx: DataContext,
   id: string,
   from: Payment['status'],
   change: StatusChange,
@@ -30,7 +31,7 @@ function transition(
   });
 }
 
-export function markPaid(ctx: Context, id: string): Outcome {
+export function markPaid(ctx: DataContext, id: string): Outcome {
   const now = ctx.clock.now();
   const change = {
     status: 'paid',
@@ -39,23 +40,25 @@ export function markPaid(ctx: Context, id: string): Outcome {
     followUpAt: null,
   } as const;
   return transition(ctx, id, 'created', change, async (tx, payment) => {
+    const { userId, restaurantId, tickets } = payment;
     await settleCredit(tx, payment, now);
-    await completeSeatedVisit(tx, payment.userId, payment.restaurantId, now);
+    if (restaurantId) await completeSeatedVisit(tx, userId, restaurantId, now);
+    if (tickets) await issueTicket(tx, id, tickets.qty);
   });
 }
 
-export function markFailed(ctx: Context, id: string, failure: Payment['failure']): Outcome {
+export function markFailed(ctx: DataContext, id: string, failure: Payment['failure']): Outcome {
   const followUpAt = later(ctx.clock.now(), MINUTE_MS);
   return transition(ctx, id, 'created', { status: 'failed', failure, followUpAt }, releaseCredit);
 }
 
 /** Money has come for a payment that had failed. It is owed back. */
-export function markLate(ctx: Context, id: string): Outcome {
+export function markLate(ctx: DataContext, id: string): Outcome {
   const now = ctx.clock.now();
   return transition(ctx, id, 'failed', { status: 'refunded', refundedAt: now, followUpAt: now });
 }
 
-export function markRefunded(ctx: Context, id: string, refundReason: string): Outcome {
+export function markRefunded(ctx: DataContext, id: string, refundReason: string): Outcome {
   const now = ctx.clock.now();
   const change = { status: 'refunded', refundedAt: now, refundReason, followUpAt: now } as const;
   return transition(ctx, id, 'paid', change, (tx, payment) => refundCredit(tx, payment, now));

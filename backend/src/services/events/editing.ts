@@ -1,0 +1,88 @@
+import { type AdminEvent, type EventPatch, type NewEvent } from '@aaiye/schemas/admin/event';
+
+import { type Context } from '../../core/context';
+import { type Db } from '../../core/database';
+import { found, invalid, onBreach } from '../../core/errors';
+import {
+  findAdminEvent,
+  insertEvent,
+  lockEvent,
+  replaceDoorStaff,
+  updateEvent,
+} from '../../queries/admin-events';
+import { queuePushes } from '../../queries/push-queue';
+import { listHolders } from '../../queries/tickets';
+import { ensureUser } from '../../queries/users';
+import { formatMoment } from './moment';
+import { replaceTiers } from './tiers';
+
+const explainBreach = onBreach({
+  event_city_exists: () => invalid({ cityId: 'There is no such city' }),
+  event_position_is_whole: () => invalid({ lat: 'Give lat and lng together' }),
+});
+
+async function read(db: Db, id: string): Promise<AdminEvent> {
+  return found(await findAdminEvent(db, id), 'event');
+}
+
+export function getAdminEvent(ctx: Context, id: string): Promise<AdminEvent> {
+  return read(ctx.db, id);
+}
+
+/** Runs `edit` with the event locked, and gives the event as it leaves it. */
+export function editEvent(
+  ctx: Context,
+  id: string,
+  edit: (tx: Db, event: AdminEvent) => Promise<void>,
+): Promise<AdminEvent> {
+  return ctx.db.transaction(async (tx) => {
+    await lockEvent(tx, id);
+    await edit(tx, await read(tx, id));
+    return read(tx, id);
+  });
+}
+
+export function addEvent(ctx: Context, { tiers, ...fields }: NewEvent): Promise<AdminEvent> {
+  return ctx.db.transaction(async (tx) => {
+    const event = await insertEvent(tx, fields).catch(explainBreach);
+    await replaceTiers(tx, event, tiers);
+    return read(tx, event.id);
+  });
+}
+
+async function announceMove(tx: Db, { id, title, startsAt, venue }: AdminEvent): Promise<void> {
+  const words = {
+    title: `New details for ${title}`,
+    body: [formatMoment(startsAt), venue].filter(Boolean).join(' · '),
+  };
+  const pushes = (await listHolders(tx, id)).map((ticket) => ({
+    userId: ticket.userId,
+    content: { ...words, path: `/ticket/${ticket.id}` },
+  }));
+  await queuePushes(tx, pushes);
+}
+
+export function changeEvent(
+  ctx: Context,
+  id: string,
+  { tiers, ...fields }: EventPatch,
+): Promise<AdminEvent> {
+  return editEvent(ctx, id, async (tx, before) => {
+    await updateEvent(tx, id, fields).catch(explainBreach);
+    const after = await read(tx, id);
+    if (after.startsAt !== before.startsAt || after.venue !== before.venue)
+      await announceMove(tx, after);
+    if (tiers) await replaceTiers(tx, after, tiers);
+  });
+}
+
+/** Door staff can be named before their first sign-in. */
+export function assignDoorStaff(ctx: Context, id: string, phones: string[]): Promise<AdminEvent> {
+  return editEvent(ctx, id, async (tx) => {
+    const userIds: string[] = [];
+    // Each account is locked, so they are taken in one order.
+    for (const phone of [...phones].sort())
+      userIds.push(await ensureUser(tx, phone, ctx.clock.now()));
+    await replaceDoorStaff(tx, id, userIds);
+  });
+}
