@@ -7,6 +7,7 @@ import { type ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { Rail } from '@/components/ui/rail';
 import { dayLabel } from '@/lib/dates';
+import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
 import { sizes } from '@/theme';
 
@@ -14,12 +15,12 @@ interface Props {
   dates: Day[];
   value: Day;
   onChange: (date: Day) => void;
-  /** A chip's second line, in place of its day and month. */
-  detailOf?: (date: Day) => string;
+  /** What awaits on a date. Its chip is tinted, and a screen reader says the words. */
+  alertOf?: (date: Day) => string | undefined;
 }
 
 /** A row of dates that keeps the chosen one in view. */
-export function DateRail({ dates, value, onChange, detailOf }: Props): ReactNode {
+export function DateRail({ dates, value, onChange, alertOf }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const rail = useRef<ScrollView>(null);
@@ -43,7 +44,12 @@ export function DateRail({ dates, value, onChange, detailOf }: Props): ReactNode
         >
           <Chip
             label={dayLabel(date, now, 'EEE')}
-            detail={detailOf?.(date) ?? formatDay(date, 'd MMM')}
+            detail={formatDay(date, 'd MMM')}
+            look={alertOf?.(date) ? 'tinted' : 'plain'}
+            spokenLabel={dotted(
+              `${dayLabel(date, now, 'EEE')}, ${formatDay(date, 'd MMM')}`,
+              alertOf?.(date),
+            )}
             selected={date === value}
             onPress={() => onChange(date)}
           />

@@ -1,4 +1,3 @@
-import { formatDay } from '@aaiye/rules/format';
 import { bookableDates } from '@aaiye/rules/slots';
 import { type Day, dayOf } from '@aaiye/rules/time';
 import { type PartnerRestaurant } from '@aaiye/schemas/partner';
@@ -14,7 +13,6 @@ import { Notice } from '@/components/ui/notice';
 import { isGone, QueryView } from '@/components/ui/query-view';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
-import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
 import { space } from '@/theme';
 
@@ -42,9 +40,9 @@ export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Pro
   const rows = deskRowsOf(bookings ?? [], now);
   const lastNight = days?.find((day) => day.date < dayOf(now) && day.active > 0);
 
-  const detailOf = (day: Day): string => {
+  const alertOf = (day: Day): string | undefined => {
     const count = days?.find((each) => each.date === day)?.pending ?? 0;
-    return dotted(formatDay(day, 'd MMM'), count > 0 && t('partner.day.toConfirm', { count }));
+    return count > 0 ? t('partner.day.toConfirm', { count }) : undefined;
   };
   const showPending = (day: Day): void => {
     const index = rows.findIndex(({ booking }) => booking.status === 'pending');
@@ -59,7 +57,7 @@ export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Pro
           dates={bookableDates(now)}
           value={date}
           onChange={onDateChange}
-          detailOf={detailOf}
+          alertOf={alertOf}
         />
         <DayTotals date={date} days={days} onShowPending={showPending} />
         {lastNight && date === dayOf(now) && (

@@ -1,0 +1,58 @@
+import { formatPaise, formatTime } from '@aaiye/rules/format';
+import { formatShortCode } from '@aaiye/rules/short-code';
+import { timeOf } from '@aaiye/rules/time';
+import { type PartnerPayment } from '@aaiye/schemas/payment';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaymentStatusBadge } from '@/components/payment-history/status-badge';
+import { Card, Divider } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { dotted } from '@/lib/text';
+
+/** Leads with the code, which a waiter holds against the one on the guest's phone. */
+export function PaidBillCard({ payment }: { payment: PartnerPayment }): ReactNode {
+  const { t } = useTranslation();
+  const isRefunded = payment.status === 'refunded';
+  const lines = [
+    ['bill', payment.billAmount],
+    [payment.discountSource === 'membership' ? 'membership' : 'offer', -payment.discount],
+    ['promo', -payment.promoUsed],
+    ['guestPaid', payment.payable],
+  ] as const;
+  return (
+    <Card>
+      <Column gap="md" role="group" aria-label={payment.guestName}>
+        <Column>
+          <Row gap="sm" justify="space-between" wrap>
+            <Text type="title" color={isRefunded ? 'inkSoft' : 'ink'}>
+              {formatShortCode(payment.receiptCode)}
+            </Text>
+            <PaymentStatusBadge status={payment.status} />
+          </Row>
+          <Text>{dotted(payment.guestName, formatTime(timeOf(new Date(payment.paidAt))))}</Text>
+        </Column>
+        <Column gap="xs">
+          {lines
+            .filter(([, amount]) => amount !== 0)
+            .map(([name, amount]) => (
+              <Row key={name} gap="md">
+                <Text type="small" color="inkSoft" grow>
+                  {t(`partner.payments.${name}`)}
+                </Text>
+                <Text type="smallStrong">{formatPaise(amount)}</Text>
+              </Row>
+            ))}
+        </Column>
+        <Divider />
+        <Row gap="md">
+          <Text type="strong" grow>
+            {t(isRefunded ? 'partner.payments.nothingOwed' : 'partner.payments.owed')}
+          </Text>
+          <Text type="heading">{formatPaise(isRefunded ? 0 : payment.owed)}</Text>
+        </Row>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { formatPaise, formatTime } from '@aaiye/rules/format';
+import { dayOf, timeOf } from '@aaiye/rules/time';
+import { type Payment } from '@aaiye/schemas/payment';
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePaymentHistory } from '@/api/payment-history';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { PagedList } from '@/components/ui/paged-list';
+import { RowsSkeleton } from '@/components/ui/skeleton';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { dayLabel } from '@/lib/dates';
+import { dotted } from '@/lib/text';
+import { useNow } from '@/store/clock';
+
+import { PaymentStatusBadge } from './status-badge';
+
+function PastPayment({ payment }: { payment: Payment }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const at = new Date(payment.paidAt ?? payment.createdAt);
+  const saved = payment.status === 'paid' ? payment.billAmount - payment.payable : 0;
+  return (
+    <Card onPress={() => router.push(`/payment/${payment.id}`)}>
+      <Row gap="md" align="flex-start">
+        <Column grow>
+          <Text type="lead">{payment.restaurant.name}</Text>
+          <Text type="small" color="inkSoft">
+            {dotted(dayLabel(dayOf(at), now), formatTime(timeOf(at)))}
+          </Text>
+        </Column>
+        <Text type="rounded">{formatPaise(payment.payable)}</Text>
+      </Row>
+      <Row gap="sm" justify="space-between" wrap>
+        <PaymentStatusBadge status={payment.status} />
+        {saved > 0 && (
+          <Text type="smallStrong" color="good">
+            {t('paymentHistory.saved', { amount: formatPaise(saved) })}
+          </Text>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+export function PastPayments(): ReactNode {
+  const { t } = useTranslation();
+  const query = usePaymentHistory();
+  return (
+    <PagedList
+      query={query}
+      renderItem={(payment) => <PastPayment payment={payment} />}
+      skeleton={<RowsSkeleton />}
+      empty={
+        <EmptyState
+          icon="receipt-outline"
+          title={t('paymentHistory.none')}
+          message={t('paymentHistory.noneHint')}
+          action={{ label: t('paymentHistory.find'), onPress: () => router.navigate('/search') }}
+        />
+      }
+    />
+  );
+}
