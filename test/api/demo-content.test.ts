@@ -165,6 +165,18 @@ test('most restaurants are rated, a few are new, and every review follows a visi
   expect(unfounded).toEqual([]);
 });
 
+test('the test diner has about ₹500 of credit, some expiring soon, and staff have takings', async () => {
+  const diner = await world.signIn(TEST_LOGINS.diner);
+  const { balance, nextExpiry } = await ok(diner.get('/wallet'));
+  const statuses = (await list(diner, '/payments')).map(({ status }) => status);
+
+  expect(Math.abs(balance - 500_00)).toBeLessThan(120_00);
+  expect(nextExpiry.expiresAt).toBe(addDays(TODAY, 20));
+  expect(distinct(statuses).sort()).toEqual(['failed', 'paid', 'refunded']);
+  const restaurantId = named(FLAGSHIP_NAME).id;
+  expect(await list(staff, '/partner/payments', { restaurantId })).toHaveLength(4);
+});
+
 test('the test diner has one visit still to review', async () => {
   const diner = await world.signIn(TEST_LOGINS.diner);
   const toReview = [];
