@@ -26,10 +26,12 @@ interface Props {
   restaurant: Pick<Restaurant, 'photos' | 'cuisines'>;
   size: PhotoSize;
   index?: number;
+  /** A small card has no room for a drawn cover's caption. */
+  small?: boolean;
 }
 
 /** One of a restaurant's photos or, failing that, a cover drawn from its first cuisine. */
-export function RestaurantPhoto({ restaurant, size, index = 0 }: Props): ReactNode {
+export function RestaurantPhoto({ restaurant, size, index = 0, small }: Props): ReactNode {
   const [cuisine = ''] = restaurant.cuisines;
   const [, gradient = 'tandoor', icon = 'restaurant-outline'] =
     COVERS.find(([cuisines]) => cuisines.test(cuisine)) ?? [];
@@ -40,7 +42,11 @@ export function RestaurantPhoto({ restaurant, size, index = 0 }: Props): ReactNo
       size={size}
       style={isThumb ? styles.thumb : styles.wide}
       fallback={
-        <DrawnCover gradient={gradient} icon={icon} caption={isThumb ? undefined : cuisine} />
+        <DrawnCover
+          gradient={gradient}
+          icon={icon}
+          caption={isThumb || small ? undefined : cuisine}
+        />
       }
     />
   );
