@@ -1,10 +1,12 @@
+import { restockStore } from '@aaiye/dev-server/restock-store';
+import { createStandIns } from '@aaiye/dev-server/stand-ins/index';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { ok } from '../support/client';
 import { atStore, newMember, purchase } from '../support/memberships';
 import { openBill, payBill, refund } from '../support/payments';
 import { useWorld } from '../support/use-world';
-import { ist, TODAY, TOMORROW } from '../support/world';
+import { book, ist, TODAY, TOMORROW } from '../support/world';
 
 const world = await useWorld();
 const partner = await world.addRestaurant({ paysInApp: true, memberPartner: true });
@@ -83,4 +85,25 @@ test('without a store the membership is not sold', async () => {
   gateways.store = undefined;
   expect((await world.admin.post('/membership', await purchase(world))).status).toBe(409);
   expect((await ok(world.guest.get('/features'))).membership).toBe(false);
+});
+
+test('a booking carries the 1+1 buffet if its diner will be a member on the day', async () => {
+  const hotel = await world.addRestaurant({ fiveStarBuffet: true });
+  const hasBuffet = async (diner, place = hotel) =>
+    (await ok(book(diner, place, { date: '2027-03-20' }))).memberBuffet;
+  const renewing = await newMember(world, { currentPeriodEnd: TOMORROW });
+  const leavingOn = (currentPeriodEnd) =>
+    newMember(world, { status: 'cancelledPendingEnd', currentPeriodEnd });
+  expect(await hasBuffet(renewing)).toBe(true);
+  expect(await hasBuffet(renewing, partner)).toBe(false);
+  expect(await hasBuffet(await leavingOn('2027-03-20'))).toBe(true);
+  expect(await hasBuffet(await leavingOn('2027-03-19'))).toBe(false);
+  expect(await hasBuffet(await world.signIn())).toBe(false);
+});
+
+test('the stand-in store still knows its members after a restart', async () => {
+  const { membership } = await newMember(world);
+  const { store } = createStandIns();
+  await restockStore(world.db, store);
+  expect((await store.lookUp(membership.externalSubscriptionId)).status).toBe('active');
 });

@@ -8,7 +8,17 @@ import { type Db } from '../core/database';
 import { type Window } from '../core/paging';
 import { insertFields, selectFields } from './fields';
 
-export const bookingColumns = selectFields('b', bookingFields.keyof().options);
+const storedFields = bookingFields.omit({ memberBuffet: true }).keyof().options;
+
+// An active membership is expected to renew, so it counts for a date beyond its period too.
+export const bookingColumns = sql`${selectFields('b', storedFields)}, (
+  b.status in ('pending', 'confirmed', 'seated')
+  and (select five_star_buffet from restaurants where id = b.restaurant_id)
+  and (
+    select count(*) > 0 from memberships m
+    where m.user_id = b.user_id and (m.status = 'active' or m.benefits_until >= b.date)
+  )
+) as "memberBuffet"`;
 
 const dinerColumns = sql`${bookingColumns}, (
   select to_json(summary) from (

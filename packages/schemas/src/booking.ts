@@ -30,6 +30,7 @@ export const bookingFields = z.object({
   partySize: z.int(),
   offerId: id.nullable(),
   offer: offerSummary.nullable().describe('As it stood when it was chosen'),
+  memberBuffet: z.boolean().describe("A member's 1+1 buffet is to be given at the table"),
   note: z.string().nullable(),
   status: z.enum(BOOKING_STATUSES),
   statusChangedAt: instant,

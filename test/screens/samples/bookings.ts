@@ -18,6 +18,7 @@ export const aBooking = ({ date = TODAY, slot = '20:00', ...fields } = {}) => ({
   partySize: 2,
   offerId: null,
   offer: null,
+  memberBuffet: false,
   note: null,
   status: 'pending',
   statusChangedAt: NOW,

@@ -2,6 +2,7 @@ import { serveAccount } from './accounts';
 import { serveBills } from './bills';
 import { serveBookings } from './bookings';
 import { serveCities } from './cities';
+import { serveEvents } from './events';
 import { serveMembership } from './membership';
 import { serveOffers } from './offers';
 import { serveRestaurants } from './restaurants';
@@ -17,6 +18,7 @@ export function serveSamples() {
   serveBookings();
   serveCities();
   serveCuisines();
+  serveEvents();
   serveMembership();
   serveOffers();
   serveRestaurants();

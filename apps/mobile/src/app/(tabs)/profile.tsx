@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsStaff } from '@/api/account';
+import { usePartnerPath } from '@/api/account';
 import { AccountCard } from '@/components/account/account-card';
 import { SignOutRow } from '@/components/account/sign-out-row';
 import { MembershipRow } from '@/components/membership/membership-row';
@@ -17,22 +17,29 @@ export default function ProfileRoute(): ReactNode {
   const { t } = useTranslation();
   const city = useCity();
   const isSignedIn = useIsSignedIn();
-  const isStaff = useIsStaff();
+  const partnerPath = usePartnerPath();
   return (
     <Screen>
       <Header isRoot title={t('profile.title')} />
       <Body>
         <AccountCard />
         <Column gap="xs">
-          {isStaff && (
+          {partnerPath && (
             <ListRow
               icon="storefront-outline"
               title={t('profile.partner')}
               detail={t('profile.partnerHint')}
-              onPress={() => router.push('/partner')}
+              onPress={() => router.push(partnerPath)}
             />
           )}
-          {isSignedIn && (<ListRow icon="ticket-outline" title={t('ticket.mine')} detail={t('ticket.rowDetail')} onPress={() => router.push('/tickets')} />)}
+          {isSignedIn && (
+            <ListRow
+              icon="ticket-outline"
+              title={t('ticket.mine')}
+              detail={t('ticket.rowDetail')}
+              onPress={() => router.push('/tickets')}
+            />
+          )}
           {isSignedIn && <MoneyRows />}
           <MembershipRow />
           <ListRow

@@ -16,6 +16,7 @@ const LOOKS = {
   quiet: { ground: 'well', ink: 'ink' },
   danger: { ground: 'badWash', ink: 'bad' },
   night: { ground: 'nightRaised', ink: 'onNight' },
+  gold: { ground: 'goldOnNight', ink: 'night' },
   link: { ink: 'action' },
 } satisfies Record<string, Look>;
 

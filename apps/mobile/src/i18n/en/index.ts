@@ -18,3 +18,4 @@ export { signIn } from './sign-in';
 export { ticket } from './ticket';
 export { unsaved } from './unsaved';
 export { offer } from './offer';
+export { door } from './door';

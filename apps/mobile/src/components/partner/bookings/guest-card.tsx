@@ -7,6 +7,7 @@ import { t } from 'i18next';
 import { type ReactNode } from 'react';
 
 import { StatusBadge } from '@/components/booking/status-badge';
+import { MemberBuffet } from '@/components/membership/member-buffet';
 import { KeptOffer } from '@/components/offer/kept-offer';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -49,6 +50,7 @@ export function GuestCard({ booking }: { booking: PartnerBooking }): ReactNode {
           />
         </Row>
         {offer && <KeptOffer offer={offer} reader="staff" />}
+        {booking.memberBuffet && <MemberBuffet reader="staff" />}
         {Boolean(note) && (
           <Row gap="sm" align="flex-start">
             <Icon name="chatbubble-ellipses-outline" color="inkSoft" />
