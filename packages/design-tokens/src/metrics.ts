@@ -12,9 +12,11 @@ export const sizes = {
   emblem: 88,
   /** The width of a small card in a strip. */
   tile: 200,
+  /** With its quiet margin, it fits a ticket on the narrowest phone. */
+  qrCode: 188,
 } as const;
 
-export const iconSizes = { sm: 14, md: 20, lg: 24, xl: 40 } as const;
+export const iconSizes = { sm: 14, md: 20, lg: 24, xl: 40, sign: 88 } as const;
 
 export const PHOTO_ASPECT = 4 / 3;
 

@@ -62,6 +62,7 @@ export const homeOf = (cards, fields?) => ({
   nearYou: page(cards),
   offers: [],
   luxury: [],
+  events: [],
   festival: null,
   ...fields,
 });

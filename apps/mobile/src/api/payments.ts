@@ -49,7 +49,7 @@ export function useUnfinishedPayments(): Payment[] {
   return data?.items.filter((payment) => isOpen(payment) || ids.includes(payment.id)) ?? [];
 }
 
-async function refreshAfterChange(
+export async function refreshAfterChange(
   payment: Payment | undefined,
   error: ApiError | null,
 ): Promise<void> {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type DehydratedState, hashKey, type Query } from '@tanstack/react-query';
+import { type DehydratedState, hashKey, partialMatchKey, type Query } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -10,6 +10,7 @@ import Constants from 'expo-constants';
 
 import { useSessionStore } from '@/store/session';
 
+import { EVENTS } from './events';
 import { firstPageOf, withoutPosition } from './positioned';
 import { ACCOUNT, OFFLINE_LIFE_MS, queryClient } from './query-client';
 
@@ -40,7 +41,9 @@ function forSaving(query: Saved): Saved {
 }
 
 function serialize(client: PersistedClient): string {
-  const rank = ({ queryKey }: Saved): number => (ESSENTIAL.includes(queryKey[0]) ? 0 : 1);
+  // Browsing events must never crowd out a ticket.
+  const rank = ({ queryKey }: Saved): number =>
+    ESSENTIAL.includes(queryKey[0]) && !partialMatchKey(queryKey, EVENTS) ? 0 : 1;
   const candidates = client.clientState.queries
     .map(forSaving)
     .sort((a, b) => rank(a) - rank(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);

@@ -1,6 +1,6 @@
 import { formatDay, formatTime } from '@aaiye/rules/format';
 import { type OpeningSpan } from '@aaiye/rules/hours';
-import { type Day, dayOf, daysBetween, type Time } from '@aaiye/rules/time';
+import { type Day, dayOf, daysBetween, type Time, timeOf } from '@aaiye/rules/time';
 import { t } from 'i18next';
 
 /** "Today", "Tomorrow", "Yesterday" or, for any other day, `pattern`. */
@@ -12,6 +12,12 @@ export function dayLabel(day: Day, now: Date, pattern?: string): string {
   if (ahead === -1) return t('common.yesterday');
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
   return formatDay(day, pattern ?? (isThisYear ? undefined : 'd MMM yyyy'));
+}
+
+/** "Today, 8:30 pm" */
+export function momentLabel(instant: string, now: Date): string {
+  const at = new Date(instant);
+  return `${dayLabel(dayOf(at), now)}, ${formatTime(timeOf(at))}`;
 }
 
 interface Dated {

@@ -3,10 +3,11 @@ import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 /** Hands off to the device's maps app. Both links open in a browser if there is none. */
-export function openDirections({ lat, lng }: Position): void {
+export function openDirections(place: Position | string): void {
+  const to = typeof place === 'string' ? encodeURIComponent(place) : `${place.lat},${place.lng}`;
   void openURL(
     Platform.OS === 'ios'
-      ? `https://maps.apple.com/?daddr=${lat},${lng}`
-      : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`,
+      ? `https://maps.apple.com/?daddr=${to}`
+      : `https://www.google.com/maps/dir/?api=1&destination=${to}`,
   );
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@aaiye/rules/time';
+import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 
 // Rules run on the server's clock, so the app follows it and not the phone's, which may be wrong.
@@ -24,4 +25,14 @@ export function followServerClock(serverTime: string): void {
 /** The server's time. It renders again when the minute changes. */
 export function useNow(): Date {
   return useClockStore(({ now }) => now);
+}
+
+/** The server's time, for what counts seconds. */
+export function useNowToTheSecond(): Date {
+  const [now, setNow] = useState(serverNow);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(serverNow()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  return now;
 }

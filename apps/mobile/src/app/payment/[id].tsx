@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePayment } from '@/api/payments';
 import { SignedInOnly } from '@/components/account/signed-in-only';
 import { BillPayment } from '@/components/bill/bill-payment';
+import { TicketPayment } from '@/components/ticket/ticket-payment';
 import { QueryScreen } from '@/components/ui/query-screen';
 
 export default function PaymentRoute(): ReactNode {
@@ -15,9 +16,15 @@ export default function PaymentRoute(): ReactNode {
     covered?: string;
   }>();
   return (
-    <SignedInOnly isScreen icon="receipt-outline" message={t('bill.guestHint')}>
+    <SignedInOnly isScreen icon="receipt-outline" message={t('paymentHistory.guestHint')}>
       <QueryScreen query={usePayment(id)}>
-        {(payment) => <BillPayment payment={payment} choices={choices} />}
+        {(payment) =>
+          payment.tickets ? (
+            <TicketPayment payment={payment} tickets={payment.tickets} />
+          ) : (
+            <BillPayment payment={payment} choices={choices} />
+          )
+        }
       </QueryScreen>
     </SignedInOnly>
   );

@@ -31,7 +31,7 @@ export function BillPayment({ payment, choices }: Props): ReactNode {
   return (
     <PaymentPage
       payment={payment}
-      payee={payment.restaurant?.name ?? t('bill.total')}
+
       onRetry={retry}
     >
       <Totals

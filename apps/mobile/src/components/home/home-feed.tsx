@@ -3,6 +3,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type HomeResult } from '@/api/home';
+import { EventShelf } from '@/components/event/event-shelf';
 import { UnfinishedPayments } from '@/components/payment/unfinished-payments';
 import { RestaurantCard, RestaurantCardsSkeleton } from '@/components/restaurant/restaurant-card';
 import { Button } from '@/components/ui/button';
@@ -18,11 +19,14 @@ import { RestaurantShelf } from './restaurant-shelf';
 
 /** "Near you" never ends, so what follows it is slipped in after this many of its cards. */
 const CARDS_BEFORE_LUXURY = 3;
+const CARDS_BEFORE_EVENTS = 5;
 
 export function HomeFeed({ query }: { query: HomeResult }): ReactNode {
   const { t } = useTranslation();
   const { highlights, items = [] } = query.data?.pages[0] ?? {};
   const beforeLuxury = items.slice(0, CARDS_BEFORE_LUXURY).at(-1);
+  const beforeEvents = items.slice(0, CARDS_BEFORE_EVENTS).at(-1);
+  const events = highlights && <EventShelf events={highlights.events} />;
 
   const header = (
     <Column gap="lg" style={{ paddingTop: space.lg }}>
@@ -65,20 +69,24 @@ export function HomeFeed({ query }: { query: HomeResult }): ReactNode {
               restaurants={highlights.luxury}
             />
           )}
+          {restaurant === beforeEvents && events}
         </Column>
       )}
       skeleton={<RestaurantCardsSkeleton />}
       empty={
-        <EmptyState
-          icon="restaurant-outline"
-          title={t('home.empty')}
-          message={t('home.emptyHint')}
-          action={{
-            label: t('home.otherCity'),
-            look: 'tinted',
-            onPress: () => router.push('/city'),
-          }}
-        />
+        <>
+          <EmptyState
+            icon="restaurant-outline"
+            title={t('home.empty')}
+            message={t('home.emptyHint')}
+            action={{
+              label: t('home.otherCity'),
+              look: 'tinted',
+              onPress: () => router.push('/city'),
+            }}
+          />
+          {events}
+        </>
       }
     />
   );

@@ -6,6 +6,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePaymentHistory } from '@/api/payment-history';
+import { payeeOf } from '@/components/payment/payee';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
@@ -27,7 +28,7 @@ function PastPayment({ payment }: { payment: Payment }): ReactNode {
     <Card onPress={() => router.push(`/payment/${payment.id}`)}>
       <Row gap="md" align="flex-start">
         <Column grow>
-          <Text type="lead">{payment.restaurant.name}</Text>
+          <Text type="lead">{payeeOf(payment)}</Text>
           <Text type="small" color="inkSoft">
             {dotted(dayLabel(dayOf(at), now), formatTime(timeOf(at)))}
           </Text>

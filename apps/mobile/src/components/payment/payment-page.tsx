@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { ActionBar, Body, Header } from '@/components/ui/screen';
@@ -13,21 +13,25 @@ import { goBack } from '@/lib/navigation';
 import { markOutcomeSeen } from '@/store/unseen-payments';
 
 import { OpenActions } from './open-actions';
+import { payeeOf } from './payee';
 import { Receipt } from './receipt';
 import { UnpaidStatus } from './unpaid-status';
 
 interface Props {
   payment: Payment;
-  /** Who or what is being paid. */
-  payee: string;
   onRetry: () => void;
+  /** Shown in place of the status until the payment ends. */
+  whileOpen?: ReactNode;
+  /** Where a paid one leads, if not back. */
+  oncePaid?: ButtonProps;
   /** What was bought, and its totals. */
   children: ReactNode;
 }
 
-export function PaymentPage({ payment, payee, onRetry, children }: Props): ReactNode {
+export function PaymentPage({ payment, onRetry, whileOpen, oncePaid, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { id, status, cashback, promoUsed } = payment;
+  const payee = payeeOf(payment);
   const isPaid = status === 'paid';
   const hasEnded = status !== 'created';
   const credited = isPaid ? cashback : promoUsed;
@@ -46,7 +50,7 @@ export function PaymentPage({ payment, payee, onRetry, children }: Props): React
           {isPaid ? (
             <Receipt payment={payment} payee={payee} />
           ) : (
-            <UnpaidStatus payment={payment} status={status} />
+            (!hasEnded && whileOpen) || <UnpaidStatus payment={payment} status={status} />
           )}
           {hasEnded && credited > 0 && (
             <Card>
@@ -66,7 +70,9 @@ export function PaymentPage({ payment, payee, onRetry, children }: Props): React
       <ActionBar>
         {status === 'created' && <OpenActions payment={payment} payee={payee} />}
         {status === 'failed' && <Button label={t('common.retry')} onPress={onRetry} />}
-        {(isPaid || status === 'refunded') && <Button label={t('payment.done')} onPress={goBack} />}
+        {(isPaid || status === 'refunded') && (
+          <Button label={t('payment.done')} onPress={goBack} {...(isPaid && oncePaid)} />
+        )}
       </ActionBar>
     </>
   );

@@ -1,4 +1,5 @@
 import { formatDay, formatPaise, formatTime } from '@aaiye/rules/format';
+import { formatShortCode } from '@aaiye/rules/short-code';
 import { dayOf, timeOf } from '@aaiye/rules/time';
 import { type Payment } from '@aaiye/schemas/payment';
 import { type ReactNode } from 'react';
@@ -43,11 +44,11 @@ export function Receipt({ payment, payee }: { payment: Payment; payee: string })
         <Text type="eyebrow" color="inkSoft">
           {t('payment.code')}
         </Text>
-        <Text type="hero" selectable centered>
-          {payment.receiptCode}
+        <Text type="title" selectable centered>
+          {payment.receiptCode && formatShortCode(payment.receiptCode)}
         </Text>
         <Text type="small" color="inkSoft" centered>
-          {t('payment.codeHint')}
+          {t(payment.tickets ? 'ticket.receiptHint' : 'payment.codeHint')}
         </Text>
       </Column>
     </Card>

@@ -7,18 +7,27 @@ import { useUnfinishedPayments } from '@/api/payments';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 
+import { payeeOf } from './payee';
+
+interface Props {
+  restaurantId?: string;
+  eventId?: string;
+}
+
 /** Leads back to payments left midway, so that nobody pays twice. */
-export function UnfinishedPayments({ restaurantId }: { restaurantId?: string }): ReactNode {
+export function UnfinishedPayments({ restaurantId, eventId }: Props): ReactNode {
   const { t } = useTranslation();
   return useUnfinishedPayments()
     .filter((payment) => !restaurantId || payment.restaurantId === restaurantId)
-    .map(({ id, status, payable, restaurant }) => (
+    .filter((payment) => !eventId || payment.tickets?.eventId === eventId)
+    .map((payment) => ({ ...payment, payee: payeeOf(payment) }))
+    .map(({ id, status, payable, payee }) => (
       <Notice
         key={id}
         tone={status === 'paid' ? 'good' : 'neutral'}
         icon={status === 'paid' ? 'checkmark-circle' : 'time-outline'}
         title={t(`payment.unfinished.${status}`, { amount: formatPaise(payable) })}
-        message={restaurant?.name}
+        message={payee}
       >
         <Button
           compact

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
 import { useKeptBookings } from '@/api/bookings';
+import { useKeptTickets } from '@/api/tickets';
 import { usePushes } from '@/lib/use-pushes';
 import { useColors, useIsDark } from '@/theme';
 
@@ -14,6 +15,7 @@ export function AppStack(): ReactNode {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   usePushes();
   useKeptBookings();
+  useKeptTickets();
   useEffect(() => hide(), []);
 
   return (

@@ -12,6 +12,7 @@ const TABS = [
   { route: 'index', label: 'common.tabs.home', icon: 'restaurant' },
   { route: 'search', label: 'search.tab', icon: 'search' },
   { route: 'bookings', label: 'common.tabs.bookings', icon: 'calendar' },
+  { route: 'events', label: 'event.title', icon: 'ticket' },
   { route: 'profile', label: 'common.tabs.profile', icon: 'person' },
 ] as const;
 

@@ -1,0 +1,72 @@
+import { type Payment } from '@aaiye/schemas/payment';
+import { type Ticket, ticketApi, type TicketOrder } from '@aaiye/schemas/ticket';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useIsSignedIn } from '@/store/session';
+
+import { call } from './client';
+import { byCursor, fromLists, type PagedOptions, type PagedResult } from './paging';
+import { refreshAfterChange } from './payments';
+import { ACCOUNT, keptOffline, type Mutation, queryClient, useLive } from './query-client';
+
+export type TicketsWhen = 'upcoming' | 'past';
+
+const TICKETS = [ACCOUNT, 'tickets'];
+const LIST_REFRESH_MS = 15_000;
+/** Only a list's first page is saved on the phone, so coming tickets ask for the longest one. */
+const PAGE_SIZES = { upcoming: 100, past: 20 };
+
+function ticketsQuery(when: TicketsWhen): PagedOptions<Ticket> {
+  return {
+    queryKey: [...TICKETS, when],
+    queryFn: ({ pageParam: cursor }) =>
+      call(ticketApi.list, { query: { when, cursor, limit: PAGE_SIZES[when] } }),
+    ...byCursor,
+    ...keptOffline,
+  };
+}
+
+export function useTickets(when: TicketsWhen): PagedResult<Ticket> {
+  return useInfiniteQuery({
+    ...ticketsQuery(when),
+    enabled: useIsSignedIn(),
+    ...useLive(LIST_REFRESH_MS),
+  });
+}
+
+/** Keeps coming tickets on the phone even if they are never opened before the signal goes. */
+export function useKeptTickets(): PagedResult<Ticket> {
+  return useInfiniteQuery({ ...ticketsQuery('upcoming'), enabled: useIsSignedIn() });
+}
+
+/** A payment can settle with no word from this phone, and its ticket must be kept all the same. */
+export function useKeepOnceIssued(ticketId: string | null): void {
+  useEffect(() => {
+    if (ticketId) void queryClient.invalidateQueries({ queryKey: TICKETS });
+  }, [ticketId]);
+}
+
+export function useTicket(id: string): UseQueryResult<Ticket> {
+  return useQuery({
+    queryKey: [ACCOUNT, 'ticket', id],
+    queryFn: () => call(ticketApi.get, { params: { id } }),
+    ...fromLists<Ticket>(TICKETS, id),
+    // The lists are what is kept fresh and saved. A copy of its own would outlive a refund.
+    gcTime: 0,
+    enabled: useIsSignedIn(),
+    ...useLive(),
+  });
+}
+
+export function useOrderTickets(): Mutation<TicketOrder, Payment> {
+  return useMutation({
+    mutationFn: (body) => call(ticketApi.order, { body }),
+    onSettled: refreshAfterChange,
+  });
+}

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTicket } from '@/api/tickets';
+import { SignedInOnly } from '@/components/account/signed-in-only';
+import { TicketPage } from '@/components/ticket/ticket-page';
+import { QueryScreen } from '@/components/ui/query-screen';
+
+export default function TicketRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <SignedInOnly isScreen icon="ticket-outline" message={t('ticket.guestHint')}>
+      <QueryScreen query={useTicket(id)}>{(ticket) => <TicketPage ticket={ticket} />}</QueryScreen>
+    </SignedInOnly>
+  );
+}
