@@ -17,7 +17,7 @@ export async function signInAs(page, number, name?) {
   const [, code] = (await notification(page).innerText()).match(/(\d{6}) is your/);
   await page.getByLabel('One-time code').fill(code);
   if (!name) return;
-  await page.getByLabel('Your name').fill(name);
+  await page.getByLabel('Your name', { exact: true }).fill(name);
   await tap(page, 'Continue');
 }
 
