@@ -4,7 +4,11 @@ import { findChromium } from './support/chromium';
 
 export default defineConfig({
   testMatch: '*.journey.ts',
-  globalSetup: ['../support/template-database.ts', './support/build-app.ts'],
+  globalSetup: [
+    '../support/template-database.ts',
+    './support/build-app.ts',
+    './support/build-console.ts',
+  ],
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,

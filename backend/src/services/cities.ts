@@ -1,4 +1,10 @@
-import { type AdminCity, type NewCity } from '@aaiye/schemas/admin/city';
+import {
+  type AdminCity,
+  type CitiesQuery,
+  type CityPatch,
+  type CityRow,
+  type NewCity,
+} from '@aaiye/schemas/admin/city';
 import { type City, cityFields } from '@aaiye/schemas/city';
 import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@aaiye/schemas/page';
 import { z } from 'zod';
@@ -6,7 +12,14 @@ import { z } from 'zod';
 import { type Context } from '../core/context';
 import { conflict, found, invalid, onBreach } from '../core/errors';
 import { paginate } from '../core/paging';
-import { insertCity, listActiveCities, updateCity } from '../queries/cities';
+import {
+  findAdminCity,
+  insertCity,
+  listActiveCities,
+  listCityTable,
+  updateCity,
+} from '../queries/cities';
+import { editRecord } from './edits';
 
 const explainBreach = onBreach({
   cities_name_is_unique: () => conflict('name_taken', 'There is already a city with that name'),
@@ -23,14 +36,24 @@ export function listCities(
   });
 }
 
+export function browseCities(ctx: Context, query: CitiesQuery): Promise<Page<CityRow>> {
+  return listCityTable(ctx.db, query);
+}
+
+export async function getAdminCity(ctx: Context, id: string): Promise<AdminCity> {
+  return found(await findAdminCity(ctx.db, id), 'city');
+}
+
 export function addCity(ctx: Context, fields: NewCity): Promise<AdminCity> {
   return insertCity(ctx.db, fields).catch(explainBreach);
 }
 
-export async function changeCity(
+export function changeCity(
   ctx: Context,
   id: string,
-  patch: Partial<NewCity>,
+  { version, ...patch }: CityPatch,
 ): Promise<AdminCity> {
-  return found(await updateCity(ctx.db, id, patch).catch(explainBreach), 'city');
+  return editRecord(ctx.db, { table: 'cities', id, version }, async (tx) =>
+    found(await updateCity(tx, id, patch), 'city'),
+  ).catch(explainBreach);
 }

@@ -1,3 +1,4 @@
+import { consolePages } from '@aaiye/backend/api/console';
 import { expect, test as base } from '@playwright/test';
 import express from 'express';
 
@@ -9,7 +10,7 @@ function builtApp() {
   const root = process.env.APP_BUILD;
   return express
     .Router()
-    .use(express.static(root))
+    .use(consolePages(process.env.CONSOLE_BUILD), express.static(root))
     .get(/^\/(?!api\/|admin|health)/, (_req, res) => res.sendFile('index.html', { root }));
 }
 

@@ -1,9 +1,11 @@
 import { adminCityApi } from '@aaiye/schemas/admin/city';
 
-import { addCity, changeCity } from '../../../services/cities';
+import { addCity, browseCities, changeCity, getAdminCity } from '../../../services/cities';
 import { type Route, route } from '../../route';
 
 export const adminCityRoutes: Route[] = [
+  route(adminCityApi.list, (ctx, { query }) => browseCities(ctx, query)),
+  route(adminCityApi.get, (ctx, { params }) => getAdminCity(ctx, params.id)),
   route(adminCityApi.create, (ctx, { body }) => addCity(ctx, body)),
   route(adminCityApi.update, (ctx, { params, body }) => changeCity(ctx, params.id, body)),
 ];

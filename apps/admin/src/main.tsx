@@ -1,0 +1,22 @@
+import './styles.css';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { RouterProvider } from 'react-router/dom';
+import { Toaster } from 'sonner';
+
+import { queryClient } from '@/api/queries';
+import { applyTokens } from '@/lib/tokens';
+import { router } from '@/routes';
+
+applyTokens(document.documentElement);
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <StrictMode>
+    <QueryClientProvider client={queryClient}>
+      <RouterProvider router={router} />
+      <Toaster theme="system" position="top-center" className="font-sans!" />
+    </QueryClientProvider>
+  </StrictMode>,
+);

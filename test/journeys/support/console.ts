@@ -1,0 +1,34 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { expect, test as base } from './fixtures';
+
+export { expect };
+
+export const test = base.extend({
+  /** Opens a page of the console at desk size, signed in as the admin unless `as` says otherwise. */
+  openConsole: ({ world, openApp }, use) =>
+    use(async (path = '', { as = world.admin, ...options } = {}) => {
+      const page = await openApp({
+        path: '/health',
+        viewport: { width: 1280, height: 800 },
+        ...options,
+      });
+      const state = { session: as && { accessToken: as.token, user: as.user } };
+      await page.evaluate(
+        (saved) => localStorage.setItem('aaiye.console', saved),
+        JSON.stringify({ state, version: 0 }),
+      );
+      await page.goto(`/admin${path}`);
+      return page;
+    }),
+});
+
+export const fill = (page, label, value) => page.getByLabel(label, { exact: true }).fill(value);
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(
+    serious.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' ')}`),
+  ).toEqual([]);
+}
