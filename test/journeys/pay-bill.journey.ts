@@ -1,3 +1,5 @@
+import { formatShortCode } from '@aaiye/rules/short-code';
+
 import { ok } from '../support/client';
 import { addOffer } from '../support/offers';
 import { atGateway, earnCredit } from '../support/payments';
@@ -53,7 +55,9 @@ test('cashback stops at ₹250, on the receipt and in the wallet', async ({ worl
   await tap(phone, 'Pay ₹3,000');
   await tap(phone, 'Pay successfully');
   await expect(shown(phone, '₹250 cashback earned')).toBeVisible();
-  await expect(shown(phone, (await latestPayment(diner)).receiptCode)).toBeVisible();
+  await expect(
+    shown(phone, formatShortCode((await latestPayment(diner)).receiptCode)),
+  ).toBeVisible();
 
   await tap(phone, /See your wallet/);
   await expect(shown(phone, /^\+\s?₹250$/)).toBeVisible();
