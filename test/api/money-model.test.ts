@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 
 import { expectBooksToBalance, expectLedgerToAddUp } from '../support/books';
+import { addEvent } from '../support/events';
 import { endingsOf, MONEY_ACTIONS } from '../support/money-actions';
 import { recorded } from '../support/payments';
 import { useWorld } from '../support/use-world';
@@ -37,7 +38,9 @@ async function passTime(ms) {
 
 async function play(rounds) {
   const diners = [await world.signIn(), await world.signIn()];
-  const scene = { world, servers, diners, restaurants, model: [] };
+  const farOff = { startsAt: '2999-01-01T00:00:00Z' };
+  const events = [await addEvent(world, farOff), await addEvent(world, farOff)];
+  const scene = { world, servers, diners, restaurants, events, ordering: new Set(), model: [] };
   for (const { actions, thenMs } of rounds) {
     await Promise.all(actions.map(([name, input]) => MONEY_ACTIONS[name].run(scene, input)));
     if (thenMs) await passTime(thenMs);
@@ -50,18 +53,20 @@ async function play(rounds) {
   }
 }
 
-test('the books balance after any mix of payments, failures, callbacks, refunds and expiries', async () => {
+test('the books balance after any mix of bills, tickets, failures, callbacks, refunds and expiries', async () => {
   const rounds = fc.array(round, { minLength: 8, maxLength: 14 });
   // A race doesn't repeat itself on demand, so a failing run is reported as it is.
   await fc.assert(fc.asyncProperty(rounds, play), { numRuns: 15, endOnFailure: true });
 
   const reached = await world.db.rows(sql`
     select concat_ws(' ', status, failure) as state from payments
+    union select concat('tickets ', status) from payments where event_id is not null
     union select concat(kind, ' ', sign(amount)) from promo_ledger`);
   expect(reached.map(({ state }) => state)).toEqual(
     expect.arrayContaining([
       ...['paid', 'refunded', 'refunded abandoned'],
       ...['failed declined', 'failed cancelled', 'failed abandoned'],
+      ...['tickets paid', 'tickets failed', 'tickets refunded', 'ticketRedeem -1'],
       ...['cashback 1', 'billRedeem -1', 'refund 1', 'refund -1', 'expiry -1'],
     ]),
   );

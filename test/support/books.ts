@@ -28,6 +28,16 @@ const ALWAYS = {
     ) entered
     where spent <> promo_used * paid or earned <> cashback * paid
       or restored <> promo_used * undone or taken_back > cashback * undone`,
+  "a tier's sold and held seats are those of its paid and open orders, and fit": sql`
+    select * from tier_loads l, lateral (
+      select coalesce(sum(qty) filter (where status = 'paid'), 0) as paid,
+        coalesce(sum(qty) filter (where status = 'created'), 0) as open
+      from payments where tier_id = l.tier_id
+    ) ordered where sold <> paid or held <> open or paid + open > seats`,
+  'an order has a ticket for its seats just if it was paid in time, and earns no cashback': sql`
+    select id from payments p left join tickets k using (id)
+    where k.qty is distinct from case when p.paid_at is not null then p.qty end
+      or p.event_id is not null and p.cashback > 0`,
   'what lapsed is in the ledger': sql`
     select id from promo_credits c where lapsed <> (
       select coalesce(-sum(amount), 0) from promo_ledger where kind = 'expiry' and ref_id = c.id

@@ -3,19 +3,21 @@ import fc from 'fast-check';
 import { expect } from 'vitest';
 
 import { ok, outcome } from './client';
+import { cancelEvent, order } from './events';
 import { callBack, openBill, refund, report } from './payments';
 
 // An action is `{weight, input, run(scene, input)}`. The scene is `{world, servers, diners,
-// restaurants, model}`, and the model is a list of what has been done to each payment. To sell
-// something else, add an action that opens its payment and hands it to `track`.
+// restaurants, events, ordering, model}`: `ordering` is the ticket orders under way, and the model
+// is a list of what has been done to each payment.
+// To sell something else, add an action that opens its payment and hands it to `track`.
 
 export const index = fc.nat(999);
 export const pick = (list, at) => list[at % list.length];
 
 /** The statuses that a payment may end in, given what was done to it. */
-export function endingsOf({ money, wasGivenUp, refunds }) {
+export function endingsOf({ money, wasGivenUp, refunds, event }) {
   if (!money) return ['failed'];
-  if (refunds || money === 'late') return ['refunded'];
+  if (refunds || money === 'late' || event?.isCancelled) return ['refunded'];
   return wasGivenUp ? ['paid', 'refunded'] : ['paid'];
 }
 
@@ -29,8 +31,14 @@ async function takeMoney({ world }, entry, client, notify) {
 }
 
 /** Adds a new payment to the model and, as most diners do, may pay it at once. */
-export async function track(scene, diner, payment, paysAtOnce) {
-  const entry = { diner, payment, refunds: 0 };
+export async function track(scene, diner, payment, paysAtOnce, known = {}) {
+  const entry = {
+    ...known,
+    diner,
+    payment,
+    refunds: 0,
+    money: payment.payable ? undefined : 'inTime',
+  };
   scene.model.unshift(entry);
   if (paysAtOnce) await takeMoney(scene, entry, diner, true);
 }
@@ -64,6 +72,42 @@ export const MONEY_ACTIONS = {
       const client = diner.via(pick(scene.servers, server));
       const payment = await ok(openBill(client, pick(scene.restaurants, where), bill));
       await track(scene, diner, payment, paysAtOnce);
+    },
+  },
+  orderTickets: {
+    weight: 6,
+    input: {
+      who: index,
+      what: index,
+      server: index,
+      tier: fc.constantFrom('General', 'General', 'Front row', 'Free'),
+      qty: fc.integer({ min: 1, max: 3 }),
+      usePromo: fc.constantFrom(true, true, false),
+      paysAtOnce: fc.boolean(),
+    },
+    async run(scene, { who, what, server, paysAtOnce, ...fields }) {
+      const [diner, event] = [pick(scene.diners, who), pick(scene.events, what)];
+      // An order replaces its buyer's unpaid one, and of two under way either may come first.
+      const isRival = (other) => other.diner === diner && other.event === event && !other.money;
+      const attempt = { diner, event, wasGivenUp: [...scene.ordering].some(isRival) };
+      for (const rival of [...scene.ordering, ...scene.model].filter(isRival))
+        rival.wasGivenUp = true;
+
+      scene.ordering.add(attempt);
+      const answer = await order(diner.via(pick(scene.servers, server)), event, fields);
+      scene.ordering.delete(attempt);
+      if (answer.status === 201) return track(scene, diner, answer.body, paysAtOnce, attempt);
+      const refusals = ['409 sold_out', event.isCancelled && '409 sales_closed'];
+      expect(refusals).toContain(await outcome(answer));
+    },
+  },
+  cancelEvent: {
+    weight: 1,
+    input: { server: index },
+    async run({ world, servers, events: [event], model }, { server }) {
+      if (event.isCancelled || model.filter((entry) => entry.event === event).length < 3) return;
+      event.isCancelled = true;
+      await ok(cancelEvent(world.admin.via(pick(servers, server)), event));
     },
   },
   takeMoney: onPayment(3, ({ scene, entry, diner, flag }) => takeMoney(scene, entry, diner, flag)),
