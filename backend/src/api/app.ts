@@ -1,5 +1,6 @@
 import { API_PREFIX, SERVER_TIME_HEADER } from '@aaiye/schemas/endpoint';
 import express, { type Express } from 'express';
+import { z } from 'zod';
 
 import { type Context } from '../core/context';
 import { notFound } from '../core/errors';
@@ -22,7 +23,7 @@ export function createApp(ctx: Context): Express {
   for (const { endpoint, handlerFor } of ROUTES) {
     app[endpoint.method](
       API_PREFIX + endpoint.path,
-      endpoint.body ? [readJson] : [],
+      endpoint.body && !(endpoint.body instanceof z.ZodFile) ? [readJson] : [],
       handlerFor(ctx),
     );
   }

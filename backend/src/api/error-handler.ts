@@ -1,7 +1,7 @@
 import { type ErrorRequestHandler } from 'express';
 import { type Logger } from 'pino';
 
-import { invalid, Refusal } from '../core/errors';
+import { invalid, Refusal, tooLarge } from '../core/errors';
 
 /** What Express and its body parser throw at a request that they can't read. */
 interface UnreadableRequest {
@@ -13,7 +13,7 @@ function asRefusal(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
   const { status = 500, limit = 0 } = error as UnreadableRequest;
   if (status >= 500) return undefined;
-  if (status === 413) return new Refusal(413, 'too_large', `Send at most ${limit / 1024} KB`);
+  if (status === 413) return tooLarge(limit);
   if (error instanceof URIError) return invalid({ path: 'Not a valid address' });
   return invalid({ body: 'Send a JSON object, in UTF-8' });
 }

@@ -6,11 +6,13 @@ import {
 } from '@aaiye/schemas/endpoint';
 import { text } from '@aaiye/schemas/fields';
 import { type Request, type RequestHandler, type Response } from 'express';
+import { z } from 'zod';
 
 import { type Caller } from '../core/caller';
 import { type Context } from '../core/context';
 import { found } from '../core/errors';
 import { admit } from './admit';
+import { fileReaderFor } from './file-body';
 import { validate } from './validate';
 
 export const idempotencyKey = text(1, 200).optional();
@@ -60,10 +62,13 @@ export function route<E extends Endpoint>(
   endpoint: E,
   handle: (ctx: Context, call: Call<E>) => Promise<Returned<AnswerOf<E>>>,
 ): Route {
+  const readFile = endpoint.body instanceof z.ZodFile && fileReaderFor(endpoint.body);
   return {
     endpoint,
     handlerFor: (ctx) => async (req, res) => {
       const caller = await admit(ctx, endpoint.access, req);
+      // Only now, so that a stranger can't make the server hold a large file.
+      if (readFile) await readFile(req, res);
       const call = { ...readInput(endpoint, req), caller } as Call<E>;
       await send(endpoint, res, await handle(ctx, call));
     },

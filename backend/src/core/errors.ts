@@ -55,6 +55,15 @@ export function conflict(code: string, message: string): Refusal {
   return new Refusal(409, code, message);
 }
 
+export function tooLarge(limitBytes: number): Refusal {
+  const kb = limitBytes / 1024;
+  return new Refusal(
+    413,
+    'too_large',
+    `Send at most ${kb < 1024 ? `${kb} KB` : `${kb / 1024} MB`}`,
+  );
+}
+
 export function tooMany(what: string, retryAfterMs: number): Refusal {
   const minutes = Math.ceil(retryAfterMs / 60_000);
   const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';

@@ -2,7 +2,6 @@ import {
   type AdminRestaurant,
   adminRestaurant,
   type NewRestaurant,
-  type RestaurantPatch,
 } from '@aaiye/schemas/admin/restaurant';
 import { type PartnerRestaurant, partnerRestaurant } from '@aaiye/schemas/partner';
 import { type Restaurant, restaurant } from '@aaiye/schemas/restaurant';
@@ -16,13 +15,17 @@ const partnerColumns = selectFields('r', partnerRestaurant.keyof().options);
 const adminColumns = selectFields('r', adminRestaurant.keyof().options);
 
 // The driver would send a list as an SQL array, and this column is JSON.
-const withJsonHours = (fields: RestaurantPatch): object => ({
+const withJsonHours = (fields: Partial<NewRestaurant>): object => ({
   ...fields,
   hours: JSON.stringify(fields.hours),
 });
 
 export function findListedRestaurant(db: Db, id: string): Promise<Restaurant | undefined> {
   return db.maybe(sql`select ${dinerColumns} from restaurants r where id = ${id} and listed`);
+}
+
+export function findAdminRestaurant(db: Db, id: string): Promise<AdminRestaurant | undefined> {
+  return db.maybe(sql`select ${adminColumns} from restaurants r where id = ${id}`);
 }
 
 export function listPartnerRestaurants(db: Db, ids: string[]): Promise<PartnerRestaurant[]> {
@@ -38,7 +41,7 @@ export function insertRestaurant(db: Db, fields: NewRestaurant): Promise<AdminRe
 export function updateRestaurant(
   db: Db,
   id: string,
-  patch: RestaurantPatch,
+  patch: Partial<NewRestaurant>,
 ): Promise<AdminRestaurant | undefined> {
   return db.maybe(sql`
     update restaurants r set ${setFields(withJsonHours(patch))}

@@ -9,38 +9,41 @@ import { paginate } from '../core/paging';
 
 const TABLE_PAGE_SIZE = 50;
 
-interface Table<Sort extends string> {
+export interface Narrowing {
+  /** Each word of `q` must be somewhere in this text. */
+  searchIn: Sql;
+  filters?: (Sql | false | '' | undefined)[];
+}
+
+interface Table<Sort extends string> extends Narrowing {
   /** `select … from …`, with no `where`. */
   select: Sql;
   id: Sql;
-  /** Each word of `q` must be somewhere in this text. */
-  searchIn: Sql;
   /** For each field that rows sort by: its column, which is never null, and its shape. */
   sorts: Record<Sort, [column: Sql, shape: z.ZodType]>;
-  filters?: (Sql | false | '' | undefined)[];
+}
+
+/** The condition that a table's search and filters put on its rows. */
+export function matching({ searchIn, filters = [] }: Narrowing, q: string = ''): Sql {
+  const words = (q.match(/\S+/g) ?? []).map(
+    (word) => sql`(${searchIn}) ilike ${`%${word.replace(/[\\%_]/g, '\\$&')}%`}`,
+  );
+  return join([sql`true`, ...words, ...filters.flatMap((filter) => filter || [])], ' and ');
 }
 
 /** One page of a console table: searched, filtered, and sorted either way. */
 export function listTable<Row extends { id: string }, Sort extends string>(
   db: Db,
   table: Table<Sort>,
-  { q = '', sort, descending, cursor, limit = TABLE_PAGE_SIZE }: TableQuery<Sort>,
+  { q, sort, descending, cursor, limit = TABLE_PAGE_SIZE }: TableQuery<Sort>,
 ): Promise<Page<Row>> {
   const [column, shape] = table.sorts[sort];
   const [beyond, direction] = descending ? [raw('<'), raw('desc')] : [raw('>'), raw('asc')];
-  const words = (q.match(/\S+/g) ?? []).map(
-    (word) => sql`(${table.searchIn}) ilike ${`%${word.replace(/[\\%_]/g, '\\$&')}%`}`,
-  );
-  const conditions = [
-    sql`true`,
-    ...words,
-    ...(table.filters ?? []).flatMap((filter) => filter || []),
-  ];
 
   return paginate({ cursor, limit }, z.tuple([shape, id]), {
     fetch: ({ after, limit: rows }) =>
       db.rowsUnprepared<Row>(sql`
-        ${table.select} where ${join(conditions, ' and ')}
+        ${table.select} where ${matching(table, q)}
           ${after ? sql`and (${column}, ${table.id}) ${beyond} (${after[0]}, ${after[1]})` : empty}
         order by ${column} ${direction}, ${table.id} ${direction} limit ${rows}`),
     keyOf: (row) => [(row as Record<string, unknown>)[sort], row.id],

@@ -3,13 +3,23 @@ import {
   type AdminRestaurant,
   type NewRestaurant,
   type RestaurantPatch,
+  type RestaurantRow,
+  type RestaurantsQuery,
 } from '@aaiye/schemas/admin/restaurant';
+import { type Page } from '@aaiye/schemas/page';
 import { type RestaurantDetail } from '@aaiye/schemas/restaurant';
 
 import { type Context } from '../core/context';
 import { found, invalid, onBreach } from '../core/errors';
 import { listOffersOn } from '../queries/offers';
-import { findListedRestaurant, insertRestaurant, updateRestaurant } from '../queries/restaurants';
+import { listRestaurantTable } from '../queries/restaurant-table';
+import {
+  findAdminRestaurant,
+  findListedRestaurant,
+  insertRestaurant,
+  updateRestaurant,
+} from '../queries/restaurants';
+import { editRecord } from './edits';
 
 const explainBreach = onBreach({
   restaurant_city_exists: () => invalid({ cityId: 'There is no such city' }),
@@ -25,14 +35,27 @@ export async function getRestaurant(
   return { ...restaurant, offers: await listOffersOn(ctx.db, id, offersDate) };
 }
 
+export function browseRestaurants(
+  ctx: Context,
+  query: RestaurantsQuery,
+): Promise<Page<RestaurantRow>> {
+  return listRestaurantTable(ctx.db, query);
+}
+
+export async function getAdminRestaurant(ctx: Context, id: string): Promise<AdminRestaurant> {
+  return found(await findAdminRestaurant(ctx.db, id), 'restaurant');
+}
+
 export function addRestaurant(ctx: Context, fields: NewRestaurant): Promise<AdminRestaurant> {
   return insertRestaurant(ctx.db, fields).catch(explainBreach);
 }
 
-export async function changeRestaurant(
+export function changeRestaurant(
   ctx: Context,
   id: string,
-  patch: RestaurantPatch,
+  { version, ...patch }: RestaurantPatch,
 ): Promise<AdminRestaurant> {
-  return found(await updateRestaurant(ctx.db, id, patch).catch(explainBreach), 'restaurant');
+  return editRecord(ctx.db, { table: 'restaurants', id, version }, async (tx) =>
+    found(await updateRestaurant(tx, id, patch), 'restaurant'),
+  ).catch(explainBreach);
 }

@@ -20,6 +20,7 @@ export interface Endpoint {
   access: Access;
   params?: z.ZodObject;
   query?: z.ZodObject;
+  /** JSON or, for `z.file().max(bytes)`, the file's own bytes. */
   body?: z.ZodType;
   response: z.ZodType;
   /** Answers 201. */

@@ -3,6 +3,7 @@ import { adminCityRoutes } from './admin/cities';
 import { adminEventRoutes } from './admin/events';
 import { adminFestivalRoutes } from './admin/festivals';
 import { adminOfferRoutes } from './admin/offers';
+import { adminPhotoRoutes } from './admin/photos';
 import { adminRefundRoutes } from './admin/refunds';
 import { adminRestaurantRoutes } from './admin/restaurants';
 import { adminReviewRoutes } from './admin/reviews';
@@ -39,6 +40,7 @@ export const ROUTES: Route[] = [
   ...authRoutes,
   ...adminCityRoutes,
   ...adminRestaurantRoutes,
+  ...adminPhotoRoutes,
   ...adminOfferRoutes,
   ...adminFestivalRoutes,
   ...adminEventRoutes,
