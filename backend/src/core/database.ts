@@ -65,7 +65,7 @@ export function openDatabase(url: string, log: Logger): Database {
     types,
     max: POOL_SIZE,
     // Compiling a plan takes longer than running any of ours.
-    options: '-c jit=off',
+    onConnect: (client) => client.query('set jit = off'),
     connectionTimeoutMillis: 10_000,
   });
   // A dropped connection fails its own query. Left unheard, its event would end the process.
