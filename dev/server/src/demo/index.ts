@@ -1,6 +1,7 @@
 import { type Context } from '@aaiye/backend/core/context';
 
 import { addBookings } from './bookings';
+import { addEvents } from './events';
 import { addYearlyFestival } from './festival';
 import { addMembership } from './membership';
 import { addOffers } from './offers';
@@ -22,4 +23,5 @@ export async function addDemoContent(ctx: Context): Promise<void> {
   await addPayments(ctx, restaurants, people);
   await addBookings(ctx, restaurants, people);
   await addReviews(ctx, restaurants, people);
+  await addEvents(ctx, restaurants, people);
 }

@@ -12,7 +12,7 @@ const stopsOf = (stops: Stops): string =>
 export const radial = (id: string, stops: Stops): string =>
   `<radialGradient id="${id}">${stopsOf(stops)}</radialGradient>`;
 
-const linear = (id: string, stops: Stops, slant = 1): string =>
+export const linear = (id: string, stops: Stops, slant = 1): string =>
   `<linearGradient id="${id}" x2="${slant}" y2="1">${stopsOf(stops)}</linearGradient>`;
 
 /** Gradients do all the lighting, because blur filters are slow to render. */
