@@ -4,6 +4,7 @@ import './topics/account';
 import './topics/booking-form';
 import './topics/booking-status';
 import './topics/city';
+import './topics/door';
 import './topics/events';
 import './topics/home';
 import './topics/membership';

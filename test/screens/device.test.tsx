@@ -1,9 +1,12 @@
+import './support/native-views';
 import '@/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { deviceServices } from '@/services/device';
 
@@ -24,6 +27,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+jest.mock('expo-camera', () => ({ CameraView: 'Camera', useCameraPermissions: jest.fn() }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'Map', Marker: 'Marker' }));
 
 /** The services of a build made with these settings and no others. */
@@ -148,5 +153,65 @@ describe('the map', () => {
     expect(screen.root.props.initialRegion).toMatchObject({ latitude: 19, longitude: 73 });
     fireEvent.press(screen.getByLabelText('Nukkad Tapri'));
     expect(onSelect.mock.calls).toEqual([['north']]);
+  });
+});
+
+describe('the scanner', () => {
+  async function openScanner(permission) {
+    const { Scanner } = builtWith();
+    const [ask, readAgain, onScan] = [jest.fn(), jest.fn(), jest.fn()];
+    useCameraPermissions.mockReturnValue([permission, ask, readAgain]);
+    render(<Scanner isPaused={false} onScan={onScan} />);
+    // Icons draw again once their font has loaded.
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    const pause = (isPaused) => screen.rerender(<Scanner isPaused={isPaused} onScan={onScan} />);
+    return { ask, readAgain, pause, scanned: () => onScan.mock.calls.flat() };
+  }
+
+  function holdUp(codes, seconds) {
+    for (let second = 0; second < seconds; second++) {
+      for (const data of codes)
+        fireEvent(screen.getByLabelText(/^Camera/), 'barcodeScanned', { data });
+      jest.advanceTimersByTime(1000);
+    }
+  }
+
+  beforeEach(() => void jest.useFakeTimers());
+  afterEach(() => void jest.useRealTimers());
+
+  test('reads each code once while it stays in view, and again once it has been away', async () => {
+    const { scanned } = await openScanner({ granted: true });
+    holdUp(['mine'], 10);
+    holdUp(['mine', 'yours'], 10);
+    expect(scanned()).toEqual(['mine', 'yours']);
+    holdUp([], 4);
+    holdUp(['mine'], 1);
+    expect(scanned()).toEqual(['mine', 'yours', 'mine']);
+  });
+
+  test('reads a code that arrived during a pause when the pause ends', async () => {
+    const { scanned, pause } = await openScanner({ granted: true });
+    holdUp(['mine'], 1);
+    pause(true);
+    holdUp(['mine', 'yours'], 10);
+    expect(scanned()).toEqual(['mine']);
+    pause(false);
+    holdUp(['mine', 'yours'], 1);
+    expect(scanned()).toEqual(['mine', 'yours']);
+  });
+
+  test('asks again after a refusal, while the phone lets it', async () => {
+    const { ask } = await openScanner({ granted: false, canAskAgain: true });
+    fireEvent.press(screen.getByRole('button', { name: 'Allow the camera' }));
+    expect(ask).toHaveBeenCalled();
+  });
+
+  test('otherwise leads to settings, and looks again on the way back', async () => {
+    const { readAgain } = await openScanner({ granted: false, canAskAgain: false });
+    fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+    expect(openSettings).toHaveBeenCalled();
+    const [, onChange] = AppState.addEventListener.mock.lastCall;
+    onChange('active');
+    expect(readAgain).toHaveBeenCalled();
   });
 });

@@ -6,6 +6,8 @@ export const fonts = {
 } as const;
 
 export const typeScale = {
+  /** Read at arm's length. */
+  sign: { fontFamily: fonts.rounded, fontSize: 46, lineHeight: 56, letterSpacing: -1.4 },
   hero: { fontFamily: fonts.rounded, fontSize: 34, lineHeight: 44, letterSpacing: -0.8 },
   title: { fontFamily: fonts.rounded, fontSize: 25, lineHeight: 33, letterSpacing: -0.6 },
   heading: { fontFamily: fonts.rounded, fontSize: 19, lineHeight: 26, letterSpacing: -0.4 },

@@ -24,6 +24,10 @@ export function makePhone({ position, secret, pushesDenied = false, tappedPush }
   const services = {
     serverUrl: 'https://aaiye.test',
     MapView: null,
+    Scanner({ onScan, isPaused }) {
+      phone.scan = (code) => isPaused || onScan(code);
+      return null;
+    },
     paymentCollector: { collect: async () => 'paid' },
     tokenStore: {
       read: async () => phone.secret,

@@ -48,8 +48,11 @@ export function useSignOut(): Mutation<void> {
   });
 }
 
-export function useIsStaff(): boolean {
-  return Boolean(useMe().data?.restaurantIds.length);
+/** Where the person's Partner screens begin, if they have any. */
+export function usePartnerPath(): '/partner' | '/partner/door' | undefined {
+  const { data: me } = useMe();
+  if (me?.restaurantIds.length) return '/partner';
+  return me?.eventIds.length ? '/partner/door' : undefined;
 }
 
 /** Whether the person must go through sign-in first. An account still without a name must. */

@@ -3,6 +3,7 @@ import { type ComponentType, createContext, use } from 'react';
 import { type MapProps } from './map';
 import { type PaymentCollector } from './payment-collector';
 import { type PushService } from './push';
+import { type ScannerProps } from './scanner';
 import { type SubscriptionService } from './subscriptions';
 import { type TokenStore } from './token-store';
 
@@ -17,6 +18,8 @@ export interface Services {
   subscriptions?: SubscriptionService;
   /** Null where no map can be drawn. Screens then show the address alone. */
   MapView: ComponentType<MapProps> | null;
+  /** Without one, door staff type each ticket's code. */
+  Scanner?: ComponentType<ScannerProps>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

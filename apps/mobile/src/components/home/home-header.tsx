@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsStaff } from '@/api/account';
+import { usePartnerPath } from '@/api/account';
 import { useFeatures } from '@/api/features';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
@@ -22,7 +22,7 @@ export function HomeHeader({ cuisines }: { cuisines: string[] }): ReactNode {
   const { t } = useTranslation();
   const { payments } = useFeatures();
   const city = useCity();
-  const isStaff = useIsStaff();
+  const partnerPath = usePartnerPath();
   return (
     <NightHeader>
       <Row gap="md">
@@ -42,13 +42,13 @@ export function HomeHeader({ cuisines }: { cuisines: string[] }): ReactNode {
             <Icon name="chevron-down" size="sm" color="onNightSoft" />
           </Row>
         </Touchable>
-        {isStaff && (
+        {partnerPath && (
           <Button
             compact
             look="night"
             icon="storefront-outline"
             label={t('home.partner')}
-            onPress={() => router.push('/partner')}
+            onPress={() => router.push(partnerPath)}
           />
         )}
       </Row>

@@ -8,6 +8,7 @@ import { Segments } from '@/components/ui/segments';
 import { Column, Row } from '@/components/ui/stack';
 import { goBack } from '@/lib/navigation';
 
+import { DoorLink } from './door/door-link';
 import { openSchedule } from './open-schedule';
 import { RestaurantSwitcher, type SwitcherProps } from './restaurant-switcher';
 
@@ -35,6 +36,7 @@ export function DeskHeader({ restaurant, workplaces, view, onViewChange }: Props
             onPress={() => openSchedule(restaurant.id)}
           />
         </Row>
+        <DoorLink />
       </NightHeader>
       <Column pad="lg" style={{ paddingBottom: 0 }}>
         <Segments

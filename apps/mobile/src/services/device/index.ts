@@ -1,6 +1,7 @@
 import { type Services } from '..';
 import { DeviceMap, hasDeviceMap } from './map';
 import { devicePush } from './push';
+import { DeviceScanner } from './scanner';
 import { deviceTokenStore } from './token-store';
 
 export function deviceServices(): Services {
@@ -11,5 +12,6 @@ export function deviceServices(): Services {
     tokenStore: deviceTokenStore,
     push: devicePush(process.env.EXPO_PUBLIC_PUSH_PROJECT_ID),
     MapView: hasDeviceMap() ? DeviceMap : null,
+    Scanner: DeviceScanner,
   };
 }
