@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@aaiye/rules/time';
 import { ok } from '../support/client';
 import { addEvent, buy, cancelEvent, checkIn, FREE, order } from '../support/events';
 import { newMember } from '../support/memberships';
-import { earnCredit } from '../support/payments';
+import { atGateway, earnCredit } from '../support/payments';
 import { expect, test } from './support/fixtures';
 import { coldStartOffline, shown, signInAs, storedOn, tap } from './support/steps';
 
@@ -63,6 +63,21 @@ test('a hold counts down, lapses and frees its seats', async ({ world, openApp }
   await tap(phone, 'Try again');
   await expect(phone.getByRole('radio', { checked: true })).toContainText('Front row2 seats left');
   await expect(phone.getByRole('button', { name: 'Buy for ₹2,400' })).toBeEnabled();
+});
+
+test('money that comes after the hold has lapsed goes back, and the buyer is told', async ({
+  world,
+  openApp,
+}) => {
+  const diner = await world.signIn();
+  const payment = await ok(order(diner, await addEvent(world)));
+  await world.passTime(11 * MINUTE_MS);
+  await atGateway(world, payment, 'paid', true);
+  await world.passTime(MINUTE_MS);
+  const phone = await openApp({ as: diner, path: '/payments' });
+  await tap(phone, /Open Mic.*Refunded/, 'link');
+  await expect(shown(phone, /Your ₹500 arrived after this payment had closed/)).toBeVisible();
+  await expect(shown(phone, 'View ticket')).toBeHidden();
 });
 
 test('a guest signs in, returns, and gets free tickets with the joining link', async ({

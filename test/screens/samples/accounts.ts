@@ -15,6 +15,7 @@ export const aUser = (fields) => ({
   cityId: null,
   role: 'diner',
   restaurantIds: [],
+  eventIds: [],
   promoBalance: 0,
   usualPartySize: 2,
   createdAt: NOW,

@@ -22,6 +22,12 @@ describe('Events', () => {
     expectShown('from ₹499');
   });
 
+  test('a card says "Free" only if every seat is', async () => {
+    serveEvents([anEvent({ tiers: [aTier('Lawn', 0, 9), aTier('Chair', 499_00, 3)] })]);
+    await launch('/events');
+    expectShown('Free and paid');
+  });
+
   test.each([
     [500_00, "Paid tickets aren't on sale yet"],
     [0, 'Get free ticket'],

@@ -45,15 +45,15 @@ export function useKeptTickets(): PagedResult<Ticket> {
   return useInfiniteQuery({ ...ticketsQuery('upcoming'), enabled: useIsSignedIn() });
 }
 
-/** A payment can settle with no word from this phone, and its ticket must be kept all the same. */
-export function useKeepOnceIssued(ticketId: string | null): void {
+/** Brings the saved lists up to date with news that a screen learnt by polling. */
+export function useRefreshKeptTickets(news: string | null | undefined): void {
   useEffect(() => {
-    if (ticketId) void queryClient.invalidateQueries({ queryKey: TICKETS });
-  }, [ticketId]);
+    if (news) void queryClient.invalidateQueries({ queryKey: TICKETS });
+  }, [news]);
 }
 
 export function useTicket(id: string): UseQueryResult<Ticket> {
-  return useQuery({
+  const query = useQuery({
     queryKey: [ACCOUNT, 'ticket', id],
     queryFn: () => call(ticketApi.get, { params: { id } }),
     ...fromLists<Ticket>(TICKETS, id),
@@ -62,6 +62,8 @@ export function useTicket(id: string): UseQueryResult<Ticket> {
     enabled: useIsSignedIn(),
     ...useLive(),
   });
+  useRefreshKeptTickets(query.data && `${query.data.status} ${query.data.admitted}`);
+  return query;
 }
 
 export function useOrderTickets(): Mutation<TicketOrder, Payment> {

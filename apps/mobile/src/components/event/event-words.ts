@@ -23,5 +23,6 @@ export function saleLabel(event: Event, now: Date): string {
   if (closed) return t(`event.closed.${closed}`);
   const onSale = event.tiers.filter(({ seatsLeft }) => seatsLeft > 0);
   const lowest = Math.min(...onSale.map(({ price }) => price));
-  return lowest === 0 ? t('event.free') : t('event.from', { price: formatPaise(lowest) });
+  if (lowest > 0) return t('event.from', { price: formatPaise(lowest) });
+  return t(onSale.some(({ price }) => price > 0) ? 'event.partlyFree' : 'event.free');
 }

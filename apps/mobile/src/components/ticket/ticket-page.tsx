@@ -31,7 +31,7 @@ export function TicketPage({ ticket }: { ticket: Ticket }): ReactNode {
         <Card>
           <TicketRow event={event}>
             <Row wrap gap="sm" style={{ alignSelf: 'stretch' }}>
-              <Text type="rounded">{t('ticket.line', { qty, tier })}</Text>
+              <Text type="strong">{t('ticket.line', { qty, tier })}</Text>
               <TicketBadge ticket={ticket} />
             </Row>
           </TicketRow>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useKeepOnceIssued } from '@/api/tickets';
+import { useRefreshKeptTickets } from '@/api/tickets';
 import { PaymentPage } from '@/components/payment/payment-page';
 import { Totals } from '@/components/payment/totals';
 import { Notice } from '@/components/ui/notice';
@@ -19,7 +19,7 @@ export function TicketPayment({ payment, tickets }: Props): ReactNode {
   const { t } = useTranslation();
   const { status, billAmount, promoUsed, payable } = payment;
   const { eventId, tier, qty, ticketId } = tickets;
-  useKeepOnceIssued(ticketId);
+  useRefreshKeptTickets(ticketId);
 
   const retry = (): void =>
     router.dismissTo({

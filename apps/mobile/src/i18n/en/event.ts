@@ -32,6 +32,7 @@ export const event = {
   none: 'No events here yet',
   noneHint: 'New ones are added all the time.',
   free: 'Free',
+  partlyFree: 'Free and paid',
   from: 'from {{price}}',
   closed: { cancelled: 'Cancelled', started: 'Sales closed', soldOut: 'Sold out' },
   cancelled: { title: 'This event was cancelled', hint: 'Every ticket is refunded in full.' },
