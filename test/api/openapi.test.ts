@@ -1,11 +1,13 @@
 import { ROUTES } from '@aaiye/backend/api/v1/index';
 import { pathOf } from '@aaiye/schemas/endpoint';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 
 import { FRIDAY, FRIDAY_NIGHTS } from '../support/bookings';
 import { ok } from '../support/client';
 import { showIn } from '../support/events';
+import { settled } from '../support/imports';
 import { offerAt, SPRING_FEAST } from '../support/offers';
 import { atGateway } from '../support/payments';
 import { complete, pastDiner, writeReview } from '../support/reviews';
@@ -62,9 +64,9 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   const uncalled = new Set(
     endpoints.filter(({ response }) => !(response instanceof z.ZodFile)).map(nameOf),
   );
-  async function check(name, input?, params?) {
+  async function check(name, input?, params?, search = '') {
     const endpoint = endpoints.find((each) => nameOf(each) === name);
-    const { status, body } = await world.admin[endpoint.method](pathOf(endpoint, params), input);
+    const { status, body } = await world.admin[endpoint.method](pathOf(endpoint, params) + search, input);
     expect(status, name).toBe(endpoint.creates ? 201 : 200);
     // Parsing drops what is not described, so this catches a leaked field too.
     expect(endpoint.response.parse(body), name).toEqual(body);
@@ -80,6 +82,8 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   const position = { lat: 18.52, lng: 73.85 };
   const city = await check('post /admin/cities', { name: 'Pune', ...position });
   await check('patch /admin/cities/:id', { active: true }, city);
+  await check('get /admin/cities');
+  await check('get /admin/cities/:id', undefined, city);
   await check('get /cities');
 
   const place = { cityId: city.id, ...position };
@@ -94,6 +98,10 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   await check('patch /admin/festivals/:id', { name: 'Holi Feast' }, festival);
   const offer = await check('post /admin/offers', offerAt(restaurant));
   await check('patch /admin/offers/:id', { festivalId: festival.id }, offer);
+  await check('get /admin/offers');
+  await check('get /admin/offers/:id', undefined, offer);
+  await check('get /admin/festivals');
+  await check('get /admin/festivals/:id', undefined, festival);
   await check('get /festivals/:id', undefined, festival);
   await check('get /festivals/:id/deals', { cityId: city.id }, festival);
   await check('get /restaurants/:id/offers', undefined, restaurant);
@@ -124,6 +132,12 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   await check('post /partner/bookings/:id/status', { status: 'confirmed' }, booking);
   await check('post /partner/restaurants/:id/schedule/preview', shut, restaurant);
   await check('put /partner/restaurants/:id/schedule', shut, restaurant);
+  await check('post /admin/schedules/preview', { ...shut, restaurants: { ids: [restaurant.id] } });
+  await check('patch /admin/schedules', { ...shut, restaurants: { ids: [restaurant.id] } });
+  await check('get /admin/restaurants');
+  await check('get /admin/restaurants/:id', undefined, restaurant);
+  const dot = sharp({ create: { width: 1, height: 1, channels: 3, background: 'red' } });
+  await check('post /admin/photos', new Blob([await dot.png().toBuffer()]));
   await check('post /bookings/:id/cancel', undefined, booking);
 
   const visited = await world.addRestaurant();
@@ -157,6 +171,10 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   await check('get /partner/payments', { restaurantId: till.id });
   await check('get /admin/payments/:id/refund', undefined, payment);
   await check('post /admin/payments/:id/refund', { reason: 'Charged twice' }, payment);
+  const march = { from: '2027-03-01', to: '2027-03-31' };
+  await check('get /admin/overview', march);
+  await check('get /admin/restaurants/:id/statement', march, till);
+  await check('get /admin/restaurants/:id/statement/lines', march, till);
 
   await check('patch /admin/events/:id', { joinUrl: 'https://meet.example/mic' }, event);
   await check('put /admin/events/:id/door-staff', { phones: [phone] }, event);
@@ -168,15 +186,36 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   await check('get /tickets/:id', undefined, ticket);
   await check('post /partner/check-ins/preview', ticket);
   await check('post /partner/check-ins', ticket);
+  await check('get /admin/events', { when: 'any' });
+  await check('get /admin/events/:id/cancel', undefined, event);
   await check('post /admin/events/:id/cancel', { reason: 'Rain' }, event);
   await check('get /partner/events');
   await check('get /partner/events/:id', undefined, event);
+
+  const list = new Blob(['name,city\nJade,Pune']);
+  const upload = await settled(world, await check('post /admin/imports', list, {}, '?fileName=a'));
+  await check('put /admin/imports/:id/columns', upload.choice, upload);
+  await check('post /admin/imports/:id/start', await settled(world, upload), upload);
+  await check('get /admin/imports/:id', undefined, await settled(world, upload));
+  await check('get /admin/imports');
 
   const { proof } = await ok(world.dev.post('/store', {}));
   await check('post /membership', { proof });
   await check('post /membership/notification', { subscriptionId: proof });
   await check('get /membership');
   await check('get /membership/overview');
+
+  const hired = { phone: world.newPhone(), admin: false, restaurantIds: [till.id] };
+  const member = await check('post /admin/team', hired);
+  await check('post /admin/team/search', {});
+  await check('get /admin/team/:id', undefined, member);
+  await check('patch /admin/team/:id', { admin: true }, member);
+  await check('post /admin/team/:id/remove', {}, member);
+  const person = await check('post /admin/support/search', { text: world.admin.user.phone });
+  for (const part of ['', '/bookings', '/payments', '/tickets', '/wallet'])
+    await check(`get /admin/people/:id${part}`, undefined, person);
+  await check('get /admin/payments/:id', undefined, payment);
+  await check('get /admin/audit');
 
   await check('patch /me', { cityId: city.id });
   await check('get /me');

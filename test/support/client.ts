@@ -5,7 +5,7 @@ export function clientOf(baseUrl, token?) {
     async (path, body?, headers = {}) => {
       const response = await fetch(baseUrl + path, {
         method,
-        body: JSON.stringify(body),
+        body: body instanceof Blob ? body : JSON.stringify(body),
         headers: {
           'content-type': 'application/json',
           ...(token && { authorization: `Bearer ${token}` }),

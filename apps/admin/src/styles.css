@@ -57,6 +57,10 @@
   * {
     @apply border-line;
   }
+  /* Keeps the focused control clear of the sticky bars. */
+  html {
+    @apply scroll-py-24;
+  }
   body {
     @apply bg-page text-ink text-[15px] antialiased;
   }

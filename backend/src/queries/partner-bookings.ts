@@ -31,13 +31,13 @@ export function listBookingsOnDate(
 
 export function listBookingsHoldingSeats(
   db: Db,
-  restaurantId: string,
+  restaurantIds: string[],
   fromDate: Day,
   startingAfter: Date,
 ): Promise<PartnerBooking[]> {
   return db.rows(sql`
     ${partnerBookings}
-    where restaurant_id = ${restaurantId} and date >= ${fromDate}
+    where restaurant_id = any(${restaurantIds}) and date >= ${fromDate}
       and starts_at > ${startingAfter} and seats_held > 0
     order by starts_at, created_at, id`);
 }

@@ -8,22 +8,27 @@ import { type Context } from '../core/context';
 import { listBookingsHoldingSeats } from '../queries/partner-bookings';
 import { changeRestaurant } from './restaurants';
 
-export async function previewSchedule(
+/** The coming bookings that these schedules, by restaurant id, would not have taken. */
+export async function listAffectedBookings(
   ctx: Context,
-  caller: Caller,
-  restaurantId: string,
-  schedule: Schedule,
-): Promise<ScheduleImpact> {
-  requireStaffOf(caller, restaurantId);
+  schedules: ReadonlyMap<string, Schedule>,
+): Promise<ScheduleImpact['affected']> {
   const now = ctx.clock.now();
-  const coming = await listBookingsHoldingSeats(ctx.db, restaurantId, addDays(dayOf(now), -1), now);
+  const coming = await listBookingsHoldingSeats(
+    ctx.db,
+    [...schedules.keys()],
+    addDays(dayOf(now), -1),
+    now,
+  );
 
   const affected: ScheduleImpact['affected'] = [];
   // Bookings come oldest first, so it is the latest in a slot that are over its capacity.
   const seatsAt = new Map<string, number>();
   for (const booking of coming) {
-    const seats = (seatsAt.get(booking.startsAt) ?? 0) + booking.partySize;
-    seatsAt.set(booking.startsAt, seats);
+    const schedule = schedules.get(booking.restaurantId) as Schedule;
+    const sitting = booking.restaurantId + booking.startsAt;
+    const seats = (seatsAt.get(sitting) ?? 0) + booking.partySize;
+    seatsAt.set(sitting, seats);
     const isOffered = schedule.slots.includes(booking.slot);
     const isOpen = isOpenAt(schedule.hours, new Date(booking.startsAt));
     if (!isOffered) affected.push({ ...booking, reason: 'slotRemoved' });
@@ -31,7 +36,17 @@ export async function previewSchedule(
     else if (seats > schedule.capacityPerSlot)
       affected.push({ ...booking, reason: 'overCapacity' });
   }
-  return { affected };
+  return affected;
+}
+
+export async function previewSchedule(
+  ctx: Context,
+  caller: Caller,
+  restaurantId: string,
+  schedule: Schedule,
+): Promise<ScheduleImpact> {
+  requireStaffOf(caller, restaurantId);
+  return { affected: await listAffectedBookings(ctx, new Map([[restaurantId, schedule]])) };
 }
 
 export async function saveSchedule(

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { slotsEvery } from './slot-plan';
+import { missingForBookings, slotChoices, slotsEvery } from './slot-plan';
 import { sittingsOn } from './slots';
 import { addDays, instantAt, timeAt } from './time';
 
@@ -25,5 +25,22 @@ test('a fill holds exactly the times that a diner could book on some day', () =>
       );
       expect(new Set(slotsEvery(60, hours))).toEqual(new Set(sittings.map(({ slot }) => slot)));
     }),
+  );
+});
+
+const LATE = [{ day: 5, open: '23:00', close: '00:30' }];
+
+test('an editor offers each time once, with the small hours last', () => {
+  expect(slotChoices(LATE, ['19:45', '23:00'])).toEqual(['19:45', '23:00', '23:30', '00:00']);
+});
+
+test.each([
+  [{ hours: [] }, 'hours'],
+  [{ slots: ['13:00'] }, 'slots'],
+  [{ capacityPerSlot: 0 }, 'capacity'],
+  [{}, undefined],
+])('with %j, what is missing for bookings is %s', (change, missing) => {
+  expect(missingForBookings({ hours: LATE, slots: ['00:00'], capacityPerSlot: 4, ...change })).toBe(
+    missing,
   );
 });

@@ -26,9 +26,13 @@ const partnerDay = z.object({
 });
 export type PartnerDay = z.infer<typeof partnerDay>;
 
+export const affectedBooking = partnerBooking.extend({
+  reason: z.enum(['slotRemoved', 'closed', 'overCapacity']),
+});
+
 const scheduleImpact = z.object({
   affected: z
-    .array(partnerBooking.extend({ reason: z.enum(['slotRemoved', 'closed', 'overCapacity']) }))
+    .array(affectedBooking)
     .describe('Coming bookings that the schedule would not have taken. They all stay booked'),
 });
 export type ScheduleImpact = z.infer<typeof scheduleImpact>;

@@ -5,6 +5,8 @@ import { byId, id, latitude, longitude, picture, text, wholeNumber } from './fie
 import { offer, offerSummary } from './offer';
 import { schedule } from './schedule';
 
+export const MAX_PHOTOS = 20;
+
 /** What operations say about a restaurant. */
 export const restaurantFields = z.object({
   cityId: id,
@@ -16,7 +18,7 @@ export const restaurantFields = z.object({
   locality: text(0, 120),
   costForTwo: wholeNumber(0, 500_000).describe('Rupees; 0 when it is not known'),
   ...schedule.shape,
-  photos: z.array(picture).max(20, 'Use at most 20 photos'),
+  photos: z.array(picture).max(MAX_PHOTOS, `Use at most ${MAX_PHOTOS} photos`),
   paysInApp: z.boolean(),
   supersaver: z.boolean(),
   memberPartner: z.boolean(),

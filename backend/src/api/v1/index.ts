@@ -1,13 +1,19 @@
 import { type Route } from '../route';
+import { adminAuditRoutes } from './admin/audit';
 import { adminCityRoutes } from './admin/cities';
 import { adminEventRoutes } from './admin/events';
 import { adminFestivalRoutes } from './admin/festivals';
+import { adminImportRoutes } from './admin/imports';
 import { adminOfferRoutes } from './admin/offers';
 import { adminPhotoRoutes } from './admin/photos';
 import { adminRefundRoutes } from './admin/refunds';
+import { adminReportRoutes } from './admin/reports';
 import { adminRestaurantRoutes } from './admin/restaurants';
 import { adminReviewRoutes } from './admin/reviews';
+import { adminScheduleRoutes } from './admin/schedules';
 import { adminStaffRoutes } from './admin/staff';
+import { adminSupportRoutes } from './admin/support';
+import { adminTeamRoutes } from './admin/team';
 import { authRoutes } from './auth';
 import { bookingRoutes } from './bookings';
 import { cityRoutes } from './cities';
@@ -40,11 +46,17 @@ export const ROUTES: Route[] = [
   ...authRoutes,
   ...adminCityRoutes,
   ...adminRestaurantRoutes,
+  ...adminScheduleRoutes,
   ...adminPhotoRoutes,
+  ...adminImportRoutes,
   ...adminOfferRoutes,
   ...adminFestivalRoutes,
   ...adminEventRoutes,
   ...adminReviewRoutes,
   ...adminStaffRoutes,
+  ...adminTeamRoutes,
+  ...adminSupportRoutes,
+  ...adminAuditRoutes,
   ...adminRefundRoutes,
+  ...adminReportRoutes,
 ];

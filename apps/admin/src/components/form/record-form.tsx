@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsMutating } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
 import { useNavigate } from 'react-router';
@@ -6,6 +7,7 @@ import { toast } from 'sonner';
 import { type z } from 'zod';
 
 import { ApiError } from '@/api/client';
+import { UPLOADS } from '@/api/photos';
 import { queryClient } from '@/api/queries';
 import { asLastSeen } from '@/components/table/use-list';
 import { Button, ButtonLink } from '@/components/ui/button';
@@ -32,6 +34,8 @@ export interface RecordKind<Saved extends Versioned, Values extends FieldValues>
   load(id: string): Promise<Saved>;
   create(values: Values): Promise<Saved>;
   update(id: string, changes: Partial<Values> & { version?: number }): Promise<Saved>;
+  /** A last question before changes are saved. False leaves the form as it is. */
+  confirm?(id: string, changes: Partial<Values>): Promise<boolean>;
   archiving?: {
     isArchived(record: Saved): boolean;
     changeTo(archived: boolean): Partial<Values>;
@@ -68,6 +72,7 @@ export function RecordForm<Saved extends Versioned, Values extends FieldValues>(
     defaultValues: valuesOf(record) as DefaultValues<FieldValues>,
   });
   const { isDirty, isSubmitting, errors } = form.formState;
+  const isUploading = useIsMutating(UPLOADS) > 0;
 
   const rebase = async (stale: Saved): Promise<void> => {
     const latest = await kind.load(stale.id);
@@ -79,9 +84,11 @@ export function RecordForm<Saved extends Versioned, Values extends FieldValues>(
   };
 
   const save = async (values: Values): Promise<void> => {
+    const changes = changesBetween(valuesOf(base), values);
+    if (base && (await kind.confirm?.(base.id, changes)) === false) return;
     try {
       const saved = await (base
-        ? kind.update(base.id, { ...changesBetween(valuesOf(base), values), version: base.version })
+        ? kind.update(base.id, { ...changes, version: base.version })
         : kind.create(values));
       toast.success(`${base ? 'Saved' : 'Added'} ${kind.titleOf(saved)}`);
       await navigate(asLastSeen(kind.list.to), { state: { saved: true } });
@@ -105,12 +112,12 @@ export function RecordForm<Saved extends Versioned, Values extends FieldValues>(
             <p className="text-bad mr-auto font-semibold">Check the marked fields.</p>
           )}
           <ButtonLink to={asLastSeen(kind.list.to)}>Cancel</ButtonLink>
-          <Button type="submit" look="primary" busy={isSubmitting}>
+          <Button type="submit" look="primary" busy={isSubmitting || isUploading}>
             {base ? 'Save changes' : `Add ${kind.noun}`}
           </Button>
         </div>
       </div>
-      <LeaveGuard hasChanges={isDirty} />
+      <LeaveGuard hasChanges={isDirty || isUploading} />
     </Form>
   );
 }

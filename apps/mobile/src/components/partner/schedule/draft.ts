@@ -1,5 +1,6 @@
 import { formatTime } from '@aaiye/rules/format';
 import { type OpeningSpan } from '@aaiye/rules/hours';
+import { withSlot } from '@aaiye/rules/slot-plan';
 import { type Time } from '@aaiye/rules/time';
 import { readingsOfTime } from '@aaiye/rules/typed-time';
 import { type Schedule, schedule } from '@aaiye/schemas/schedule';
@@ -54,10 +55,6 @@ export function draftOf({ capacityPerSlot, slots, hours }: Schedule): Draft {
         .map(({ open, close }) => ({ open: formatTime(open), close: formatTime(close) })),
     ),
   };
-}
-
-export function withSlot(slots: Time[], slot: Time): Time[] {
-  return [...new Set([...slots, slot])].sort();
 }
 
 /** Those of a weekday's spans that are fully typed so far. */

@@ -1,6 +1,6 @@
 import { formatTime } from '@aaiye/rules/format';
 import { type OpeningSpan } from '@aaiye/rules/hours';
-import { isEverOpenAt, slotsEvery } from '@aaiye/rules/slot-plan';
+import { isEverOpenAt, SLOT_GAPS, slotChoices, slotsEvery, withSlot } from '@aaiye/rules/slot-plan';
 import { type Time } from '@aaiye/rules/time';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +10,6 @@ import { Divider } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Grid } from '@/components/ui/grid';
 import { Section } from '@/components/ui/section';
-
-import { withSlot } from './draft';
-
-const FILL_MINUTES = [15, 30, 60];
-const OFFERED_MINUTES = 30;
-/** Slots before this belong to the night before, so they are listed last. */
-const DAWN = '05:00';
 
 interface Props {
   hours: OpeningSpan[];
@@ -28,10 +21,7 @@ export function SlotChips({ hours, slots, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   // A slot that is switched off keeps its chip, so that a slip can be undone.
   const [switchedOff, setSwitchedOff] = useState<Time[]>([]);
-  const times = [
-    ...new Set([...slotsEvery(OFFERED_MINUTES, hours), ...slots, ...switchedOff]),
-  ].sort();
-  const offered = [...times.filter((time) => time >= DAWN), ...times.filter((time) => time < DAWN)];
+  const offered = slotChoices(hours, [...slots, ...switchedOff]);
 
   const toggle = (time: Time): void => {
     if (!slots.includes(time)) return onChange(withSlot(slots, time));
@@ -56,7 +46,7 @@ export function SlotChips({ hours, slots, onChange }: Props): ReactNode {
     >
       <Section minor title={t('partner.slotPicker.fill')}>
         <Grid columns={3}>
-          {FILL_MINUTES.map((count) => (
+          {SLOT_GAPS.map((count) => (
             <Button
               key={count}
               compact

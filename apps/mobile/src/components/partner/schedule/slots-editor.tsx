@@ -1,3 +1,4 @@
+import { withSlot } from '@aaiye/rules/slot-plan';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Column } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 
-import { type Draft, errorOf, finishedSpans, typedCapacity, typedTime, withSlot } from './draft';
+import { type Draft, errorOf, finishedSpans, typedCapacity, typedTime } from './draft';
 import { SlotChips } from './slot-chips';
 import { TimeField } from './time-field';
 
