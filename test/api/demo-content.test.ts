@@ -37,6 +37,7 @@ for (const city of cities) {
 const restaurants = cities.flatMap((city) => city.restaurants);
 const named = (name) => restaurants.find((each) => each.name === name);
 const staff = await world.signIn(TEST_LOGINS.staff);
+const member = await world.signIn(TEST_LOGINS.member);
 
 test('demo content is on unless DEMO_CONTENT is off', () => {
   expect(optionsFrom(devSettings.parse({})).content).toBe(addDemoContent);
@@ -210,4 +211,28 @@ test.each(
         count(*) filter (where updated_at > ${standIns.clock.now()}) as "fromTheFuture"
       from bookings`);
   expect(counts).toEqual({ waiting: 4, fromTheFuture: 0 });
+});
+
+test.each(cities)(
+  '$name has events of every kind, each with a poster of its own',
+  async ({ id: cityId }) => {
+    const events = await list(member, '/events', { cityId });
+    const tiers = events.flatMap((event) => event.tiers);
+    expect(distinct(events.map(({ category }) => category))).toHaveLength(6);
+    expect(distinct(events.map(({ picture }) => picture))).toHaveLength(events.length);
+    for (const mark of ['trending', 'hosted', 'memberOnly', 'onlineOnly'])
+      expect(
+        events.some((event) => event[mark]),
+        mark,
+      ).toBe(true);
+    expect(tiers.map(({ price }) => price)).toContain(0);
+    expect(tiers.map(({ seatsLeft }) => seatsLeft)).toEqual(expect.arrayContaining([0, 3]));
+  },
+);
+
+test("the test staff keep the door of the test diner's show tonight", async () => {
+  const tickets = await list(await world.signIn(TEST_LOGINS.diner), '/tickets');
+  const [door] = await list(staff, '/partner/events');
+  expect(tickets).toMatchObject([{ eventId: door.id, qty: 2, status: 'valid' }]);
+  expect(new Date(door.startsAt)).toEqual(new Date(ist(`${TODAY} 20:30`)));
 });

@@ -19,6 +19,7 @@ const DEV_STRINGS = [
   'stand-in',
   '/dev/messages',
   '/dev/clock',
+  '/dev/console-code',
   '"/dev"',
   FLAGSHIP_NAME,
   ...Object.values(TEST_LOGINS).map((phone) => phone.slice(-10)),
@@ -28,6 +29,7 @@ const devStringsIn = ({ code }) => DEV_STRINGS.filter((each) => code.includes(ea
 const devModulesIn = ({ modules }) =>
   modules.filter((name) => /^\/(dev|test|bench)\/|@aaiye\/dev-/.test(name));
 const holdsMaps = ({ modules }) => modules.some((name) => name.includes('/react-native-maps/'));
+const holdsCamera = ({ modules }) => modules.some((name) => name.includes('/expo-camera/'));
 
 /** The code in a folder, and its source maps' modules as paths from the project's root. */
 async function readBundle(folder, sourceRoot = '/') {
@@ -40,7 +42,7 @@ async function readBundle(folder, sourceRoot = '/') {
     );
   const sources = (await read(/\.map$/)).flatMap((map) => JSON.parse(map).sources);
   return {
-    code: (await read(/\.(js|hbc)$/)).join('\n'),
+    code: (await read(/\.(js|hbc|html)$/)).join('\n'),
     modules: sources.map((source) => path.posix.join(sourceRoot, source)),
   };
 }
@@ -66,6 +68,7 @@ describe('the app', { timeout: 480_000 }, () => {
       expect(bundle.modules).toContain('/apps/mobile/src/app/sign-in.tsx');
       expect(bundle.code).toContain('/auth/verify');
       expect(holdsMaps(bundle)).toBe(true);
+      expect(holdsCamera(bundle)).toBe(true);
       expect(devModulesIn(bundle)).toEqual([]);
       expect(devStringsIn(bundle)).toEqual([]);
     }
@@ -76,6 +79,7 @@ describe('the app', { timeout: 480_000 }, () => {
     expect(devModulesIn(bundle)).toContain('/dev/mobile/src/stand-ins/push.ts');
     expect(devStringsIn(bundle)).toEqual(expect.arrayContaining(['stand-in', '/dev/messages']));
     expect(holdsMaps(bundle)).toBe(false);
+    expect(holdsCamera(bundle)).toBe(false);
   });
 });
 
@@ -106,7 +110,8 @@ async function startServer() {
     SMS_ADDRESS_PATTERN: '{number}@sms.example',
   });
   const port = await command.printed(/"port":(\d+),/);
-  return { ...clientOf(`http://127.0.0.1:${port}`), mails, stop: command.stop };
+  const origin = `http://127.0.0.1:${port}`;
+  return { ...clientOf(origin), origin, mails, stop: command.stop };
 }
 
 describe('the built server', () => {
@@ -118,6 +123,30 @@ describe('the built server', () => {
     expect(bundle.code).toContain('/auth/verify');
     expect(devModulesIn(bundle)).toEqual([]);
     expect(devStringsIn(bundle)).toEqual([]);
+  });
+
+  test('nor does its console', async () => {
+    const page = await readBundle(path.join(ROOT, 'apps/admin/dist'));
+    const assets = await readBundle(path.join(ROOT, 'apps/admin/dist/assets'));
+    expect(page.code).toContain('<div id="root">');
+    expect(assets.code).toContain('/auth/verify');
+    expect([page, assets].flatMap(devStringsIn)).toEqual([]);
+  });
+
+  test("it serves the console's pages and files, and a plain 404 for a missing file", async () => {
+    const { origin } = await startServer();
+    const page = await (await fetch(`${origin}/admin`)).text();
+    const deepLink = await fetch(`${origin}/admin/cities/new`);
+    expect(await deepLink.text()).toBe(page);
+    expect(deepLink.headers.get('cache-control')).toContain('max-age=0');
+
+    const { headers } = await fetch(origin + page.match(/src="(.+?\.js)"/)[1]);
+    expect(headers.get('content-type')).toContain('javascript');
+    expect(headers.get('cache-control')).toContain('immutable');
+    for (const file of ['assets/gone.js', 'gone.png']) {
+      const answer = await fetch(`${origin}/admin/${file}`);
+      expect([answer.status, await answer.text()]).toEqual([404, 'Not Found']);
+    }
   });
 
   test('without its settings it stops and names each one', async () => {
