@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { build } from 'esbuild';
 
 import manifest from './package.json' with { type: 'json' };
@@ -5,7 +7,9 @@ import manifest from './package.json' with { type: 'json' };
 /** The workspace packages are TypeScript, so they are bundled. Libraries load from node_modules. */
 export async function bundle(entryPoints: string[], outdir: string): Promise<void> {
   await build({
-    entryPoints,
+    // A server looks for the importer beside itself.
+    entryPoints: [...entryPoints, path.join(import.meta.dirname, 'src/importer.ts')],
+    entryNames: '[name]',
     outdir,
     bundle: true,
     platform: 'node',

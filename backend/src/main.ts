@@ -1,7 +1,11 @@
+import path from 'node:path';
+
 import { createApp } from './api/app';
+import { builtConsole, consolePages } from './api/console';
 import { systemClock } from './core/clock';
 import { type Context } from './core/context';
 import { openDatabase } from './core/database';
+import { importerProcess } from './core/importer';
 import { LIMITS } from './core/limits';
 import { listen } from './core/listen';
 import { createLog } from './core/log';
@@ -23,6 +27,10 @@ runProgram(async () => {
     db,
     log,
     clock: systemClock,
+    importer: importerProcess(
+      [path.join(import.meta.dirname, 'importer.js')],
+      settings.DATABASE_URL,
+    ),
     limits: LIMITS,
     secretKey: settings.SECRET_KEY,
     gateways: {
@@ -35,7 +43,8 @@ runProgram(async () => {
     },
   };
 
-  const app = createApp(ctx).set('trust proxy', settings.TRUSTED_PROXIES ?? false);
+  const app = createApp(ctx, consolePages(builtConsole()));
+  app.set('trust proxy', settings.TRUSTED_PROXIES ?? false);
   const listener = await listen(app, settings.HOST, settings.PORT);
   const jobs = startJobs(ctx, JOBS);
   log.info({ host: settings.HOST, port: listener.port }, 'Listening');

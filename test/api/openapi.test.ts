@@ -66,7 +66,10 @@ test('a real answer from every JSON route has exactly its described shape', asyn
   );
   async function check(name, input?, params?, search = '') {
     const endpoint = endpoints.find((each) => nameOf(each) === name);
-    const { status, body } = await world.admin[endpoint.method](pathOf(endpoint, params) + search, input);
+    const { status, body } = await world.admin[endpoint.method](
+      pathOf(endpoint, params) + search,
+      input,
+    );
     expect(status, name).toBe(endpoint.creates ? 201 : 200);
     // Parsing drops what is not described, so this catches a leaked field too.
     expect(endpoint.response.parse(body), name).toEqual(body);

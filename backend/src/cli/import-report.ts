@@ -1,10 +1,12 @@
 import { formatCount } from '@aaiye/rules/format';
+import { type ColumnMatch, FIELD_LABELS, FIELDS } from '@aaiye/schemas/admin/import';
 
-import { type ColumnMatch, FIELDS } from '../services/import/columns';
+import { shorten } from '../services/import/cells';
 import { groupBy } from '../services/import/lists';
-import { countsOf, type Outcome, type RowPlan } from '../services/import/plan';
-import { LABELS, type Remark } from '../services/import/row';
-import { type SavedImport } from '../services/import/save';
+import { countsOf, type ImportPlan } from '../services/import/plan';
+import { type Remark } from '../services/import/row';
+import { type Outcome, type RowPlan } from '../services/import/row-plan';
+import { type Sheet } from '../services/import/sheet';
 import { type TableRow } from '../services/import/table';
 
 /** A reason with more rows than this shows a few of them, and then only line numbers. */
@@ -15,7 +17,7 @@ type Finding = Pick<RowPlan, 'line' | 'name'> & Remark;
 
 /** A file's text, kept short and unable to send commands to the terminal. */
 function printable(text: string): string {
-  return (text.length > 80 ? `${text.slice(0, 79)}…` : text).replace(/\p{Cc}/gu, ' ');
+  return shorten(text).replace(/\p{Cc}/gu, ' ');
 }
 
 function wrap(text: string, indent: string): string[] {
@@ -63,34 +65,29 @@ function describeColumns({ cells }: TableRow, columns: ColumnMatch): string[] {
   return [
     ...FIELDS.flatMap((field) => {
       const header = cells[columns[field] ?? -1];
-      return header ? `  ${LABELS[field].padEnd(13)}from "${printable(header)}"` : [];
+      return header ? `  ${FIELD_LABELS[field].padEnd(13)}from "${printable(header)}"` : [];
     }),
     ...(unused.length ? wrap(`Not imported: ${unused.join(', ')}`, '  ') : []),
   ];
 }
 
-function describeCities({ cities }: SavedImport): string[] {
+function describeCities({ cities }: ImportPlan): string[] {
   const namesOf = (change: string): string[] => {
     const changed = cities.filter((city) => city.change === change);
     const names = changed.map(
-      (city) => `${printable(city.name)} (${formatCount(city.restaurants.length)})`,
+      (city) => `${printable(city.name)} (${formatCount(city.rows.length)})`,
     );
     return wrap(names.sort().join(', '), '  ');
   };
-  const hidden = cities
-    .filter(({ centre }) => !centre)
-    .map(
-      ({ name, id }) =>
-        `  ${printable(name)}: set lat and lng with PATCH /api/v1/admin/cities/${id}`,
-    );
+  const hidden = cities.filter(({ centre }) => !centre).map(({ name }) => `  ${printable(name)}`);
   return [
     ...section('New cities', namesOf('created')),
     ...section('Cities that now have a centre', namesOf('centred')),
-    ...section('Cities hidden from diners until they have a centre', hidden),
+    ...section('Cities hidden from diners until they are given a centre in the console', hidden),
   ];
 }
 
-function summary(saved: SavedImport): string[] {
+function summary(saved: ImportPlan): string[] {
   const { rows, listed, drafts, unchanged, refused } = countsOf(saved);
   const withoutHours = saved.rows.filter((row) => row.hoursRemark).length;
   const line = (count: number, what: string): string =>
@@ -107,16 +104,25 @@ function summary(saved: SavedImport): string[] {
 }
 
 /** The totals come last, where they stay in view however long the rest is. */
-export function importReport(header: TableRow, columns: ColumnMatch, saved: SavedImport): string {
+export function importReport(
+  { header, name, others = [] }: Sheet,
+  columns: ColumnMatch,
+  saved: ImportPlan,
+): string {
   const remarksOn = (outcome: Outcome): string[] =>
     byReason(
       saved.rows.filter((row) => row.outcome === outcome),
       'remark',
     );
   return [
+    ...section(
+      `Only the sheet "${printable(name ?? '')}" was read. Left out:`,
+      wrap(others.map(printable).join(', '), '  '),
+    ),
     ...section(`Columns (header on line ${header.line})`, describeColumns(header, columns)),
     ...section('Refused', remarksOn('refused')),
     ...section('Drafts, hidden from diners until they have a position', remarksOn('draft')),
+    ...section('Mended', remarksOn('listed')),
     ...section('Repeated in the file', remarksOn('unchanged')),
     ...section('Saved without their hours', byReason(saved.rows, 'hoursRemark')),
     ...describeCities(saved),

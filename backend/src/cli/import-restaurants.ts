@@ -4,16 +4,15 @@ import { buffer } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
 
 import { formatCount } from '@aaiye/rules/format';
+import { MAX_IMPORT_BYTES } from '@aaiye/schemas/admin/import';
 
 import { OperatorError, Refusal } from '../core/errors';
 import { runProgram } from '../core/program';
 import { matchColumns } from '../services/import/columns';
-import { readCsv } from '../services/import/csv';
+import { readSheet } from '../services/import/file';
 import { countsOf } from '../services/import/plan';
 import { readRows } from '../services/import/row';
 import { saveImport } from '../services/import/save';
-import { findSheet } from '../services/import/sheet';
-import { MAX_BYTES } from '../services/import/table';
 import { importReport } from './import-report';
 import { withDatabase } from './with-database';
 
@@ -37,7 +36,7 @@ function readArguments(): { file: string; city?: string; json?: boolean } {
 
 /** Stops one byte past the limit, which is enough for a file of any size to be refused. */
 function readBytes(file: string): Promise<Buffer> {
-  return buffer(createReadStream(file, { end: MAX_BYTES })).catch(
+  return buffer(createReadStream(file, { end: MAX_IMPORT_BYTES })).catch(
     (error: NodeJS.ErrnoException) => {
       const cause = error.code === 'ENOENT' ? 'there is no such file' : error.message;
       throw new OperatorError(`Can't read ${file}: ${cause}.`);
@@ -53,11 +52,13 @@ async function importRestaurants(): Promise<void> {
   const { file, city, json } = readArguments();
   const bytes = await readBytes(file);
   console.error(`Reading ${file}`);
-  const sheet = findSheet(readCsv(bytes));
+  const sheet = await readSheet(bytes);
   const columns = matchColumns(sheet.header.cells);
   const rows = readRows(sheet, columns, city);
-  const saved = await withDatabase((ctx) => saveImport(ctx, rows, showProgress));
-  console.log(importReport(sheet.header, columns, saved));
+  const saved = await withDatabase('Import restaurants', (ctx) =>
+    saveImport(ctx, rows, showProgress),
+  );
+  console.log(importReport(sheet, columns, saved));
   if (json) console.log(JSON.stringify(countsOf(saved)));
 }
 

@@ -6,6 +6,7 @@ import { type SmsSender } from '../gateways/sms';
 import { type SubscriptionStore } from '../gateways/store';
 import { type Clock } from './clock';
 import { type Db } from './database';
+import { type Importer } from './importer';
 import { type Limits } from './limits';
 
 export interface Gateways {
@@ -23,6 +24,7 @@ export interface Context {
   clock: Clock;
   log: Logger;
   gateways: Gateways;
+  importer: Importer;
   limits: Limits;
   /** Keys the hashes of one-time codes, which are too short to survive a plain hash. */
   secretKey: string;

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@aaiye/rules/time';
 import { completeFinishedVisits, confirmUnansweredBookings } from '../services/booking-status';
 import { undoCancelledOrders } from '../services/events/cancelling';
 import { forgetLapsedRecords } from '../services/housekeeping';
+import { advanceUploads } from '../services/import/uploads';
 import { followUpMemberships } from '../services/memberships';
 import { followUpPayments } from '../services/payments/follow-up';
 import { deliverPushes } from '../services/push-delivery';
@@ -18,6 +19,7 @@ export const JOBS: Job[] = [
   { name: 'payments', everyMs: 2000, sweep: followUpPayments },
   { name: 'memberships', everyMs: MINUTE_MS, sweep: followUpMemberships },
   { name: 'credit-expiry', everyMs: MINUTE_MS, sweep: expireLapsedCredit },
+  { name: 'imports', everyMs: 500, sweep: advanceUploads },
   { name: 'trending', everyMs: 15 * MINUTE_MS, sweep: refreshTrending },
   { name: 'housekeeping', everyMs: 10 * MINUTE_MS, sweep: forgetLapsedRecords },
   { name: 'pushes', everyMs: 500, sweep: deliverPushes },

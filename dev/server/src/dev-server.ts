@@ -1,7 +1,11 @@
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
+
 import { createApp } from '@aaiye/backend/api/app';
 import { errorHandler } from '@aaiye/backend/api/error-handler';
 import { type Context } from '@aaiye/backend/core/context';
 import { openDatabase } from '@aaiye/backend/core/database';
+import { importerProcess } from '@aaiye/backend/core/importer';
 import { LIMITS, type Limits } from '@aaiye/backend/core/limits';
 import { listen } from '@aaiye/backend/core/listen';
 import { createLog } from '@aaiye/backend/core/log';
@@ -30,6 +34,8 @@ export interface DevServerOptions {
   limits?: Partial<Limits>;
   /** Served ahead of the API, as the browser journeys do with the built app. */
   pages?: RequestHandler;
+  /** For the workbench to link to, if a console is running. */
+  consoleUrl?: string;
 }
 
 export interface DevServer {
@@ -49,6 +55,12 @@ const WITHOUT_ADDRESS_LIMITS: Limits = {
   signInCallsPerAddress: { ...LIMITS.signInCallsPerAddress, count: Infinity },
 };
 
+const { resolve } = createRequire(import.meta.url);
+const IMPORTER_FROM_SOURCE = [
+  `--import=${pathToFileURL(resolve('tsx'))}`,
+  resolve('@aaiye/backend/importer'),
+];
+
 /** The real server, with stand-ins handed in and the /dev routes beside it. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { databaseUrl, host = '127.0.0.1', port = 0, standIns = createStandIns() } = options;
@@ -62,6 +74,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     log,
     clock: standIns.clock,
     gateways: standIns.gateways,
+    importer: importerProcess(IMPORTER_FROM_SOURCE, databaseUrl),
     limits: { ...WITHOUT_ADDRESS_LIMITS, ...options.limits },
     secretKey: 'a key for development only',
   };
@@ -71,7 +84,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const jobs = startJobs(ctx, JOBS);
   const app = express()
     .use(cors({ origin: LOCAL_PAGES, exposedHeaders: SERVER_TIME_HEADER, maxAge: 600 }))
-    .use('/dev', devRoutes(ctx, standIns, jobs), workbench(), errorHandler(log));
+    .use('/dev', devRoutes(ctx, standIns, jobs), workbench(options.consoleUrl), errorHandler(log));
   if (options.pages) app.use(options.pages);
   const listener = await listen(app.use(createApp(ctx)), host, port);
 

@@ -8,10 +8,18 @@ export type Reading<Value> = { value: Value; problem?: never } | { value?: never
 
 const NOTHING = /^([-–—]+|#?n\/?a|null|none|nan|nil)$/i;
 
+// The apostrophe that keeps a spreadsheet from running a cell, as in our own downloads.
+const FORMULA_GUARD = /^'(?=[-+=@＝＋－＠])/;
+
 /** Text on one line with single spaces. A placeholder such as "N/A" becomes empty. */
 export function tidy(cell: string): string {
   const text = cell.normalize().replaceAll('\u200b', '').replace(/\s+/g, ' ').trim();
-  return NOTHING.test(text) ? '' : text;
+  return NOTHING.test(text) ? '' : text.replace(FORMULA_GUARD, '');
+}
+
+/** Short enough to quote in a report. */
+export function shorten(text: string): string {
+  return text.length > 80 ? `${text.slice(0, 79)}…` : text;
 }
 
 /** The form in which names are compared. Saved import keys depend on it staying the same. */

@@ -1,7 +1,14 @@
+import {
+  type ColumnMatch,
+  type Field,
+  FIELDS,
+  type ImportChoice,
+  MAX_IMPORT_COLUMNS,
+} from '@aaiye/schemas/admin/import';
 import { distance } from 'fastest-levenshtein';
 
 /** The headers that people use for each field, best first, as `plainHeader` leaves them. */
-const HEADERS = {
+const HEADERS: Record<Field, string[]> = {
   name: [
     'name',
     'namerestaurant',
@@ -36,13 +43,6 @@ const HEADERS = {
   currency: ['currency', 'currencycode'],
 };
 
-export type Field = keyof typeof HEADERS;
-export const FIELDS = Object.keys(HEADERS) as Field[];
-
-/** The column that holds each field, counted from 0. */
-export type ColumnMatch = Partial<Record<Field, number>>;
-
-const MAX_COLUMNS = 1000;
 const MAX_HEADER_LENGTH = 80;
 const FILLER = /^(the|of|in|approx|approximate|average|avg|people|persons|inr|rs|rupees|ist|deg)$/;
 // One letter away from a known header, and no slip of the hand.
@@ -62,7 +62,7 @@ function plainHeader(header: string): string {
 
 /** Whole headers are compared, so "Price range" is not the price, nor "Restaurant ID" the name. */
 export function matchColumns(headers: string[]): ColumnMatch {
-  const free = headers.slice(0, MAX_COLUMNS).map(plainHeader);
+  const free = headers.slice(0, MAX_IMPORT_COLUMNS).map(plainHeader);
   const match: ColumnMatch = {};
   for (const fits of [Object.is, isSlipFor]) {
     for (const field of FIELDS.filter((each) => !(each in match))) {
@@ -77,8 +77,14 @@ export function matchColumns(headers: string[]): ColumnMatch {
   return match;
 }
 
+/** What must still be chosen before the rows can be read, by the name of its input. */
+export function gapsIn({ columns, city }: ImportChoice): Record<string, string> | undefined {
+  if (columns.name === undefined) return { columns: 'Choose the column of names' };
+  if (columns.city === undefined && !city) return { city: 'Name the city, or choose its column' };
+}
+
 /** How much a row looks like the header: the fields that it names count first, then its width. */
 export function headerScore(cells: string[]): number {
-  const width = Math.min(cells.filter(Boolean).length, MAX_COLUMNS - 1);
-  return Object.keys(matchColumns(cells)).length * MAX_COLUMNS + width;
+  const width = Math.min(cells.filter(Boolean).length, MAX_IMPORT_COLUMNS - 1);
+  return Object.keys(matchColumns(cells)).length * MAX_IMPORT_COLUMNS + width;
 }

@@ -2,7 +2,7 @@ import { CsvError, type Options, parse } from 'csv-parse/sync';
 
 import { headerScore } from './columns';
 import { highest } from './lists';
-import { checkRowCount, checkSize, HEADER_WITHIN, type TableRow } from './table';
+import { checkRowCount, HEADER_WITHIN, type TableRow } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const STRAY_QUOTE = 'A quotation mark is out of place';
@@ -32,7 +32,6 @@ function areWholeRows(lines: string[], separator: string, width: number): boolea
 
 /** Bytes that aren't UTF-8 arrive in their cell as U+FFFD. A malformed line spoils only itself. */
 export function readCsv(bytes: Uint8Array): TableRow[] {
-  checkSize(bytes.length);
   const lines = new TextDecoder().decode(bytes).split(/\r\n|\r|\n/);
   const source = Buffer.from(lines.join('\n'));
   const separator = separatorOf(lines);
@@ -42,7 +41,7 @@ export function readCsv(bytes: Uint8Array): TableRow[] {
 
   function take(lineCount: number, cells: string[], fault?: string): void {
     if (fault || cells.some((cell) => cell.trim()))
-      rows.push({ line: linesRead + 1, cells, fault });
+      rows.push({ line: linesRead + 1, cells, fault, written: fault && lines[linesRead] });
     checkRowCount(rows.length - HEADER_WITHIN);
     bytesRead += Buffer.byteLength(lines.slice(linesRead, linesRead + lineCount).join('\n')) + 1;
     linesRead += lineCount;

@@ -1,4 +1,5 @@
 import { type Position } from '@aaiye/rules/geo';
+import { type ColumnMatch, type Field, FIELD_LABELS, FIELDS } from '@aaiye/schemas/admin/import';
 import { cityFields } from '@aaiye/schemas/city';
 import { restaurantFields } from '@aaiye/schemas/restaurant';
 import { type z } from 'zod';
@@ -13,17 +14,18 @@ import {
   readPositionPair,
   tidy,
 } from './cells';
-import { type ColumnMatch, type Field, FIELDS } from './columns';
+import { namesOfCity } from './city-names';
+import { gapsIn } from './columns';
 import { isInIndia } from './india';
 import { type Sheet } from './sheet';
 import { type TableRow, unusableFile } from './table';
 
-export interface Row {
-  line: number;
-  fault?: string;
+export interface Row extends Omit<TableRow, 'cells'> {
   text: Record<Field, string>;
   /** The same for the same city, name and address. */
   importKey: string;
+  /** Its key under each name that its city goes by. */
+  keys: string[];
   /** A position inside India. */
   position: Reading<Position>;
   pointsAbroad: boolean;
@@ -34,21 +36,6 @@ export interface Remark {
   reason: string;
   detail?: string;
 }
-
-export const LABELS: Record<Field, string> = {
-  name: 'Name',
-  city: 'City',
-  address: 'Address',
-  locality: 'Locality',
-  lat: 'Latitude',
-  lng: 'Longitude',
-  position: 'Position',
-  cuisines: 'Cuisines',
-  costForTwo: 'Cost for two',
-  hours: 'Hours',
-  country: 'Country',
-  currency: 'Currency',
-};
 
 function locate({ lat, lng, position: pair }: Row['text']): Pick<Row, 'position' | 'pointsAbroad'> {
   const position = lat || lng ? readPosition(lat, lng) : readPositionPair(pair);
@@ -62,24 +49,31 @@ function locate({ lat, lng, position: pair }: Row['text']): Pick<Row, 'position'
       };
 }
 
-function readRow({ line, cells, fault }: TableRow, columns: ColumnMatch, defaultCity: string): Row {
+function readRow(
+  { line, cells, fault, written }: TableRow,
+  columns: ColumnMatch,
+  defaultCity: string,
+): Row {
   const entries = FIELDS.map((field) => [field, tidy(cells[columns[field] ?? -1] ?? '')]);
   const text: Row['text'] = Object.fromEntries(entries);
   text.city ||= tidy(defaultCity);
-  const importKey = sha256([text.city, text.name, text.address].map(fold).join('\n')).toString(
-    'hex',
+  const cities = namesOfCity(text.city);
+  const keys = cities.map((city) =>
+    sha256([city, fold(text.name), fold(text.address)].join('\n')).toString('hex'),
   );
-  return { line, fault, text, importKey, ...locate(text) };
+  const importKey = keys[cities.indexOf(fold(text.city))] as string;
+  return { line, fault, written, text, importKey, keys, ...locate(text) };
 }
 
 /** `defaultCity` is the city of the rows that name none. */
 export function readRows(sheet: Sheet, columns: ColumnMatch, defaultCity: string = ''): Row[] {
-  if (columns.name === undefined) {
+  const gaps = gapsIn({ columns, city: tidy(defaultCity) });
+  if (gaps?.columns) {
     throw unusableFile(
-      'No column is headed "Name" or "Restaurant name". The file needs a header row, and must be saved as CSV UTF-8 (not as a workbook or UTF-16).',
+      'No column is headed "Name" or "Restaurant name". The file needs a header row.',
     );
   }
-  if (columns.city === undefined && !tidy(defaultCity)) {
+  if (gaps?.city) {
     throw unusableFile('No column is headed "City". Add one, or name the city of all the rows.');
   }
   return sheet.rows.map((row) => readRow(row, columns, defaultCity));
@@ -96,7 +90,7 @@ const SAVED: Field[] = [...details.keyof().options, 'hours'];
 export function readDetails({ text }: Row): Details | Remark {
   const damaged = SAVED.find((field) => text[field].includes('\ufffd'));
   if (damaged) {
-    const reason = `${LABELS[damaged]}: Some letters are damaged or not UTF-8; retype them, or save as CSV UTF-8`;
+    const reason = `${FIELD_LABELS[damaged]}: Some letters are damaged or not UTF-8; retype them, or save as CSV UTF-8`;
     return { reason, detail: text[damaged] };
   }
   if (!text.address && /^(grand |sub ?)?totals?:?$/i.test(text.name)) {
@@ -110,5 +104,5 @@ export function readDetails({ text }: Row): Details | Remark {
   if (parsed.success) return parsed.data;
   const [issue] = parsed.error.issues;
   const field = issue?.path[0] as Field;
-  return { reason: `${LABELS[field]}: ${issue?.message}`, detail: text[field] };
+  return { reason: `${FIELD_LABELS[field]}: ${issue?.message}`, detail: text[field] };
 }

@@ -1,36 +1,41 @@
 import { type DataContext } from '../../core/context';
-import { insertImported, lockImports, refreshStatistics, upsertCity } from '../../queries/import';
-import { type ImportPlan, planImport } from './plan';
+import {
+  completeImported,
+  insertImported,
+  lockImports,
+  refreshStatistics,
+  upsertCity,
+} from '../../queries/import';
+import { batchesOf } from './lists';
+import { BATCH_SIZE, type ImportPlan, planImport } from './plan';
 import { type Row } from './row';
-
-const BATCH_SIZE = 2000;
-
-export interface SavedImport extends ImportPlan {
-  cities: (ImportPlan['cities'][number] & { id: string })[];
-}
 
 /** Saves everything or nothing. It plans afresh under a lock, as a preview may be out of date. */
 export function saveImport(
   ctx: DataContext,
   rows: Row[],
-  onProgress: (saved: number, total: number) => void,
-): Promise<SavedImport> {
+  onProgress: (saved: number, total: number) => Promise<void> | void,
+): Promise<ImportPlan> {
   return ctx.db.transaction(async (db) => {
     await lockImports(db);
     const plan = await planImport({ ...ctx, db }, rows);
 
-    const cities: SavedImport['cities'] = [];
+    const cities = [];
     for (const city of plan.cities) {
       cities.push({ ...city, ...(await upsertCity(db, city.name, city.centre)) });
     }
-    const additions = cities.flatMap(({ id, restaurants }) =>
-      restaurants.map((restaurant) => ({ ...restaurant, cityId: id })),
-    );
-    for (let start = 0; start < additions.length; start += BATCH_SIZE) {
-      const saved = await insertImported(db, additions.slice(start, start + BATCH_SIZE));
-      onProgress(start + saved, additions.length);
+    const changes = cities.flatMap((city) => city.rows.map((row) => ({ row, cityId: city.id })));
+    let saved = 0;
+    for (const batch of batchesOf(changes, BATCH_SIZE)) {
+      const additions = batch.flatMap(({ row, cityId }) =>
+        row.restaurant ? { cityId, ...row.restaurant } : [],
+      );
+      const completions = batch.flatMap(({ row }) => row.completion ?? []);
+      if (additions.length) await insertImported(db, additions);
+      if (completions.length) await completeImported(db, completions);
+      await onProgress((saved += batch.length), changes.length);
     }
-    if (additions.length >= BATCH_SIZE) await refreshStatistics(db);
+    if (changes.length >= BATCH_SIZE) await refreshStatistics(db);
     return { ...plan, cities };
   });
 }

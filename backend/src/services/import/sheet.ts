@@ -5,6 +5,9 @@ import { checkRowCount, HEADER_WITHIN, type TableRow, unusableFile } from './tab
 export interface Sheet {
   header: TableRow;
   rows: TableRow[];
+  /** In a workbook, its name and those of the other sheets that aren't empty. */
+  name?: string;
+  others?: string[];
 }
 
 /** Finds the header, drops any titles above it, and marks the rows that don't fit under it. */
@@ -23,5 +26,9 @@ export function findSheet(table: TableRow[]): Sheet {
     }
     if (headers.every((text, column) => cells[column] === text)) return 'Repeats the header';
   }
-  return { header, rows: rows.map((row) => ({ ...row, fault: row.fault ?? faultIn(row.cells) })) };
+  function checked(row: TableRow): TableRow {
+    const fault = !row.fault && faultIn(row.cells);
+    return fault ? { ...row, fault, written: row.cells.join(' | ') } : row;
+  }
+  return { header, rows: rows.map(checked) };
 }

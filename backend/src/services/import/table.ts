@@ -1,4 +1,5 @@
 import { formatCount } from '@aaiye/rules/format';
+import { IMPORT_TOO_LARGE, MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@aaiye/schemas/admin/import';
 
 import { Refusal } from '../../core/errors';
 
@@ -9,24 +10,28 @@ export interface TableRow {
   cells: string[];
   /** Why it couldn't be divided into cells. */
   fault?: string;
+  /** The text of a row with a fault. */
+  written?: string;
 }
 
-const MAX_MEGABYTES = 20;
-export const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
-export const MAX_ROWS = 100_000;
 /** The header is among the first so many rows. */
 export const HEADER_WITHIN = 50;
+
+export const WRONG_FORMAT =
+  "The file can't be read. Save it as CSV UTF-8, or as an .xlsx workbook with no password.";
 
 export function unusableFile(message: string): Refusal {
   return new Refusal(400, 'unusable_file', message);
 }
 
 export function checkSize(bytes: number): void {
-  if (bytes <= MAX_BYTES) return;
-  throw unusableFile(`The file is larger than ${MAX_MEGABYTES} MB. Import it in parts.`);
+  if (bytes <= MAX_IMPORT_BYTES) return;
+  throw unusableFile(IMPORT_TOO_LARGE);
 }
 
 export function checkRowCount(count: number): void {
-  if (count <= MAX_ROWS) return;
-  throw unusableFile(`The file has more than ${formatCount(MAX_ROWS)} rows. Import it in parts.`);
+  if (count <= MAX_IMPORT_ROWS) return;
+  throw unusableFile(
+    `The file has more than ${formatCount(MAX_IMPORT_ROWS)} rows. Import it in parts.`,
+  );
 }

@@ -1,0 +1,15 @@
+import { systemClock } from './core/clock';
+import { openDatabase } from './core/database';
+import { createLog } from './core/log';
+import { runProgram } from './core/program';
+import { localDatabaseSettings, readSettings } from './core/settings';
+import { workOnUpload } from './services/import/upload-work';
+
+// The server starts this program for each step of an upload: see core/importer.ts.
+runProgram(async () => {
+  const db = openDatabase(readSettings(localDatabaseSettings).DATABASE_URL, createLog('silent'));
+  await workOnUpload({ db, clock: systemClock }, process.argv[2] ?? '');
+  await db.close();
+  const peakMemoryMb = Math.round(process.resourceUsage().maxRSS / 1024);
+  process.stdout.write(JSON.stringify({ peakMemoryMb }));
+});
