@@ -21,7 +21,7 @@ test('an offer runs daily and needs no payment in the app, unless it says so', a
   expect(offer).toMatchObject({ days: [], requiresInAppPay: false, festivalId: null });
 
   const changed = await ok(admin.patch(`/admin/offers/${offer.id}`, { days: [5, 1, 5] }));
-  expect(changed).toEqual({ ...offer, days: [1, 5] });
+  expect(changed).toEqual({ ...offer, days: [1, 5], version: 2 });
 });
 
 test.each([
@@ -35,7 +35,7 @@ test.each([
   ['description', { description: ' ' }],
 ])('a bad %s is named, whether added or changed (%#)', async (field, fault) => {
   const restaurant = await world.addRestaurant();
-  const { archived, ...offer } = await addOffer(world, restaurant);
+  const { archived, version, ...offer } = await addOffer(world, restaurant);
 
   expect(await badFields(admin.post('/admin/offers', offerAt(restaurant, fault)))).toEqual([field]);
   expect(await badFields(admin.patch(`/admin/offers/${offer.id}`, fault))).toEqual([field]);

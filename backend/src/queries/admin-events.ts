@@ -1,4 +1,4 @@
-import { type AdminEvent, type EventPatch } from '@aaiye/schemas/admin/event';
+import { type AdminEvent, type CancelPreview, type EventPatch } from '@aaiye/schemas/admin/event';
 import sql from 'sql-template-tag';
 
 import { type Db } from '../core/database';
@@ -7,21 +7,16 @@ import { insertFields, selectFields, setFields } from './fields';
 import { tiersOfEvent } from './tiers';
 
 const columns = sql`${eventColumns}, ${tiersOfEvent(sql`t.id, l.held`)},
-  ${selectFields('e', ['joinUrl', 'archived', 'cancelReason'])},
+  ${selectFields('e', ['joinUrl', 'archived', 'cancelReason', 'version'])},
   to_json(array(
     select json_build_object('id', u.id, 'name', u.name, 'phone', u.phone)
     from door_staff d join users u on u.id = d.user_id where d.event_id = e.id order by u.phone
   )) as "doorStaff"`;
 
-type OwnFields = Omit<EventPatch, 'tiers'>;
+type OwnFields = Omit<EventPatch, 'tiers' | 'doorPhones' | 'version'>;
 
 export function findAdminEvent(db: Db, id: string): Promise<AdminEvent | undefined> {
   return db.maybe(sql`select ${columns} from events e where id = ${id}`);
-}
-
-/** Makes edits of one event take turns. Orders don't wait for it. */
-export async function lockEvent(db: Db, id: string): Promise<void> {
-  await db.run(sql`select from events where id = ${id} for no key update`);
 }
 
 export function insertEvent(db: Db, fields: OwnFields): Promise<AdminEvent> {
@@ -41,6 +36,13 @@ export async function replaceDoorStaff(db: Db, eventId: string, userIds: string[
   await db.run(sql`
     insert into door_staff (event_id, user_id)
     select distinct ${eventId}::uuid, unnest(${userIds}::uuid[])`);
+}
+
+export function sumPaidOrders(db: Db, eventId: string): Promise<CancelPreview> {
+  return db.one(sql`
+    select count(distinct user_id) as people, coalesce(sum(qty), 0) as tickets,
+      coalesce(sum(payable), 0) as money, coalesce(sum(promo_used), 0) as "promoRestored"
+    from payments where event_id = ${eventId} and status = 'paid'`);
 }
 
 interface StandingOrder {

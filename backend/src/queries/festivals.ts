@@ -1,12 +1,20 @@
 import { type Day } from '@aaiye/rules/time';
-import { type AdminFestival, adminFestival, type NewFestival } from '@aaiye/schemas/admin/festival';
+import {
+  type AdminFestival,
+  adminFestival,
+  type FestivalRow,
+  type FestivalsQuery,
+  type NewFestival,
+} from '@aaiye/schemas/admin/festival';
 import { type Festival, festival, type FestivalDeal, festivalDeal } from '@aaiye/schemas/festival';
+import { type Page } from '@aaiye/schemas/page';
 import sql, { empty } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 import { type Window } from '../core/paging';
 import { insertFields, selectFields, setFields } from './fields';
 import { offerColumns } from './offers';
+import { listTable } from './tables';
 
 const dinerColumns = selectFields('f', festival.keyof().options);
 const adminColumns = selectFields('f', adminFestival.keyof().options);
@@ -37,6 +45,39 @@ export function listFestivalDeals(
       )
       ${after ? sql`and (coalesce(o.percent, 0), o.id) < (${after[0]}, ${after[1]})` : empty}
     order by coalesce(o.percent, 0) desc, o.id desc limit ${limit}`);
+}
+
+export function listFestivalTable(
+  db: Db,
+  query: FestivalsQuery,
+  today: Day,
+): Promise<Page<FestivalRow>> {
+  const status = sql`case when f.archived then 'archived' when f.end_date < ${today} then 'ended'
+    when f.start_date > ${today} then 'coming' else 'running' end`;
+  return listTable(
+    db,
+    {
+      select: sql`
+        select ${adminColumns}, ${status} as status,
+          (select count(*) from offers o where o.festival_id = f.id and not o.archived) as offers
+        from festivals f`,
+      id: sql`f.id`,
+      searchIn: sql`f.name`,
+      sorts: {
+        name: [sql`f.name`, festival.shape.name],
+        startDate: [sql`f.start_date`, festival.shape.startDate],
+      },
+      filters: [
+        sql`f.archived = ${query.archived ?? false}`,
+        query.status && sql`${status} = ${query.status}`,
+      ],
+    },
+    query,
+  );
+}
+
+export function findAdminFestival(db: Db, id: string): Promise<AdminFestival | undefined> {
+  return db.maybe(sql`select ${adminColumns} from festivals f where id = ${id}`);
 }
 
 export function insertFestival(db: Db, fields: NewFestival): Promise<AdminFestival> {

@@ -6,7 +6,7 @@ import sql from 'sql-template-tag';
 import { type Db } from '../core/database';
 import { insertFields, selectFields, setFields } from './fields';
 
-const adminColumns = selectFields('o', adminOffer.keyof().options);
+export const adminOfferColumns = selectFields('o', adminOffer.keyof().options);
 const summaryColumns = selectFields('o', offerSummary.keyof().options);
 
 /** Offer `o` as diners see it: its dates promise no day outside those of its festival `f`. */
@@ -32,8 +32,14 @@ export function findOfferOn(
     where id = ${id} and restaurant_id = ${restaurantId}`);
 }
 
+export function findAdminOffer(db: Db, id: string): Promise<AdminOffer | undefined> {
+  return db.maybe(sql`select ${adminOfferColumns} from offers o where id = ${id}`);
+}
+
 export function insertOffer(db: Db, fields: NewOffer): Promise<AdminOffer> {
-  return db.one(sql`insert into offers as o ${insertFields(fields)} returning ${adminColumns}`);
+  return db.one(
+    sql`insert into offers as o ${insertFields(fields)} returning ${adminOfferColumns}`,
+  );
 }
 
 export function updateOffer(
@@ -42,5 +48,5 @@ export function updateOffer(
   patch: Partial<NewOffer>,
 ): Promise<AdminOffer | undefined> {
   return db.maybe(sql`
-    update offers o set ${setFields(patch)} where id = ${id} returning ${adminColumns}`);
+    update offers o set ${setFields(patch)} where id = ${id} returning ${adminOfferColumns}`);
 }

@@ -1,5 +1,11 @@
 import { dayOf } from '@aaiye/rules/time';
-import { type AdminFestival, type NewFestival } from '@aaiye/schemas/admin/festival';
+import {
+  type AdminFestival,
+  type FestivalPatch,
+  type FestivalRow,
+  type FestivalsQuery,
+  type NewFestival,
+} from '@aaiye/schemas/admin/festival';
 import { type DealsQuery, type Festival, type FestivalDeal } from '@aaiye/schemas/festival';
 import { id } from '@aaiye/schemas/fields';
 import { type Page } from '@aaiye/schemas/page';
@@ -9,11 +15,14 @@ import { type Context } from '../core/context';
 import { found, invalid, onBreach } from '../core/errors';
 import { paginate } from '../core/paging';
 import {
+  findAdminFestival,
   findFestival,
   insertFestival,
   listFestivalDeals,
+  listFestivalTable,
   updateFestival,
 } from '../queries/festivals';
+import { editRecord } from './edits';
 
 const explainBreach = onBreach({
   festival_dates_are_in_order: () => invalid({ endDate: "The last day can't be before the first" }),
@@ -40,10 +49,20 @@ export function addFestival(ctx: Context, fields: NewFestival): Promise<AdminFes
   return insertFestival(ctx.db, fields).catch(explainBreach);
 }
 
-export async function changeFestival(
+export function changeFestival(
   ctx: Context,
   festivalId: string,
-  patch: Partial<NewFestival>,
+  { version, ...patch }: FestivalPatch,
 ): Promise<AdminFestival> {
-  return found(await updateFestival(ctx.db, festivalId, patch).catch(explainBreach), 'festival');
+  return editRecord(ctx.db, { table: 'festivals', id: festivalId, version }, async (tx) =>
+    found(await updateFestival(tx, festivalId, patch), 'festival'),
+  ).catch(explainBreach);
+}
+
+export function browseFestivals(ctx: Context, query: FestivalsQuery): Promise<Page<FestivalRow>> {
+  return listFestivalTable(ctx.db, query, dayOf(ctx.clock.now()));
+}
+
+export async function getAdminFestival(ctx: Context, festivalId: string): Promise<AdminFestival> {
+  return found(await findAdminFestival(ctx.db, festivalId), 'festival');
 }

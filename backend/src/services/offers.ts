@@ -1,5 +1,11 @@
-import { type Day } from '@aaiye/rules/time';
-import { type AdminOffer, type NewOffer } from '@aaiye/schemas/admin/offer';
+import { type Day, dayOf } from '@aaiye/rules/time';
+import {
+  type AdminOffer,
+  type NewOffer,
+  type OfferPatch,
+  type OfferRow,
+  type OffersQuery,
+} from '@aaiye/schemas/admin/offer';
 import { type Offer, type OfferSummary } from '@aaiye/schemas/offer';
 import { type Page } from '@aaiye/schemas/page';
 
@@ -7,7 +13,9 @@ import { type Context } from '../core/context';
 import { type Db } from '../core/database';
 import { found, invalid, onBreach } from '../core/errors';
 import { wholeList } from '../core/paging';
-import { findOfferOn, insertOffer, updateOffer } from '../queries/offers';
+import { listOfferTable } from '../queries/offer-table';
+import { findAdminOffer, findOfferOn, insertOffer, updateOffer } from '../queries/offers';
+import { editRecord } from './edits';
 import { getRestaurant } from './restaurants';
 
 const explainBreach = onBreach({
@@ -43,10 +51,20 @@ export function addOffer(ctx: Context, fields: NewOffer): Promise<AdminOffer> {
   return insertOffer(ctx.db, fields).catch(explainBreach);
 }
 
-export async function changeOffer(
+export function changeOffer(
   ctx: Context,
   id: string,
-  patch: Partial<NewOffer>,
+  { version, ...patch }: OfferPatch,
 ): Promise<AdminOffer> {
-  return found(await updateOffer(ctx.db, id, patch).catch(explainBreach), 'offer');
+  return editRecord(ctx.db, { table: 'offers', id, version }, async (tx) =>
+    found(await updateOffer(tx, id, patch), 'offer'),
+  ).catch(explainBreach);
+}
+
+export function browseOffers(ctx: Context, query: OffersQuery): Promise<Page<OfferRow>> {
+  return listOfferTable(ctx.db, query, dayOf(ctx.clock.now()));
+}
+
+export async function getAdminOffer(ctx: Context, id: string): Promise<AdminOffer> {
+  return found(await findAdminOffer(ctx.db, id), 'offer');
 }

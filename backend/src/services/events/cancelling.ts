@@ -1,10 +1,15 @@
-import { type AdminEvent } from '@aaiye/schemas/admin/event';
+import { type AdminEvent, type CancelPreview } from '@aaiye/schemas/admin/event';
 
 import { type Context } from '../../core/context';
 import { conflict } from '../../core/errors';
-import { listOrdersToUndo, updateEvent } from '../../queries/admin-events';
+import { listOrdersToUndo, sumPaidOrders, updateEvent } from '../../queries/admin-events';
 import { markFailed, markRefunded } from '../payments/transitions';
-import { editEvent } from './editing';
+import { editEvent, getAdminEvent } from './editing';
+
+export async function previewCancelling(ctx: Context, id: string): Promise<CancelPreview> {
+  const event = await getAdminEvent(ctx, id);
+  return sumPaidOrders(ctx.db, event.id);
+}
 
 /** Stops sales and voids the tickets at once. The job below does the rest, whatever crashes. */
 export function cancelEvent(ctx: Context, id: string, cancelReason: string): Promise<AdminEvent> {

@@ -6,13 +6,13 @@ import { found, invalid, onBreach } from '../../core/errors';
 import {
   findAdminEvent,
   insertEvent,
-  lockEvent,
   replaceDoorStaff,
   updateEvent,
 } from '../../queries/admin-events';
 import { queuePushes } from '../../queries/push-queue';
 import { listHolders } from '../../queries/tickets';
 import { ensureUser } from '../../queries/users';
+import { editRecord } from '../edits';
 import { formatMoment } from './moment';
 import { replaceTiers } from './tiers';
 
@@ -34,17 +34,30 @@ export function editEvent(
   ctx: Context,
   id: string,
   edit: (tx: Db, event: AdminEvent) => Promise<void>,
+  version?: number,
 ): Promise<AdminEvent> {
-  return ctx.db.transaction(async (tx) => {
-    await lockEvent(tx, id);
+  return editRecord(ctx.db, { table: 'events', id, version }, async (tx) => {
     await edit(tx, await read(tx, id));
     return read(tx, id);
   });
 }
 
-export function addEvent(ctx: Context, { tiers, ...fields }: NewEvent): Promise<AdminEvent> {
+/** Door staff can be named before their first sign-in. */
+async function staffDoor(ctx: Context, tx: Db, id: string, phones: string[]): Promise<void> {
+  const userIds: string[] = [];
+  // Each account is locked, so they are taken in one order.
+  for (const phone of [...phones].sort())
+    userIds.push(await ensureUser(tx, phone, ctx.clock.now()));
+  await replaceDoorStaff(tx, id, userIds);
+}
+
+export function addEvent(
+  ctx: Context,
+  { tiers, doorPhones, ...fields }: NewEvent,
+): Promise<AdminEvent> {
   return ctx.db.transaction(async (tx) => {
     const event = await insertEvent(tx, fields).catch(explainBreach);
+    if (doorPhones) await staffDoor(ctx, tx, event.id, doorPhones);
     await replaceTiers(tx, event, tiers);
     return read(tx, event.id);
   });
@@ -65,24 +78,20 @@ async function announceMove(tx: Db, { id, title, startsAt, venue }: AdminEvent):
 export function changeEvent(
   ctx: Context,
   id: string,
-  { tiers, ...fields }: EventPatch,
+  { tiers, doorPhones, version, ...fields }: EventPatch,
 ): Promise<AdminEvent> {
-  return editEvent(ctx, id, async (tx, before) => {
+  const edit = async (tx: Db, before: AdminEvent): Promise<void> => {
+    // Accounts are locked before seats, as an order locks them.
+    if (doorPhones) await staffDoor(ctx, tx, id, doorPhones);
     await updateEvent(tx, id, fields).catch(explainBreach);
     const after = await read(tx, id);
     if (after.startsAt !== before.startsAt || after.venue !== before.venue)
       await announceMove(tx, after);
     if (tiers) await replaceTiers(tx, after, tiers);
-  });
+  };
+  return editEvent(ctx, id, edit, version);
 }
 
-/** Door staff can be named before their first sign-in. */
 export function assignDoorStaff(ctx: Context, id: string, phones: string[]): Promise<AdminEvent> {
-  return editEvent(ctx, id, async (tx) => {
-    const userIds: string[] = [];
-    // Each account is locked, so they are taken in one order.
-    for (const phone of [...phones].sort())
-      userIds.push(await ensureUser(tx, phone, ctx.clock.now()));
-    await replaceDoorStaff(tx, id, userIds);
-  });
+  return editEvent(ctx, id, (tx) => staffDoor(ctx, tx, id, phones));
 }

@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { event, eventFields, tier, tierFields } from '../event';
 import { byId, id, phone, text } from '../fields';
+import { pageOf } from '../page';
 import { user } from '../user';
+import { archivedOnly, editedFrom, tableQuery, version } from './record';
 
 export const adminEvent = event
   .extend({
@@ -12,6 +14,7 @@ export const adminEvent = event
     archived: z.boolean(),
     cancelReason: z.string().nullable(),
     doorStaff: z.array(user.pick({ id: true, name: true, phone: true })),
+    version,
   })
   .meta({ id: 'AdminEvent' });
 export type AdminEvent = z.infer<typeof adminEvent>;
@@ -38,18 +41,56 @@ const joinUrl = text(1, 1000)
   .check(z.url({ protocol: /^https?$/, error: 'Use a web address that starts with https://' }))
   .describe('Only ticket holders are given it');
 
-export const eventPatch = eventFields
-  .extend({ tiers: givenTiers, joinUrl: joinUrl.nullable(), archived: z.boolean() })
+const doorPhones = z
+  .array(phone)
+  .max(100, 'Name at most 100 people')
+  .describe('All of its door staff');
+
+const editable = eventFields
+  .extend({ tiers: givenTiers, doorPhones, joinUrl: joinUrl.nullable(), archived: z.boolean() })
   .partial();
+
+const eventPatch = editable.extend(editedFrom);
 export type EventPatch = z.infer<typeof eventPatch>;
 
-export const newEvent = eventPatch.extend({
+export const newEvent = editable.extend({
   ...eventFields.pick({ cityId: true, title: true, category: true, startsAt: true }).shape,
   tiers: givenTiers,
 });
 export type NewEvent = z.infer<typeof newEvent>;
 
+const eventRow = event.extend({
+  cityName: z.string(),
+  status: z.enum(['onSale', 'soldOut', 'started', 'ended', 'cancelled', 'archived']),
+});
+export type EventRow = z.infer<typeof eventRow>;
+
+const eventTableQuery = tableQuery.extend({
+  sort: z.enum(['startsAt', 'title']).default('startsAt'),
+  when: z.enum(['past', 'any']).optional().describe('Without it, those that have not ended'),
+  cityId: id.optional(),
+  category: eventFields.shape.category.optional(),
+  archived: archivedOnly,
+});
+export type EventTableQuery = z.infer<typeof eventTableQuery>;
+
+const cancelPreview = z.object({
+  people: z.int(),
+  tickets: z.int(),
+  money: z.int().describe('Paise that go back through the gateway'),
+  promoRestored: z.int(),
+});
+export type CancelPreview = z.infer<typeof cancelPreview>;
+
 export const adminEventApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/admin/events',
+    summary: 'Events, each with its status and sales',
+    access: 'admin',
+    query: eventTableQuery,
+    response: pageOf(eventRow),
+  }),
   create: endpoint({
     method: 'post',
     path: '/admin/events',
@@ -75,7 +116,7 @@ export const adminEventApi = {
     params: byId,
     body: eventPatch,
     response: adminEvent,
-    conflicts: ['seats_taken', 'tier_has_orders'],
+    conflicts: ['seats_taken', 'tier_has_orders', 'edit_conflict'],
   }),
   setDoorStaff: endpoint({
     method: 'put',
@@ -83,8 +124,16 @@ export const adminEventApi = {
     summary: "Set who keeps an event's door",
     access: 'admin',
     params: byId,
-    body: z.object({ phones: z.array(phone).max(100) }),
+    body: z.object({ phones: doorPhones }),
     response: adminEvent,
+  }),
+  previewCancel: endpoint({
+    method: 'get',
+    path: '/admin/events/:id/cancel',
+    summary: 'What cancelling an event now would refund',
+    access: 'admin',
+    params: byId,
+    response: cancelPreview,
   }),
   cancel: endpoint({
     method: 'post',

@@ -1,9 +1,16 @@
 import { adminFestivalApi } from '@aaiye/schemas/admin/festival';
 
-import { addFestival, changeFestival } from '../../../services/festivals';
+import {
+  addFestival,
+  browseFestivals,
+  changeFestival,
+  getAdminFestival,
+} from '../../../services/festivals';
 import { type Route, route } from '../../route';
 
 export const adminFestivalRoutes: Route[] = [
+  route(adminFestivalApi.list, (ctx, { query }) => browseFestivals(ctx, query)),
+  route(adminFestivalApi.get, (ctx, { params }) => getAdminFestival(ctx, params.id)),
   route(adminFestivalApi.create, (ctx, { body }) => addFestival(ctx, body)),
   route(adminFestivalApi.update, (ctx, { params, body }) => changeFestival(ctx, params.id, body)),
 ];
