@@ -13,10 +13,13 @@ export function changesBetween<Values extends FieldValues>(
   return Object.fromEntries(changed) as Partial<Values>;
 }
 
+// Ids, choices, dates and pictures, whose stored values mean nothing to a reader.
+const CODED = /(Id|At|Date|From|To|Image|^picture|^type|^category)$/;
+
 function describe([name, value]: [string, unknown]): string {
   const words = name.replace(/Id$/, '').replace(/[A-Z]/g, ' $&').toLowerCase();
   if (typeof value === 'boolean') return `${words} (now ${value ? 'on' : 'off'})`;
-  return typeof value === 'object' || name.endsWith('Id') ? words : `${words} (now “${value}”)`;
+  return typeof value === 'object' || CODED.test(name) ? words : `${words} (now “${value}”)`;
 }
 
 export function ConflictNotice({ changes }: { changes: FieldValues }): ReactNode {

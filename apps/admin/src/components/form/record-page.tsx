@@ -78,10 +78,10 @@ export function RecordPage<Saved extends Versioned, Values extends FieldValues>(
       title={title}
       back={back}
       actions={
-        <>
+        <div className="flex flex-wrap gap-3">
           {actions?.(record)}
           {archiveButton}
-        </>
+        </div>
       }
     >
       {isArchived && (
