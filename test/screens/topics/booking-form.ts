@@ -31,6 +31,12 @@ describe('the booking form', () => {
     expectShown('Your booking', 'Pending', 'Tomorrow, 8:30 pm', '3 guests', 'A high chair');
   });
 
+  test('moves from a date that has gone to the first with tables, and asks for a time', async () => {
+    await openForm('?date=2027-03-01&slot=20:00');
+    expect(control('Today, 12 Mar', 'radio')).toBeChecked();
+    expect(control('Book table')).toBeDisabled();
+  });
+
   test('"Slot full" refreshes the slots, offers the nearest and keeps the note', async () => {
     await openForm('?slot=20:00&partySize=3');
     await fill(NOTE, 'A birthday');

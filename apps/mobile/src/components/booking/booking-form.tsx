@@ -5,7 +5,7 @@ import { type BookingRequest, bookingRequest } from '@aaiye/schemas/booking';
 import { type Restaurant } from '@aaiye/schemas/restaurant';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -48,12 +48,13 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
   const today = dayOf(now);
   const hasSittings = (date: string): boolean => sittingsOn(restaurant, date, now).length > 0;
   const dates = bookableDates(now).filter((date) => date >= today || hasSittings(date));
+  const firstDate = dates.find(hasSittings) ?? today;
 
   const { control, setValues, handleSubmit } = useForm<BookingRequest>({
     resolver: zodResolver(bookingRequest),
     defaultValues: {
       restaurantId: restaurant.id,
-      date: dates.find(hasSittings) ?? today,
+      date: firstDate,
       partySize: DEFAULT_PARTY_SIZE,
       ...preset,
     },
@@ -62,6 +63,12 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
     control,
     name: ['date', 'slot', 'partySize', 'offerId', 'note'],
   });
+  // An old link, a wrong clock on the phone or the turn of midnight can leave a date that is gone.
+  const isDateGone = !dates.includes(date);
+  useEffect(() => {
+    if (isDateGone) setValues({ date: firstDate, slot: '' });
+  }, [isDateGone, firstDate, setValues]);
+
   const slots = useSlots(restaurant.id, date);
   // After a request that got no answer, the missing seats may be the diner's own.
   const isUnanswered = book.isError && !book.error.status;
