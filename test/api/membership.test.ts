@@ -75,6 +75,7 @@ test('the overview counts real places, and savings on bills that stayed paid', a
     membership: null,
     partnerCount: 2,
     buffetCount: 1,
+    cities: [{ cityId: world.city.id, partnerCount: 2, buffetCount: 1 }],
     saved: 0,
   });
 });

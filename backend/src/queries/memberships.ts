@@ -53,13 +53,20 @@ export function tallyBenefits(
   userId: string | null,
 ): Promise<Omit<MembershipOverview, 'membership'>> {
   return db.one(sql`
-    select count(*) filter (where member_partner) as "partnerCount",
-      count(*) filter (where five_star_buffet) as "buffetCount",
+    with places as (
+      select city_id as "cityId", count(*) filter (where member_partner) as "partnerCount",
+        count(*) filter (where five_star_buffet) as "buffetCount"
+      from restaurants
+      where listed and (member_partner or five_star_buffet)
+        and city_id in (select id from cities where active)
+      group by city_id
+    )
+    select coalesce(sum("partnerCount"), 0)::int as "partnerCount",
+      coalesce(sum("buffetCount"), 0)::int as "buffetCount",
+      coalesce(json_agg(places), '[]') as cities,
       (
         select coalesce(sum(discount), 0) from payments
         where user_id = ${userId} and status = 'paid' and discount_source = 'membership'
       ) as saved
-    from restaurants
-    where listed and (member_partner or five_star_buffet)
-      and city_id in (select id from cities where active)`);
+    from places`);
 }

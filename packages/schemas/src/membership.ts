@@ -14,10 +14,12 @@ export const membership = z.object({
 });
 export type Membership = z.infer<typeof membership>;
 
+const places = z.object({ partnerCount: z.int(), buffetCount: z.int() });
+
 const overview = z.object({
   membership: membership.nullable(),
-  partnerCount: z.int(),
-  buffetCount: z.int(),
+  ...places.shape,
+  cities: z.array(places.extend({ cityId: id })).describe('The same counts, in each city with any'),
   saved: z.int().describe('Paise that the membership has taken off paid bills'),
 });
 export type MembershipOverview = z.infer<typeof overview>;

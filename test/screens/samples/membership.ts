@@ -19,6 +19,7 @@ export const aMembership = (fields = {}) => ({
 export function serveMembership(fields = {}) {
   server.on(membershipApi.overview, {
     membership: null,
+    cities: [],
     partnerCount: 1240,
     buffetCount: 1,
     saved: 0,

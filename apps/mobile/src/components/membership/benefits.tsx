@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsMember } from '@/api/membership';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
+import { useCity } from '@/store/city';
 import { startSearch } from '@/store/search';
 
 import { BenefitRow } from './benefit-row';
@@ -14,20 +15,29 @@ import { BenefitRow } from './benefit-row';
 export function Benefits({ overview }: { overview: MembershipOverview }): ReactNode {
   const { t } = useTranslation('translation', { keyPrefix: 'membership.benefits' });
   const isMember = useIsMember();
-  const { partnerCount, buffetCount } = overview;
+  const city = useCity();
+  const here = overview.cities.find(({ cityId }) => cityId === city.id);
+
+  /** The membership is good in every city, but its link opens the places in this one. */
+  function hintOf(key: 'discountHint' | 'buffetHint', count: number, countHere = 0): string {
+    const hint = t(key, { count, number: formatCount(count) });
+    if (countHere === count) return hint;
+    return t('inCity', { hint, count: countHere, number: formatCount(countHere), city: city.name });
+  }
+
   return (
     <Section title={t(isMember ? 'yours' : 'title')}>
       <Card>
         <BenefitRow
           icon="diamond"
           title={t('discount')}
-          detail={t('discountHint', { count: partnerCount, number: formatCount(partnerCount) })}
+          detail={hintOf('discountHint', overview.partnerCount, here?.partnerCount)}
           onPress={() => startSearch({ filters: { memberPartner: true } })}
         />
         <BenefitRow
           icon="sparkles"
           title={t('buffet')}
-          detail={t('buffetHint', { count: buffetCount, number: formatCount(buffetCount) })}
+          detail={hintOf('buffetHint', overview.buffetCount, here?.buffetCount)}
           onPress={() => startSearch({ filters: { fiveStarBuffet: true } })}
         />
         <BenefitRow
