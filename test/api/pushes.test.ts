@@ -28,7 +28,7 @@ test('a push says where and when, opens the booking, and reaches every device', 
 
   const push = {
     title: "The restaurant couldn't take your booking",
-    body: 'Gulmohar · Thu, 11 Mar, 8:00 pm · Table for 2',
+    body: 'Gulmohar · Thu, 11 Mar, 8:00 pm · Table\u00A0for\u00A02',
     path: `/booking/${booking.id}`,
   };
   expect([await diner.pushes(), await tablet.pushes()]).toEqual([[push], [push]]);

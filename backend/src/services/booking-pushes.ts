@@ -24,7 +24,8 @@ const STAFF_TITLES: Titles = {
 
 function summaryOf({ restaurant, startsAt, slot, partySize }: Booking): string {
   const when = `${formatDay(dayOf(new Date(startsAt)))}, ${formatTime(slot)}`;
-  return `${restaurant.name} · ${when} · Table for ${partySize}`;
+  // No-break spaces, so that the number never drops to a line of its own.
+  return `${restaurant.name} · ${when} · Table\u00A0for\u00A0${partySize}`;
 }
 
 /** Queues the pushes for the status that each booking has just taken. */
