@@ -1,21 +1,13 @@
-import { coverGradients } from '@aaiye/design-tokens/covers';
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radii, sizes, space, useColors } from '@/theme';
+import { radii, sizes, space } from '@/theme';
 
 import { Icon } from './icon';
-import { Photo } from './photo';
+import { ShadedPicture } from './shaded-picture';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-const LEFT_TO_RIGHT = {
-  start: { x: 0, y: 0 },
-  end: { x: 1, y: 0 },
-  style: StyleSheet.absoluteFill,
-};
 
 interface Props {
   picture: string | null;
@@ -26,24 +18,11 @@ interface Props {
   onPress: () => void;
 }
 
-/** A wide picture that leads somewhere. Its left is shaded, so the words read on any picture. */
+/** A wide picture that leads somewhere. */
 export function Banner({ picture, eyebrow, title, action, onPress }: Props): ReactNode {
-  const { night } = useColors();
   return (
     <Touchable role="link" onPress={onPress} style={styles.banner}>
-      <Photo
-        picture={picture}
-        size="card"
-        style={StyleSheet.absoluteFill}
-        fallback={
-          <LinearGradient colors={coverGradients.tandoor} style={StyleSheet.absoluteFill} />
-        }
-      />
-      <LinearGradient
-        colors={[`${night}D9`, `${night}A6`, `${night}00`]}
-        locations={[0, 0.5, 0.75]}
-        {...LEFT_TO_RIGHT}
-      />
+      <ShadedPicture picture={picture} size="card" />
       <Column gap="xs" style={styles.words}>
         <Text type="eyebrow" color="goldOnNight">
           {eyebrow}
