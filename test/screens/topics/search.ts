@@ -1,3 +1,4 @@
+import { featuresApi } from '@aaiye/schemas/features';
 import { searchApi } from '@aaiye/schemas/search';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -65,6 +66,24 @@ describe('Search', () => {
     fireEvent(highest, 'valueChange', 3);
     await tap('Show results');
     expect(queries().at(-1)).toMatchObject({ minCost: 500, maxCost: 500 });
+  });
+
+  test('offers no filter about paying while payments are off', async () => {
+    server.on(featuresApi.get, () => ({ payments: false, membership: false }));
+    await launch('/search');
+    await tap('Filters');
+    expectShown('Five-star buffet');
+    expectGone('Pay in app', 'Supersaver');
+  });
+
+  test('for a place to pay at also waits for a pause in the typing', async () => {
+    await launch('/pay');
+    for (const typed of ['n', 'nuk', 'nukkad ']) {
+      fireEvent.changeText(screen.getByRole('searchbox'), typed);
+    }
+    await pass(300);
+    await settle();
+    expect(queries().map(({ q }) => q)).toEqual([undefined, 'nukkad']);
   });
 
   test('offers no map on a phone that has none', async () => {

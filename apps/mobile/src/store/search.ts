@@ -2,6 +2,8 @@ import { type SearchFilters, type SearchQuery } from '@aaiye/schemas/search';
 import { router } from 'expo-router';
 import { create } from 'zustand';
 
+import { atTypingPause } from '@/lib/typing-pause';
+
 import { useCity } from './city';
 import { usePositionIn } from './position';
 import { rememberSearch, useRecentSearches } from './recent-searches';
@@ -23,11 +25,8 @@ interface Search extends Preset {
 }
 
 const BLANK: Search = { typed: '', q: '', filters: {}, isOnMap: false };
-const TYPING_PAUSE_MS = 200;
 
 export const useSearchStore = create<Search>(() => BLANK);
-
-let pause: ReturnType<typeof setTimeout> | undefined;
 
 function searchForTyped(): void {
   useSearchStore.setState(({ typed }) => ({ q: typed.trim().replace(/\s+/g, ' ') }));
@@ -35,8 +34,7 @@ function searchForTyped(): void {
 
 export function typeQuery(typed: string): void {
   useSearchStore.setState({ typed });
-  clearTimeout(pause);
-  pause = setTimeout(searchForTyped, TYPING_PAUSE_MS);
+  atTypingPause(searchForTyped);
 }
 
 /** Searches at once, keeping the filters, and remembers the words. */

@@ -1,7 +1,7 @@
 import { type Booking } from '@aaiye/schemas/booking';
 import { MAX_QUERY_LENGTH } from '@aaiye/schemas/search';
 import { router } from 'expo-router';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBookings } from '@/api/bookings';
@@ -19,6 +19,7 @@ import { Header } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
+import { atTypingPause } from '@/lib/typing-pause';
 import { useCity } from '@/store/city';
 import { usePositionIn } from '@/store/position';
 import { space } from '@/theme';
@@ -44,7 +45,7 @@ export function PayPicker(): ReactNode {
   const city = useCity();
   const position = usePositionIn(city);
   const [typed, setTyped] = useState('');
-  const q = useDeferredValue(typed.trim()) || undefined;
+  const [q, setQ] = useState<string>();
   const nearest = position ? 'distance' : 'rating';
   const results = useRestaurants({
     cityId: city.id,
@@ -67,7 +68,10 @@ export function PayPicker(): ReactNode {
           autoCorrect={false}
           enterKeyHint="search"
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={(text) => {
+            setTyped(text);
+            atTypingPause(() => setQ(text.trim() || undefined));
+          }}
         />
       </Column>
       <PagedList

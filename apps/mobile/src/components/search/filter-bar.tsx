@@ -10,6 +10,7 @@ import { setFilters, useSearchStore } from '@/store/search';
 
 import { FilterSheet } from './filter-sheet';
 import { activeIn } from './filters';
+import { useIsOffered } from './filters/features';
 import { SortChip } from './sort-chip';
 
 const SHORTCUTS = ['openNow', 'paysInApp', 'buffet'] as const;
@@ -18,6 +19,7 @@ const SHORTCUTS = ['openNow', 'paysInApp', 'buffet'] as const;
 export function FilterBar({ query }: { query: SearchQuery }): ReactNode {
   const { t } = useTranslation();
   const filters = useSearchStore((search) => search.filters);
+  const isOffered = useIsOffered();
   const active = activeIn(filters);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -33,7 +35,7 @@ export function FilterBar({ query }: { query: SearchQuery }): ReactNode {
           }}
         />
         <SortChip query={query} />
-        {SHORTCUTS.filter((feature) => !filters[feature]).map((feature) => (
+        {SHORTCUTS.filter((feature) => isOffered(feature) && !filters[feature]).map((feature) => (
           <Chip
             key={feature}
             label={t(`search.filters.feature.${feature}`)}

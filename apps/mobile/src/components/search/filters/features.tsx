@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { type ReactNode } from 'react';
 
+import { useFeatures } from '@/api/features';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/stack';
 
@@ -15,10 +16,21 @@ const FEATURES = [
   { key: 'fiveStarBuffet', icon: 'sparkles-outline' },
 ] as const;
 
+type Feature = (typeof FEATURES)[number]['key'];
+
+const NEED_PAYMENTS: Feature[] = ['paysInApp', 'supersaver'];
+
+/** While payments are off, so are the filters that promise them. */
+export function useIsOffered(): (feature: Feature) => boolean {
+  const { payments } = useFeatures();
+  return (feature) => payments || !NEED_PAYMENTS.includes(feature);
+}
+
 function FeaturesControl({ value, onChange }: ControlProps): ReactNode {
+  const isOffered = useIsOffered();
   return (
     <Row gap="sm" wrap>
-      {FEATURES.map(({ key, icon }) => (
+      {FEATURES.filter(({ key }) => isOffered(key)).map(({ key, icon }) => (
         <Chip
           key={key}
           multiple
