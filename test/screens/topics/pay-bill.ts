@@ -56,6 +56,24 @@ describe('paying a bill', () => {
     expectGone('Receipt code');
   });
 
+  test('a refund says what became of the cashback', async () => {
+    await openPayment({ status: 'refunded', cashback: 250_00 });
+    expectShown(/₹1,800 is on its way back/, 'The ₹250 cashback it earned is cancelled.');
+  });
+
+  test("a restaurant's promise of cashback names its limit", async () => {
+    serveRestaurants([{ ...kokum, paysInApp: true, cashbackPercent: 20 }]);
+    await launch(`/restaurant/${kokum.id}`);
+    expectShown('Earn 20% back as promo credit, up to ₹250');
+  });
+
+  test('starts from the restaurant where the diner is seated', async () => {
+    serveRestaurants([{ ...kokum, paysInApp: true }]);
+    serveBookings({ upcoming: [aBooking({ status: 'seated' })] });
+    await launch('/pay', { user: meera });
+    expectShown(/seated/i);
+  });
+
   test('is offered on a seated booking', async () => {
     const booking = aBooking({ status: 'seated' });
     serveRestaurants([{ ...kokum, paysInApp: true }]);

@@ -40,6 +40,11 @@ export function UnpaidStatus({ payment, status }: Props): ReactNode {
       <Text color="inkSoft" centered>
         {meanings[status]}
       </Text>
+      {status === 'refunded' && !payment.failure && payment.cashback > 0 && (
+        <Text type="small" color="inkSoft" centered>
+          {t('payment.cashbackCancelled', { amount: formatPaise(payment.cashback) })}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -1,3 +1,5 @@
+import { MAX_CASHBACK } from '@aaiye/rules/bill';
+import { formatPaise } from '@aaiye/rules/format';
 import { type Restaurant } from '@aaiye/schemas/restaurant';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +50,11 @@ export function Perks({ restaurant }: { restaurant: Restaurant }): ReactNode {
             icon="phone-portrait-outline"
             tone="good"
             title={t('paysInApp')}
-            detail={cashbackPercent > 0 ? t('cashback', { percent: cashbackPercent }) : undefined}
+            detail={
+              cashbackPercent > 0
+                ? t('cashback', { percent: cashbackPercent, limit: formatPaise(MAX_CASHBACK) })
+                : undefined
+            }
           />
         ) : (
           <Perk

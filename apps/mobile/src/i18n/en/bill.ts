@@ -3,7 +3,7 @@ export const bill = {
   where: 'Where are you eating?',
   wherePlaceholder: 'Restaurant or area',
   seated: "You're seated here",
-  nearby: 'Take payment in the app',
+  nearby: 'Places where you can pay',
   noPlaces: 'No restaurant found',
   noPlacesHint:
     'Only those that take payment in the app are listed. Try another name, or pay at the table.',

@@ -16,6 +16,7 @@ export const payment = {
   ifDebited: 'If money did leave your account, it comes back by itself.',
   refunded: '{{amount}} is on its way back to how you paid.',
   late: "Your {{amount}} arrived after this payment had closed, so it didn't count. It is on its way back to how you paid.",
+  cashbackCancelled: 'The {{amount}} cashback it earned is cancelled.',
   creditBack: '{{amount}} promo credit is back in your wallet',
   code: 'Receipt code',
   codeHint: 'Show this to the staff. They see the same code.',

@@ -9,7 +9,7 @@ export const restaurant = {
   perks: {
     title: 'Good to know',
     paysInApp: 'Pay your bill in {{brand.name}}',
-    cashback: 'Earn {{percent}}% back as promo credit',
+    cashback: 'Earn {{percent}}% back as promo credit, up to {{limit}}',
     paysAtTable: 'Pay at the restaurant',
     paysAtTableHint: "It doesn't take payment in the app",
     supersaver: 'Supersaver',
