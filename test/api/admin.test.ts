@@ -38,14 +38,17 @@ test.each([
     photos: ['https://example.com/a.jpg'],
   });
   const after = await ok(admin.patch(`/admin/restaurants/${before.id}`, patch));
-  expect(after).toEqual({ ...before, ...patch, takesBookings: !patch.hours });
+  expect(after).toEqual({ ...before, ...patch, version: 2, takesBookings: !patch.hours });
 });
 
 test('a draft can be sent back as it was given, and a wrong position can be cleared', async () => {
   const { id } = await world.addRestaurant();
   const draft = await ok(admin.patch(`/admin/restaurants/${id}`, { lat: null, lng: null }));
 
-  expect(await ok(admin.patch(`/admin/restaurants/${id}`, draft))).toEqual(draft);
+  expect(await ok(admin.patch(`/admin/restaurants/${id}`, draft))).toEqual({
+    ...draft,
+    version: 3,
+  });
   expect(await outcome(world.guest.get(`/restaurants/${id}`))).toBe('404 not_found');
 });
 
@@ -53,7 +56,11 @@ test.each([{}, { name: 'Nashik' }, { active: true }])(
   'patching a city with %j changes only that',
   async (patch) => {
     const city = await world.addCity({ active: false });
-    expect(await ok(admin.patch(`/admin/cities/${city.id}`, patch))).toEqual({ ...city, ...patch });
+    expect(await ok(admin.patch(`/admin/cities/${city.id}`, patch))).toEqual({
+      ...city,
+      ...patch,
+      version: 2,
+    });
   },
 );
 

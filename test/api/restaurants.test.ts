@@ -94,7 +94,7 @@ test.each([
   }
   expect(await outcome(book(await world.signIn(), restaurant))).toBe('404 not_found');
 
-  const { archived, ...shown } = await ok(
+  const { archived, version, ...shown } = await ok(
     world.admin.patch(`/admin/restaurants/${restaurant.id}`, listing),
   );
   expect(idsOf(await search({ cityId }))).toEqual([restaurant.id]);

@@ -49,6 +49,7 @@ export function upsertCity(db: Db, name: string, centre?: Position): Promise<{ i
     returning id`);
 }
 
+/** In scrambled order: GiST splits lopsidedly on points that arrive one by one along a line. */
 export function insertImported(
   db: Db,
   restaurants: (ImportedRestaurant & { cityId: string })[],
@@ -60,7 +61,8 @@ export function insertImported(
     select *, lat is not null, hours <> '[]'
     from jsonb_to_recordset(${JSON.stringify(restaurants)}) as given (
       "cityId" uuid, name text, address text, locality text, cuisines text[], "costForTwo" integer,
-      hours jsonb, lat double precision, lng double precision, "importKey" text)`);
+      hours jsonb, lat double precision, lng double precision, "importKey" text)
+    order by md5("importKey")`);
 }
 
 /** What is lacking is asked again here, since an admin may have just filled it in. */
