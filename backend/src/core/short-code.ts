@@ -7,7 +7,7 @@ export function newShortCode(): string {
   return Array.from({ length: SHORT_CODE_LENGTH }, pick).join('');
 }
 
-/** A code as it is stored, from one typed in any case and with any spaces or dashes. */
+/** A code as it is stored, from one typed in any case and with any spaces, dashes or #. */
 export function readShortCode(typed: string): string {
-  return typed.replace(/[\s\p{Pd}]/gu, '').toUpperCase();
+  return typed.replace(/[#\s\p{Pd}]/gu, '').toUpperCase();
 }
