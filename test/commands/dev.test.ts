@@ -54,9 +54,10 @@ function refuseLogin(socket) {
 
 const failure = (advice) => ({ status: 1, output: expect.stringMatching(advice) });
 
+const ANY_PORTS = { PORT: 0, APP_PORT: 0, CONSOLE_PORT: 0 };
+
 const run = (script, settings, args?) =>
-  npmRun(script, { DATABASE_URL: missingDatabase(), PORT: 0, APP_PORT: 0, ...settings }, args)
-    .ended;
+  npmRun(script, { DATABASE_URL: missingDatabase(), ...ANY_PORTS, ...settings }, args).ended;
 
 describe.each(['dev', 'dev:api'])('%s says only what to set', (script) => {
   test('when PostgreSQL is unreachable', async () => {
@@ -84,33 +85,45 @@ describe.each(['dev', 'dev:api'])('%s says only what to set', (script) => {
   });
 });
 
-test("dev names APP_PORT when the app's port is taken, or is the server's too", async () => {
-  const { port } = await holdPort();
-  expect(await run('dev', { APP_PORT: port })).toEqual(
-    failure(`^Port ${port} is taken.* set APP_PORT to another.\n$`),
-  );
-  expect(await run('dev', { PORT: port, APP_PORT: port })).toEqual(failure(/^Set APP_PORT: .*\n$/));
-});
+test.each(['APP_PORT', 'CONSOLE_PORT'])(
+  "dev names %s when it is taken, or is the server's too",
+  async (name) => {
+    const { port } = await holdPort();
+    expect(await run('dev', { [name]: port })).toEqual(
+      failure(`^Port ${port} is taken.* set ${name} to another.\n$`),
+    );
+    expect(await run('dev', { PORT: port, [name]: port })).toEqual(failure(`^Set ${name}: .*\n$`));
+  },
+);
 
 test('dev refuses an option that it does not know', async () => {
   expect(await run('dev', {}, ['--port'])).toEqual(failure(/^The only option is --lan.*\n$/));
 });
 
 test('dev serves what it says, and a signal ends every process', async () => {
-  const settings = { DATABASE_URL: missingDatabase(), DEMO_CONTENT: 'off', PORT: 0, APP_PORT: 0 };
+  const settings = { DATABASE_URL: missingDatabase(), DEMO_CONTENT: 'off', ...ANY_PORTS };
   const dev = npmRun('dev', settings);
   const app = await dev.printed(/App +(\S+)\n/);
   const api = await dev.printed(/API +(\S+)\n/);
+  const desk = await dev.printed(/Console +(\S+)\n/);
   const workbench = await dev.printed(/Workbench +(\S+)\n/);
 
   expect(await (await fetch(app)).text()).toContain('<title>Aaiye</title>');
   expect(await (await fetch(workbench)).text()).toContain('<title>Aaiye workbench</title>');
   expect(await outcome(clientOf(api).get('/cities'))).toBe('200');
 
+  const fromDesk = async (path) => (await fetch(new URL(path, desk))).text();
+  expect(await (await fetch(workbench)).text()).toContain(`href="${desk}"`);
+  expect(await fromDesk('/admin')).toContain('@vite/client');
+  expect(await fromDesk('/admin/cities')).toContain('src="/dev/console-code.js"');
+  expect(await fromDesk('/dev/console-code.js')).toContain('stand-in');
+  expect(JSON.parse(await fromDesk('/api/v1/cities')).items).toEqual([]);
+
   expect(await dev.stop()).toEqual({
     status: 0,
     output: expect.stringMatching(/diner +\+91 90000 00003/),
   });
   await expect(fetch(app)).rejects.toThrow();
+  await expect(fetch(desk)).rejects.toThrow();
   await expect(fetch(api)).rejects.toThrow();
 }, 300_000);

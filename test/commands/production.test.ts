@@ -115,7 +115,9 @@ async function startServer() {
 }
 
 describe('the built server', () => {
-  beforeAll(() => void execFileSync('npm', ['run', 'build'], { cwd: ROOT }), 180_000);
+  // With the test runner's NODE_ENV, Vite would build React's development version.
+  const env = { ...process.env, NODE_ENV: undefined };
+  beforeAll(() => void execFileSync('npm', ['run', 'build'], { cwd: ROOT, env }), 180_000);
 
   test('it holds no stand-in, dev route or test login', async () => {
     const bundle = await readBundle(path.join(ROOT, 'backend/dist'), '/backend/dist');

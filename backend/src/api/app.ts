@@ -1,5 +1,5 @@
 import { API_PREFIX, SERVER_TIME_HEADER } from '@aaiye/schemas/endpoint';
-import express, { type Express } from 'express';
+import express, { type Express, type Router } from 'express';
 import { z } from 'zod';
 
 import { type Context } from '../core/context';
@@ -11,7 +11,7 @@ import { describeApi } from './openapi';
 import { requestLog } from './request-log';
 import { ROUTES } from './v1';
 
-export function createApp(ctx: Context): Express {
+export function createApp(ctx: Context, pages?: Router): Express {
   const app = express().disable('x-powered-by').disable('etag');
   app.use(requestLog(ctx.log), (_req, res, next) => {
     res.setHeader(SERVER_TIME_HEADER, ctx.clock.now().toISOString());
@@ -36,6 +36,7 @@ export function createApp(ctx: Context): Express {
     res.json(await checkHealth(ctx));
   });
 
+  if (pages) app.use(pages);
   app.use((_req, _res, next) => next(notFound('route')));
   return app.use(errorHandler(ctx.log));
 }

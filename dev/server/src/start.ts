@@ -6,22 +6,33 @@ import { runProgram, stopOnSignal } from '@aaiye/backend/core/program';
 import { portSetting, readSettings } from '@aaiye/backend/core/settings';
 
 import { startDevServer } from './dev-server';
+import { consoleUrl, startConsole } from './launch/console';
 import { type Serving, startExpo, warmWebBundle } from './launch/expo';
 import { greeting } from './launch/greeting';
 import { checkPort, EVERY_ADDRESS, LOOPBACK } from './launch/ports';
 import { devSettings, optionsFrom } from './settings';
 
 const startSettings = devSettings
-  .extend({ APP_PORT: portSetting.default(8081) })
+  .extend({ APP_PORT: portSetting.default(8081), CONSOLE_PORT: portSetting.default(5173) })
   .refine(({ PORT, APP_PORT }) => PORT === 0 || PORT !== APP_PORT, {
     path: ['APP_PORT'],
     error: 'give a port other than PORT',
-  });
+  })
+  .refine(
+    ({ PORT, APP_PORT, CONSOLE_PORT }) =>
+      CONSOLE_PORT === 0 || ![PORT, APP_PORT].includes(CONSOLE_PORT),
+    {
+      path: ['CONSOLE_PORT'],
+      error: 'give a port other than PORT and APP_PORT',
+    },
+  );
 
 runProgram(async () => {
   const options = process.argv.slice(2);
   if (options.some((option) => option !== '--lan')) {
-    throw new OperatorError('The only option is --lan. Ports are set by PORT and APP_PORT.');
+    throw new OperatorError(
+      'The only option is --lan. Ports are set by PORT, APP_PORT and CONSOLE_PORT.',
+    );
   }
   const lan = options.includes('--lan');
   const host = lan ? EVERY_ADDRESS : LOOPBACK;
@@ -30,6 +41,7 @@ runProgram(async () => {
     lan,
     serverPort: await checkPort(host, settings.PORT, 'PORT'),
     appPort: await checkPort(host, settings.APP_PORT, 'APP_PORT'),
+    consolePort: await checkPort(LOOPBACK, settings.CONSOLE_PORT, 'CONSOLE_PORT'),
   };
   // Before Expo starts, so that advice about PostgreSQL is all that is printed.
   await createDatabaseIfMissing(settings.DATABASE_URL);
@@ -43,13 +55,19 @@ runProgram(async () => {
       throw new OperatorError(`Expo ended (${signal ?? code}), so the server has too.`);
   });
 
-  const [server] = await Promise.all([
-    startDevServer({ ...optionsFrom(settings), host, port: serving.serverPort }),
+  const [server, stopConsole] = await Promise.all([
+    startDevServer({
+      ...optionsFrom(settings),
+      host,
+      port: serving.serverPort,
+      consoleUrl: consoleUrl(serving),
+    }),
+    startConsole(serving),
     warmWebBundle(serving.appPort),
   ]);
   stopOnSignal(async () => {
     expo.kill();
-    await Promise.all([server.stop(), expoExit]);
+    await Promise.all([server.stop(), stopConsole(), expoExit]);
   });
   console.log(greeting(serving));
 });

@@ -8,6 +8,7 @@ import { LOOPBACK } from './ports';
 export interface Serving {
   serverPort: number;
   appPort: number;
+  consolePort: number;
   /** Whether other devices on the local network are served. */
   lan: boolean;
 }

@@ -5,6 +5,7 @@ import { formatMobile } from '@aaiye/rules/phone';
 import { API_PREFIX } from '@aaiye/schemas/endpoint';
 
 import { TEST_LOGINS } from '../test-logins';
+import { consoleUrl } from './console';
 import { type Serving } from './expo';
 
 const row = (name: string, value: string): string => `  ${name.padEnd(11)}${value}`;
@@ -25,15 +26,17 @@ function phoneLines(appPort: number): string[] {
 }
 
 /** What `npm run dev` prints once everything answers. */
-export function greeting({ serverPort, appPort, lan }: Serving): string {
+export function greeting(serving: Serving): string {
+  const { serverPort, appPort, lan } = serving;
   return [
     '',
     `${BRAND.name} is running.`,
     row('App', `http://localhost:${appPort}`),
+    row('Console', consoleUrl(serving)),
     row('API', `http://localhost:${serverPort}${API_PREFIX}`),
     row('Workbench', `http://localhost:${serverPort}/dev`),
     '',
-    'Test logins. Each code shows in the app and on the workbench.',
+    'Test logins. Each code shows where you sign in, and on the workbench.',
     ...Object.entries(TEST_LOGINS).map(([role, phone]) => row(role, formatMobile(phone))),
     '',
     ...(lan ? phoneLines(appPort) : ['To serve a phone as well: npm run dev -- --lan']),

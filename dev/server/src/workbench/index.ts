@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import express, { Router } from 'express';
 
-import { PAGE } from './page';
+import { workbenchPage } from './page';
 import { THEME_CSS } from './theme';
 
 const PUBLIC = path.join(import.meta.dirname, '../../public');
@@ -17,9 +17,9 @@ const APP_ASSETS = [
 ].map((asset) => fromApp.resolve(asset));
 
 /** The page at /dev, with its script, styles, and the app's own mark and fonts. */
-export function workbench(): Router {
+export function workbench(consoleUrl?: string): Router {
   const router = Router()
-    .get('/', (_req, res) => res.send(PAGE))
+    .get('/', (_req, res) => res.send(workbenchPage(consoleUrl)))
     .get('/theme.css', (_req, res) => res.type('css').send(THEME_CSS));
   for (const file of APP_ASSETS) {
     const { dir, base } = path.parse(file);
