@@ -2,7 +2,7 @@ export const bill = {
   title: 'Pay bill',
   where: 'Where are you eating?',
   wherePlaceholder: 'Restaurant or area',
-  seated: "You're seated here",
+  seated: "You're seated",
   nearby: 'Places where you can pay',
   noPlaces: 'No restaurant found',
   noPlacesHint:
