@@ -14,6 +14,7 @@ import { runProgram, stopOnSignal } from './core/program';
 import { productionSettings, readSettings } from './core/settings';
 import { expoPushSender } from './gateways/expo-push';
 import { smsByMail } from './gateways/sms-by-mail';
+import { smtpSender } from './gateways/smtp';
 import { JOBS } from './jobs';
 import { startJobs } from './jobs/runner';
 
@@ -23,6 +24,11 @@ runProgram(async () => {
 
   const log = createLog(settings.LOG_LEVEL);
   const db = openDatabase(settings.DATABASE_URL, log);
+  const mail = smtpSender({
+    url: settings.SMTP_URL,
+    from: settings.MAIL_FROM,
+    tls: settings.SMTP_TLS,
+  });
   const ctx: Context = {
     db,
     log,
@@ -34,11 +40,8 @@ runProgram(async () => {
     limits: LIMITS,
     secretKey: settings.SECRET_KEY,
     gateways: {
-      sms: smsByMail({
-        smtpUrl: settings.SMTP_URL,
-        from: settings.MAIL_FROM,
-        addressPattern: settings.SMS_ADDRESS_PATTERN,
-      }),
+      mail,
+      sms: smsByMail(mail, settings.SMS_ADDRESS_PATTERN),
       push: expoPushSender(),
     },
   };

@@ -106,6 +106,7 @@ async function startServer() {
     PORT: 0,
     SECRET_KEY: crypto.randomUUID(),
     SMTP_URL: url,
+    SMTP_TLS: 'optional',
     MAIL_FROM: 'hello@aaiye.example',
     SMS_ADDRESS_PATTERN: '{number}@sms.example',
   });

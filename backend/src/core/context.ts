@@ -1,5 +1,6 @@
 import { type Logger } from 'pino';
 
+import { type MailSender } from '../gateways/mail';
 import { type PaymentGateway } from '../gateways/payment';
 import { type PushSender } from '../gateways/push';
 import { type SmsSender } from '../gateways/sms';
@@ -11,6 +12,7 @@ import { type Limits } from './limits';
 
 export interface Gateways {
   sms: SmsSender;
+  mail: MailSender;
   push: PushSender;
   /** Payments are off without one. */
   payments?: PaymentGateway;

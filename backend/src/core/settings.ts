@@ -29,6 +29,7 @@ export const productionSettings = z.object({
     protocol: /^smtps?$/,
     error: 'give an address like smtps://user:password@host',
   }),
+  SMTP_TLS: z.enum(['required', 'optional'], 'give required or optional').default('required'),
   MAIL_FROM: z.email('give the address that mail is sent from'),
   SMS_ADDRESS_PATTERN: z
     .string('give a mail-to-SMS address like {number}@sms.example.com')

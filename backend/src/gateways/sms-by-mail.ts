@@ -1,19 +1,11 @@
-import { createTransport } from 'nodemailer';
-
+import { type MailSender } from './mail';
 import { type SmsSender } from './sms';
 
-interface SmsByMailOptions {
-  smtpUrl: string;
-  from: string;
-  /** `{number}` stands for the number's digits, country code first. */
-  addressPattern: string;
-}
-
-export function smsByMail({ smtpUrl, from, addressPattern }: SmsByMailOptions): SmsSender {
-  const transport = createTransport(smtpUrl);
+/** In the pattern, `{number}` stands for the number's digits, country code first. */
+export function smsByMail(mail: MailSender, addressPattern: string): SmsSender {
   return {
-    async send(to, text) {
-      await transport.sendMail({ from, to: addressPattern.replace('{number}', to.slice(1)), text });
-    },
+    // No subject, since many services put it in front of the text.
+    send: (to, text) =>
+      mail.send({ to: addressPattern.replace('{number}', to.slice(1)), subject: '', text }),
   };
 }

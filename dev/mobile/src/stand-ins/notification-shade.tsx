@@ -16,8 +16,9 @@ import { watchMessages } from './watch-messages';
 
 const PUSH_SHOWN_MS = 6000;
 const CODE_SHOWN_MS = 30_000;
+const ICONS = { push: 'notifications', sms: 'chatbubble', mail: 'mail' } as const;
 
-/** Plays the phone's own notifications: one-time codes and pushes drop in over the app. */
+/** Plays the phone's own notifications: texts, mail and pushes drop in over the app. */
 export function NotificationShade(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -44,7 +45,7 @@ export function NotificationShade(): ReactNode {
   }, [message]);
 
   if (!message) return null;
-  const { push, to, text } = message;
+  const { channel, push, mail, to, text } = message;
   const open = (): void => {
     dismiss();
     if (push) openListeners.forEach((listener) => listener(push.path));
@@ -53,15 +54,11 @@ export function NotificationShade(): ReactNode {
   return (
     <View role="log" aria-label="Notification" style={[styles.banner, { top: top + space.sm }]}>
       <Touchable onPress={open} style={styles.content}>
-        <Emblem
-          small
-          icon={push ? 'notifications' : 'chatbubble'}
-          tone={push ? 'action' : 'good'}
-        />
+        <Emblem small icon={ICONS[channel]} tone={push ? 'action' : 'good'} />
         <Column grow>
           <Text type="strong">{push?.title ?? `Message to ${to}`}</Text>
           <Text type="small" numberOfLines={3}>
-            {push?.body ?? text}
+            {push?.body ?? mail?.subject ?? text}
           </Text>
         </Column>
       </Touchable>

@@ -5,7 +5,7 @@ import { PUSH_TOKEN } from './push';
 
 const POLL_MS = 700;
 
-/** Reports each text sent from now on, to any number, and each push sent to this device. */
+/** Reports each text and mail sent from now on, to anyone, and each push sent to this device. */
 export function watchMessages(onMessage: (message: Message) => void): () => void {
   let afterId = Date.now();
   const timer = setInterval(async () => {

@@ -3,11 +3,12 @@ import { type PushContent } from '@aaiye/schemas/push';
 export interface Message {
   /** Rises with the real time in milliseconds, so that an app can ask for what is new. */
   id: number;
-  channel: 'sms' | 'push';
-  /** An E.164 number or a push token. */
+  channel: 'sms' | 'mail' | 'push';
+  /** An E.164 number, an e-mail address or a push token. */
   to: string;
   text: string;
   push?: PushContent;
+  mail?: { subject: string; html?: string; filenames: string[] };
 }
 
 /** Keeps what the stand-in senders were given. */

@@ -28,6 +28,12 @@ export function createStandIns(): StandIns {
       payments: gateway,
       store,
       sms: { send: async (to, text) => inbox.add({ channel: 'sms', to, text }) },
+      mail: {
+        async send({ to, subject, text, html, attachments = [] }) {
+          const filenames = attachments.map(({ filename }) => filename);
+          inbox.add({ channel: 'mail', to, text, mail: { subject, html, filenames } });
+        },
+      },
       push: {
         send: async (pushes) =>
           pushes.map(({ token, content }) => {

@@ -1,0 +1,50 @@
+import { BRAND } from '@aaiye/rules/brand';
+import { createTransport } from 'nodemailer';
+
+import { type MailSender, UndeliverableMail } from './mail';
+
+interface SmtpOptions {
+  url: string;
+  from: string;
+  /** With `optional`, a server that offers no TLS is used in the clear. */
+  tls: 'required' | 'optional';
+  /** For each step. Shorter than the app's own wait, since someone is waiting for a code. */
+  timeoutMs?: number;
+}
+
+interface SmtpFailure {
+  code?: string;
+  command?: string;
+  response?: string;
+  responseCode?: number;
+}
+
+/** Leaves out the server's own words, which quote the address. */
+function explain({ code, command, response = '', responseCode = 0 }: SmtpFailure): never {
+  const message = `The mail server failed at ${command} (${responseCode || code})`;
+  // 530 and 5.7.x refuse the sender's sign-in or policy, which an operator can put right.
+  const isAboutAddress = command === 'RCPT TO' && responseCode >= 550 && !/\b5\.7\./.test(response);
+  throw isAboutAddress
+    ? new UndeliverableMail(message)
+    : Object.assign(new Error(message), { code });
+}
+
+export function smtpSender({ url, from, tls, timeoutMs = 10_000 }: SmtpOptions): MailSender {
+  const transport = createTransport({
+    url,
+    requireTLS: tls === 'required',
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  });
+  return {
+    async send({ to, ...mail }) {
+      // As objects, addresses are never read as lists.
+      const parties = { from: { name: BRAND.name, address: from }, to: { name: '', address: to } };
+      await transport.sendMail({ ...mail, ...parties }).catch(explain);
+    },
+  };
+}
