@@ -8,7 +8,7 @@ import { type TicketOrder } from '@aaiye/schemas/ticket';
 
 import { standInGateway } from '../../stand-ins/gateway';
 import { TEST_LOGINS } from '../../test-logins';
-import { inTurn } from '../dice';
+import { diceFor, inTurn } from '../dice';
 import { type People } from '../people';
 import { backAt } from '../visit';
 
@@ -20,9 +20,10 @@ export async function sellTickets(
   order: Pick<TicketOrder, 'eventId' | 'tier' | 'qty'>,
 ): Promise<void> {
   const payments = standInGateway();
+  const daysAgo = diceFor(`${buyer.phone} ${order.tier} ${order.qty}`).between(1, 28);
   const then = backAt(
     { ...ctx, gateways: { ...ctx.gateways, payments } },
-    later(ctx.clock.now(), -2 * DAY_MS),
+    later(ctx.clock.now(), -daysAgo * DAY_MS),
   );
   const payment = await orderTickets(then, buyer, { ...order, usePromo: false });
   payments.decide(String(payment.gatewayOrderId), 'paid');
