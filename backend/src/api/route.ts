@@ -12,6 +12,7 @@ import { type Caller } from '../core/caller';
 import { type Context } from '../core/context';
 import { found } from '../core/errors';
 import { admit } from './admit';
+import { contextFor } from './audit';
 import { fileReaderFor } from './file-body';
 import { validate } from './validate';
 
@@ -70,7 +71,7 @@ export function route<E extends Endpoint>(
       // Only now, so that a stranger can't make the server hold a large file.
       if (readFile) await readFile(req, res);
       const call = { ...readInput(endpoint, req), caller } as Call<E>;
-      await send(endpoint, res, await handle(ctx, call));
+      await send(endpoint, res, await handle(contextFor(ctx, endpoint, call), call));
     },
   };
 }

@@ -4,9 +4,11 @@ import { openDatabase } from '../core/database';
 import { createLog } from '../core/log';
 import { createDatabaseIfMissing, migrate } from '../core/migrate';
 import { localDatabaseSettings, readSettings } from '../core/settings';
+import { audited } from '../services/audit/recording';
 
-/** Runs a command's work on DATABASE_URL, which it first brings up to date. */
+/** Runs a command's work on DATABASE_URL, which it first brings up to date, and audits it as `action`. */
 export async function withDatabase<Result>(
+  action: string,
   work: (ctx: DataContext) => Promise<Result>,
 ): Promise<Result> {
   const { DATABASE_URL } = readSettings(localDatabaseSettings);
@@ -16,7 +18,7 @@ export async function withDatabase<Result>(
   await migrate(DATABASE_URL);
   const db = openDatabase(DATABASE_URL, createLog('error'));
   try {
-    return await work({ db, clock: systemClock });
+    return await work(audited({ db, clock: systemClock }, { adminId: null, action }));
   } finally {
     await db.close();
   }

@@ -2,7 +2,7 @@ import sql, { raw } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 
-export type VersionedTable = 'cities' | 'restaurants' | 'offers' | 'festivals' | 'events';
+export type VersionedTable = 'cities' | 'restaurants' | 'offers' | 'festivals' | 'events' | 'users';
 
 /** Locks the record and raises its version. Gives the version that it had. */
 export async function raiseVersion(

@@ -65,15 +65,15 @@ export async function getBooking(
 
 export function listBookings(
   ctx: Context,
-  caller: Caller,
+  userId: string,
   query: BookingsQuery,
 ): Promise<Page<Booking>> {
   const overBy = later(ctx.clock.now(), -VISIT_MS);
   return paginate(query, z.tuple([instant, id]), {
     fetch: (window) =>
       query.when === 'upcoming'
-        ? listUpcomingBookings(ctx.db, caller.id, overBy, window)
-        : listBookingHistory(ctx.db, caller.id, query.when && overBy, window),
+        ? listUpcomingBookings(ctx.db, userId, overBy, window)
+        : listBookingHistory(ctx.db, userId, query.when && overBy, window),
     keyOf: (booking) => [booking.startsAt, booking.id],
   });
 }

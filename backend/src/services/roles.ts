@@ -1,31 +1,50 @@
 import { type StaffAssignment } from '@aaiye/schemas/admin/staff';
+import { type RolesPatch } from '@aaiye/schemas/admin/team';
 import { type User } from '@aaiye/schemas/user';
 
 import { type DataContext } from '../core/context';
-import { invalid, onBreach } from '../core/errors';
+import { type Db } from '../core/database';
+import { conflict, invalid, onBreach } from '../core/errors';
+import { isLastAdmin } from '../queries/team';
 import { ensureUser, getUser, replaceStaffRestaurants, updateUser } from '../queries/users';
+import { editRecord } from './edits';
+import { requirePerson } from './support';
 
-// A role can be given before its holder's first sign-in, so both make the account if need be.
+const explainBreach = onBreach({
+  staff_restaurant_exists: () => invalid({ restaurantIds: 'There is no such restaurant' }),
+});
+
+/** Every change of a role goes through here, which keeps the last admin and the version. */
+export function setRoles(
+  db: Db,
+  id: string,
+  { admin, restaurantIds, version }: RolesPatch,
+): Promise<void> {
+  return editRecord(db, { table: 'users', id, version }, async (tx) => {
+    await requirePerson(tx, id);
+    if (admin === false && (await isLastAdmin(tx, id)))
+      throw conflict('last_admin', 'This is the only admin. Make someone else an admin first');
+    await updateUser(tx, id, { isAdmin: admin });
+    if (restaurantIds) await replaceStaffRestaurants(tx, id, restaurantIds).catch(explainBreach);
+  });
+}
+
+/** A role can be given before its holder's first sign-in, so this makes the account if need be. */
+function setRolesByPhone(ctx: DataContext, phone: string, roles: RolesPatch): Promise<User> {
+  return ctx.db.transaction(async (tx) => {
+    const userId = await ensureUser(tx, phone, ctx.clock.now());
+    await setRoles(tx, userId, roles);
+    return getUser(tx, userId);
+  });
+}
 
 export function assignStaff(
   ctx: DataContext,
   { phone, restaurantIds }: StaffAssignment,
 ): Promise<User> {
-  return ctx.db.transaction(async (tx) => {
-    const userId = await ensureUser(tx, phone, ctx.clock.now());
-    await replaceStaffRestaurants(tx, userId, restaurantIds).catch(
-      onBreach({
-        staff_restaurant_exists: () => invalid({ restaurantIds: 'There is no such restaurant' }),
-      }),
-    );
-    return getUser(tx, userId);
-  });
+  return setRolesByPhone(ctx, phone, { restaurantIds });
 }
 
 export function addAdmin(ctx: DataContext, phone: string): Promise<User> {
-  return ctx.db.transaction(async (tx) => {
-    const userId = await ensureUser(tx, phone, ctx.clock.now());
-    await updateUser(tx, userId, { isAdmin: true });
-    return getUser(tx, userId);
-  });
+  return setRolesByPhone(ctx, phone, { admin: true });
 }

@@ -8,7 +8,7 @@ export const bookingRoutes: Route[] = [
   route(bookingApi.create, (ctx, { caller, body, idempotencyKey }) =>
     bookTable(ctx, caller, body, idempotencyKey),
   ),
-  route(bookingApi.list, (ctx, { caller, query }) => listBookings(ctx, caller, query)),
+  route(bookingApi.list, (ctx, { caller, query }) => listBookings(ctx, caller.id, query)),
   route(bookingApi.get, (ctx, { caller, params }) => getBooking(ctx, caller, params.id)),
   route(bookingApi.cancel, (ctx, { caller, params }) => cancelBooking(ctx, caller, params.id)),
 ];

@@ -66,7 +66,7 @@ async function addDinersReviews(
   restaurants: DemoRestaurant[],
   { diner }: People,
 ): Promise<void> {
-  const { items } = await listBookings(ctx, diner, { when: 'past' });
+  const { items } = await listBookings(ctx, diner.id, { when: 'past' });
   for (const [turn, { restaurant, restaurantId, status, updatedAt }] of items.entries()) {
     if (status !== 'completed' || restaurant.name === FLAGSHIP_NAME) continue;
     const dishes = dishesOf(restaurantNamed(restaurants, restaurant.name));
