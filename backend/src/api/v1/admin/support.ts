@@ -1,5 +1,4 @@
 import { supportApi } from '@aaiye/schemas/admin/support';
-import { type InputOf } from '@aaiye/schemas/endpoint';
 import { type PageQuery } from '@aaiye/schemas/page';
 
 import { type Context } from '../../../core/context';
@@ -16,7 +15,7 @@ function ofPerson<Answer>(
 ) {
   return async (
     ctx: Context,
-    { params, query }: InputOf<typeof supportApi.wallet>,
+    { params, query }: { params: { id: string }; query: PageQuery },
   ): Promise<Answer> => {
     await requirePerson(ctx.db, params.id);
     return list(ctx, params.id, query);
