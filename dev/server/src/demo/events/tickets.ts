@@ -20,7 +20,7 @@ export async function sellTickets(
   order: Pick<TicketOrder, 'eventId' | 'tier' | 'qty'>,
 ): Promise<void> {
   const payments = standInGateway();
-  const daysAgo = diceFor(`${buyer.phone} ${order.tier} ${order.qty}`).between(1, 28);
+  const daysAgo = diceFor(`${order.tier} ${order.qty}`).between(1, 28);
   const then = backAt(
     { ...ctx, gateways: { ...ctx.gateways, payments } },
     later(ctx.clock.now(), -daysAgo * DAY_MS),
