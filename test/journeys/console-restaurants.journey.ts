@@ -1,17 +1,7 @@
-import sharp from 'sharp';
-
 import { ok } from '../support/client';
 import { book, everyDay } from '../support/world';
-import { expect, expectAccessible, fill, test } from './support/console';
+import { expect, expectAccessible, fill, photo, test } from './support/console';
 import { shown, tap } from './support/steps';
-
-const photo = async (background) => ({
-  name: `${background}.png`,
-  mimeType: 'image/png',
-  buffer: await sharp({ create: { width: 80, height: 60, channels: 3, background } })
-    .png()
-    .toBuffer(),
-});
 
 test('an admin adds a restaurant with photos, hours and slots', async ({ world, openConsole }) => {
   const desk = await openConsole('/restaurants/new');
@@ -43,6 +33,7 @@ test('an admin adds a restaurant with photos, hours and slots', async ({ world, 
   await tap(desk, '11:00 pm');
   await fill(desk, 'Guests per slot', '24');
   await expectAccessible(desk);
+  await fill(desk, 'Another time', '10.20pm');
   await tap(desk, 'Add restaurant');
 
   await expect(desk.getByRole('row', { name: /Amber Court.*Listed/ })).toBeVisible();
@@ -52,7 +43,7 @@ test('an admin adds a restaurant with photos, hours and slots', async ({ world, 
     cuisines: ['Goan', 'Seafood'],
     costForTwo: 1200,
     hours: [1, 3, 4, 5, 6, 0].map((day) => ({ day, open: '21:30', close: '01:00' })),
-    slots: ['00:00', '22:00'],
+    slots: ['00:00', '22:00', '22:20'],
     capacityPerSlot: 24,
   });
   expect(second).toContain(saved.photos[0]);

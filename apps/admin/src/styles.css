@@ -79,6 +79,16 @@
   .control {
     @apply border-outline bg-panel placeholder:text-ink-soft aria-invalid:border-bad disabled:bg-well min-h-11 w-full min-w-0 rounded-xl border px-3 py-2;
   }
+  /* The browser's own arrow ignores padding, and touches the edge of a pill. */
+  @media (forced-colors: none) {
+    select.control {
+      @apply appearance-none truncate pr-8;
+      background-image: conic-gradient(from -45deg at bottom, var(--inkSoft) 90deg, transparent 0);
+      background-position: right 0.875rem center;
+      background-repeat: no-repeat;
+      background-size: 10px 5px;
+    }
+  }
   .link {
     @apply text-action font-semibold hover:underline;
   }

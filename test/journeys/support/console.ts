@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import sharp from 'sharp';
 
 import { expect, test as base } from './fixtures';
 
@@ -24,6 +25,15 @@ export const test = base.extend({
 });
 
 export const fill = (page, label, value) => page.getByLabel(label, { exact: true }).fill(value);
+
+/** A file to upload, in one colour. */
+export const photo = async (background) => ({
+  name: `${background}.png`,
+  mimeType: 'image/png',
+  buffer: await sharp({ create: { width: 80, height: 60, channels: 3, background } })
+    .png()
+    .toBuffer(),
+});
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();

@@ -1,7 +1,6 @@
 import { formatTime, formatWeekday } from '@aaiye/rules/format';
 import { rangeOf } from '@aaiye/rules/hours';
 import { MINUTES_PER_DAY, MONDAY_FIRST, type Time } from '@aaiye/rules/time';
-import { readingsOfTime } from '@aaiye/rules/typed-time';
 import { openingSpan, type Schedule } from '@aaiye/schemas/schedule';
 import { Copy, Plus, X } from 'lucide-react';
 import { type ReactNode, useRef } from 'react';
@@ -11,11 +10,7 @@ import { TypedField } from '@/components/form/typed-fields';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
 
-function parseTime(typed: string): Time | { problem: string } {
-  const [time, other] = readingsOfTime(typed);
-  if (other) return { problem: 'Add am or pm' };
-  return time ?? { problem: 'Type a time like 7:30 pm' };
-}
+import { parseTime } from './parse-time';
 
 function Span({
   index,

@@ -18,6 +18,8 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/page';
 
+import { SlotAdder } from './slot-adder';
+
 const NEXT_STEPS = {
   hours: 'add opening hours',
   slots: 'choose a slot within the opening hours',
@@ -96,6 +98,7 @@ export function SlotsPanel(): ReactNode {
           </button>
         ))}
       </div>
+      <SlotAdder onAdd={(time) => onChange(withSlot(slots, time))} />
       <CapacityField />
       {missing && <Notice tone="caution" title={`To take bookings, ${NEXT_STEPS[missing]}.`} />}
     </Panel>
