@@ -1,3 +1,4 @@
+import { formatShortCode } from '@aaiye/rules/short-code';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 
@@ -41,7 +42,7 @@ test('the door admits a single ticket at once, and says why it refuses any other
 
   for (const [code, words] of [
     [ticket.qrCode, /Already used.*Today, 12:00 pm/],
-    [refunded.shortCode, 'Refunded'],
+    [formatShortCode(refunded.shortCode), 'Refunded'],
     ['x'.repeat(300), 'Unknown code'],
     [elsewhere.shortCode, 'Wrong event'],
     ['ABCD 1234', 'Unknown code'],

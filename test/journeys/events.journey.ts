@@ -1,3 +1,4 @@
+import { formatShortCode } from '@aaiye/rules/short-code';
 import { MINUTE_MS } from '@aaiye/rules/time';
 
 import { ok } from '../support/client';
@@ -116,7 +117,7 @@ test('a ticket never opened before shows after a cold start offline', async ({
   await tap(phone, /My tickets/);
   await tap(phone, /Open Mic.*1 of 3 in/, 'link');
   await expect(qrCode(phone)).toBeVisible();
-  await expect(shown(phone, ticket.shortCode)).toBeVisible();
+  await expect(shown(phone, formatShortCode(ticket.shortCode))).toBeVisible();
 });
 
 test('member events are reached from the membership, and leave with the member', async ({
@@ -139,4 +140,28 @@ test('member events are reached from the membership, and leave with the member',
   await expect(shown(phone, 'Open Mic')).toBeVisible();
   await expect(phone.getByText('Cellar Supper')).toHaveCount(0);
   await expect.poll(() => storedOn(phone)).not.toContain('Cellar Supper');
+});
+
+test('nothing is called off sale before the server has said so', async ({ world, openApp }) => {
+  const event = await addEvent(world);
+  const restaurant = await world.addRestaurant({ paysInApp: true });
+  const phone = await openApp({ as: await world.signIn(), path: '/health' });
+  await phone.route('**/features', (route) => route.fulfill({ status: 503 }));
+
+  await phone.goto(`/event/${event.id}`);
+  await expect(phone.getByRole('button', { name: 'Buy for ₹500' })).toBeEnabled();
+  await phone.goto(`/restaurant/${restaurant.id}/pay`);
+  await expect(phone.getByRole('textbox', { name: 'Bill amount' })).toBeVisible();
+});
+
+test('a four-digit price stays on one line on a small phone', async ({ world, openApp }) => {
+  const phone = await openApp({
+    as: await world.signIn(),
+    path: `/event/${(await addEvent(world)).id}`,
+    viewport: { width: 320, height: 568 },
+  });
+  const oneLine = (await shown(phone, 'Buy for ₹500').boundingBox()).height;
+  await tap(phone, /Front row/, 'radio');
+  await tap(phone, 'More: Tickets');
+  expect((await shown(phone, 'Buy for ₹2,400').boundingBox()).height).toBe(oneLine);
 });

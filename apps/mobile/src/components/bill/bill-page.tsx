@@ -20,12 +20,12 @@ export function BillPage({
   preset: Draft;
 }): ReactNode {
   const { t } = useTranslation();
-  const { payments } = useFeatures();
+  const { paymentsOff } = useFeatures();
   const terms = useBillTerms(restaurant.id);
   return (
     <>
       <Header title={t('bill.title')} subtitle={restaurant.name} />
-      {payments && terms.data?.paysInApp ? (
+      {!paymentsOff && terms.data?.paysInApp ? (
         <BillForm restaurant={restaurant} terms={terms.data} preset={preset} />
       ) : (
         <Body>

@@ -35,7 +35,7 @@ function showOrder({ id, tickets }: Payment): void {
 
 export function OrderForm({ eventId, tier, preset }: Props): ReactNode {
   const { t } = useTranslation();
-  const { payments } = useFeatures();
+  const { paymentsOff } = useFeatures();
   const needsSignIn = useNeedsSignIn();
   const balance = useWallet().data?.pages[0]?.balance ?? 0;
   const order = useOrderTickets();
@@ -47,7 +47,7 @@ export function OrderForm({ eventId, tier, preset }: Props): ReactNode {
   const { payable } = priceTickets(tier.price, qty, isPromoOn ? balance : 0);
   const isFree = tier.price === 0;
   const obstacle =
-    (most === 0 && t('event.closed.soldOut')) || (!isFree && !payments && t('event.paymentsOff'));
+    (most === 0 && t('event.closed.soldOut')) || (!isFree && paymentsOff && t('event.paymentsOff'));
   const offer = isFree
     ? t('event.getFree', { count: qty })
     : t('event.buy', { amount: formatPaise(payable) });

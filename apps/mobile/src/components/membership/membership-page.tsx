@@ -19,7 +19,7 @@ import { SubscribeBar } from './subscribe-bar';
 
 export function MembershipPage({ overview }: { overview: MembershipOverview }): ReactNode {
   const { t } = useTranslation('translation', { keyPrefix: 'membership' });
-  const isOnSale = useFeatures().membership;
+  const { membership: isOnSale, membershipOff } = useFeatures();
   const isMember = useIsMember();
   const { membership, saved } = overview;
   const status = membership?.status ?? 'expired';
@@ -58,7 +58,7 @@ export function MembershipPage({ overview }: { overview: MembershipOverview }): 
         {isOnSale && (status === 'active' || status === 'cancelledPendingEnd') && (
           <ManageRenewal status={status} />
         )}
-        {!isOnSale && !isMember && <Notice title={t('notOnSale')} />}
+        {membershipOff && !isMember && <Notice title={t('notOnSale')} />}
       </Body>
       {isOnSale && status === 'expired' && <SubscribeBar />}
     </>

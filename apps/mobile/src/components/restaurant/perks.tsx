@@ -40,7 +40,7 @@ function Perk({ icon, tone, title, detail }: PerkProps): ReactNode {
 /** How the bill is paid here, and what the membership brings. */
 export function Perks({ restaurant }: { restaurant: Restaurant }): ReactNode {
   const { t } = useTranslation('translation', { keyPrefix: 'restaurant.perks' });
-  const paysInApp = useFeatures().payments && restaurant.paysInApp;
+  const paysInApp = !useFeatures().paymentsOff && restaurant.paysInApp;
   const { cashbackPercent, supersaver, memberPartner, fiveStarBuffet } = restaurant;
   return (
     <Section title={t('title')}>

@@ -1,4 +1,5 @@
 import { lightColors } from '@aaiye/design-tokens/colors';
+import { formatShortCode } from '@aaiye/rules/short-code';
 import { type Ticket } from '@aaiye/schemas/ticket';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,7 @@ export function TicketCode({ ticket }: { ticket: Ticket }): ReactNode {
         />
       </View>
       <Text type="title" selectable centered style={styles.shortCode}>
-        {shortCode}
+        {formatShortCode(shortCode)}
       </Text>
       {status === 'valid' && !event.onlineOnly && (
         <Text type="small" color="inkSoft" centered>

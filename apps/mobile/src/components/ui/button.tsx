@@ -91,5 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   compact: { minHeight: sizes.target, paddingHorizontal: space.lg },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  // The row sets its width, so wide padding would only wrap the label on a small phone.
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
 });
