@@ -73,6 +73,7 @@ test('a renamed tier keeps its sales, and cancelling shows the refunds first', a
   await expect(shown(desk, '3 tickets held by 1 diner will be refunded')).toBeVisible();
   await tap(desk, 'Cancel and refund ₹1,500');
   await expect(desk.getByLabel('Reason')).toHaveAccessibleDescription('Fill this in');
+  await expectAccessible(desk);
   await fill(desk, 'Reason', 'The hall is flooded');
   await tap(desk, 'Cancel and refund ₹1,500');
   await expect(desk.getByRole('row', { name: /Open Mic.*Cancelled/ })).toBeVisible();

@@ -14,8 +14,11 @@ export const ist = (dayAndTime) => new Date(`${dayAndTime.replace(' ', 'T')}+05:
 
 export const everyDay = (open, close) => [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open, close }));
 
-/** A real server on a database of its own, with ways to fill it through the API. */
-export async function startWorld(options = {}) {
+/**
+ * A real server on a database of its own, with ways to fill it through the API. It has an admin
+ * and, unless `withCity` is false, Mumbai.
+ */
+export async function startWorld({ withCity = true, ...options } = {}) {
   const standIns = createStandIns();
   standIns.clock.set(ist(`${TODAY} 12:00`));
   const serverOptions = { databaseUrl: await freshDatabase(), standIns, ...options };
@@ -106,6 +109,7 @@ export async function startWorld(options = {}) {
     stop: () => Promise.all(servers.map((each) => each.stop())),
   };
   world.admin = await world.signIn(TEST_LOGINS.admin, 'Meera Iyer');
+  if (!withCity) return world;
   world.city =
     (await ok(world.guest.get('/cities'))).items.find(({ name }) => name === 'Mumbai') ??
     (await world.addCity({ name: 'Mumbai' }));
