@@ -123,7 +123,7 @@ export function importReport(
     ...section('Refused', remarksOn('refused')),
     ...section('Drafts, hidden from diners until they have a position', remarksOn('draft')),
     ...section('Mended', remarksOn('listed')),
-    ...section('Repeated in the file', remarksOn('unchanged')),
+    ...section('Unchanged', remarksOn('unchanged')),
     ...section('Saved without their hours', byReason(saved.rows, 'hoursRemark')),
     ...describeCities(saved),
     ...summary(saved),

@@ -6,7 +6,12 @@ import { MINUTE_MS } from '@aaiye/rules/time';
 /** Takes an upload through the step that it is waiting for. */
 export type Importer = (uploadId: string) => Promise<{ peakMemoryMb: number }>;
 
-const HEAP_LIMITS = ['--max-old-space-size=320', '--max-semi-space-size=8'];
+// Left to itself, Node lets garbage pile up to several times what is in use.
+const HEAP_LIMITS = [
+  '--max-old-space-size=384',
+  '--max-semi-space-size=8',
+  '--heap-growing-percent=30',
+];
 const TIME_LIMIT_MS = 10 * MINUTE_MS;
 
 /**

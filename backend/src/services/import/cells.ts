@@ -6,6 +6,8 @@ import { groupBy } from './lists';
 /** What a cell says, or why that can't be told. */
 export type Reading<Value> = { value: Value; problem?: never } | { value?: never; problem: string };
 
+// A single space doesn't match, so a cell that is tidy already isn't copied.
+const UNTIDY_SPACE = /\s{2,}|[^\S ]/g;
 const NOTHING = /^([-–—]+|#?n\/?a|null|none|nan|nil)$/i;
 
 // The apostrophe that keeps a spreadsheet from running a cell, as in our own downloads.
@@ -13,7 +15,7 @@ const FORMULA_GUARD = /^'(?=[-+=@＝＋－＠])/;
 
 /** Text on one line with single spaces. A placeholder such as "N/A" becomes empty. */
 export function tidy(cell: string): string {
-  const text = cell.normalize().replaceAll('\u200b', '').replace(/\s+/g, ' ').trim();
+  const text = cell.normalize().replaceAll('\u200b', '').replace(UNTIDY_SPACE, ' ').trim();
   return NOTHING.test(text) ? '' : text.replace(FORMULA_GUARD, '');
 }
 

@@ -5,6 +5,9 @@ import { type Details, readDetails, type Remark, type Row } from './row';
 
 export type Outcome = 'listed' | 'draft' | 'unchanged' | 'refused';
 
+/** Hours stay as text until they are saved, since a week of spans takes ten times the memory. */
+type WithWrittenHours<Change> = Omit<Change, 'hours'> & { hours: string };
+
 export interface RowPlan {
   line: number;
   name: string;
@@ -15,8 +18,8 @@ export interface RowPlan {
   hoursRemark?: Remark;
   /** What to put right before importing the row again. */
   toMend?: string;
-  restaurant?: ImportedRestaurant;
-  completion?: Completion;
+  restaurant?: WithWrittenHours<ImportedRestaurant>;
+  completion?: WithWrittenHours<Completion>;
 }
 
 const sentences = (...problems: (string | undefined)[]): string =>
@@ -46,7 +49,7 @@ function planNew(row: Row, details: Details, city: CityPlan): RowPlan {
       cuisines,
       costForTwo,
       importKey,
-      hours: hours.value ?? [],
+      hours: text.hours,
       ...position.value,
     },
   };
@@ -64,12 +67,14 @@ function planAgain(row: Row, earlier: EarlierImport, city: CityPlan): RowPlan {
     outcome: 'unchanged',
     toMend: sentences(position?.problem, hours?.problem),
   };
-  if (!gains.length) return plan;
+  if (!gains.length) {
+    return plan.toMend ? { ...plan, remark: { reason: `Still to mend: ${plan.toMend}` } } : plan;
+  }
   return {
     ...plan,
     outcome: isListed || position?.value ? 'listed' : 'draft',
     remark: { reason: `Imported before, and gains its ${gains.join(' and ')}` },
-    completion: { importKey, hours: hours?.value ?? [], ...position?.value },
+    completion: { importKey, hours: row.text.hours, ...position?.value },
   };
 }
 

@@ -1,3 +1,5 @@
+import { type OpeningSpan } from '@aaiye/rules/hours';
+
 import { type DataContext } from '../../core/context';
 import {
   completeImported,
@@ -6,9 +8,12 @@ import {
   refreshStatistics,
   upsertCity,
 } from '../../queries/import';
+import { readHours } from './hours';
 import { batchesOf } from './lists';
 import { BATCH_SIZE, type ImportPlan, planImport } from './plan';
 import { type Row } from './row';
+
+const hoursOf = ({ hours }: { hours: string }): OpeningSpan[] => readHours(hours).value ?? [];
 
 /** Saves everything or nothing. It plans afresh under a lock, as a preview may be out of date. */
 export function saveImport(
@@ -28,9 +33,11 @@ export function saveImport(
     let saved = 0;
     for (const batch of batchesOf(changes, BATCH_SIZE)) {
       const additions = batch.flatMap(({ row, cityId }) =>
-        row.restaurant ? { cityId, ...row.restaurant } : [],
+        row.restaurant ? { cityId, ...row.restaurant, hours: hoursOf(row.restaurant) } : [],
       );
-      const completions = batch.flatMap(({ row }) => row.completion ?? []);
+      const completions = batch.flatMap(({ row }) =>
+        row.completion ? { ...row.completion, hours: hoursOf(row.completion) } : [],
+      );
       if (additions.length) await insertImported(db, additions);
       if (completions.length) await completeImported(db, completions);
       await onProgress((saved += batch.length), changes.length);

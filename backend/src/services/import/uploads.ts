@@ -2,6 +2,7 @@ import { type ImportChoice, type Upload, type UploadRow } from '@aaiye/schemas/a
 
 import { type Context } from '../../core/context';
 import { conflict, found, invalid } from '../../core/errors';
+import { ALLOW_LONG_WORK } from '../../core/timeouts';
 import {
   findRowsToMend,
   findUpload,
@@ -63,6 +64,7 @@ export async function advanceUploads({ db, log, importer }: Context): Promise<nu
   return db.transaction(async (tx) => {
     const step = (await tryLockUploads(tx)) && (await findWaitingUpload(tx));
     if (!step) return 0;
+    await tx.run(ALLOW_LONG_WORK);
     try {
       log.info({ uploadId: step.id, ...(await importer(step.id)) }, 'Worked on an import');
     } catch (err) {

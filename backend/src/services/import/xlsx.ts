@@ -11,7 +11,7 @@ const MAX_UNPACKED_MEGABYTES = 100;
 const MAX_CELLS = 10_000_000;
 
 /** The unzipper gives each part only the room that it claims, so a false claim gains nothing. */
-function checkUnpackedSize(bytes: Uint8Array): void {
+function checkUnpackedSize(bytes: Buffer): void {
   let total = 0;
   unzipSync(bytes, {
     filter({ name, originalSize }) {
@@ -37,7 +37,7 @@ function areaOf(xml: Uint8Array): number {
 }
 
 /** The reader fills in every empty cell, so one stray value far away would use up the memory. */
-function checkArea(bytes: Uint8Array): void {
+function checkArea(bytes: Buffer): void {
   const parts = Object.values(unzipSync(bytes, { filter: ({ name }) => name.endsWith('.xml') }));
   if (parts.reduce((cells, xml) => cells + areaOf(xml), 0) <= MAX_CELLS) return;
   throw unusableFile(
@@ -53,11 +53,11 @@ function tableOf(data: unknown[][]): TableRow[] {
     .filter(({ cells }) => cells.some(Boolean));
 }
 
-async function readTables(bytes: Uint8Array): Promise<{ name: string; table: TableRow[] }[]> {
+async function readTables(bytes: Buffer): Promise<{ name: string; table: TableRow[] }[]> {
   try {
     checkUnpackedSize(bytes);
     checkArea(bytes);
-    const sheets = await readXlsxFile(new Uint8Array(bytes).buffer);
+    const sheets = await readXlsxFile(bytes);
     return sheets.map(({ sheet, data }) => ({ name: sheet, table: tableOf(data) }));
   } catch (error) {
     throw error instanceof Refusal ? error : unusableFile(WRONG_FORMAT);
@@ -72,7 +72,7 @@ function listScore(table: TableRow[]): number {
 }
 
 /** The sheet of a workbook that looks most like a list of restaurants. */
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet> {
+export async function readWorkbook(bytes: Buffer): Promise<Sheet> {
   const filled = (await readTables(bytes)).filter(({ table }) => table.length);
   const best = highest(filled, ({ table }) => listScore(table));
   const others = filled.filter((each) => each !== best).map(({ name }) => name);

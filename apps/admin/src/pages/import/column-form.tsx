@@ -41,6 +41,7 @@ function ColumnSelect({ name, sheet }: { name: FieldName; sheet: SheetOutline })
       {(control) => (
         <select
           {...control}
+          ref={name === 'name' ? field.ref : undefined}
           value={column ?? ''}
           onChange={({ target: { value } }) =>
             field.onChange(value ? { ...others, [name]: Number(value) } : others)

@@ -24,7 +24,9 @@ const DETAIL: Column<Row> = { heading: 'In the file', cell: ({ detail }) => deta
 
 /** One reason, which opens to show its rows. */
 export function FindingRows({ kind, reason, count, firstRows }: Finding): ReactNode {
-  const columns = firstRows.some(({ detail }) => detail) ? [...COLUMNS, DETAIL] : COLUMNS;
+  const columns = firstRows.some(({ name, detail }) => detail && detail !== name)
+    ? [...COLUMNS, DETAIL]
+    : COLUMNS;
   const needsMending = kind !== 'listed' && kind !== 'unchanged';
   return (
     <details className="group border-t">
