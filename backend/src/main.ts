@@ -9,6 +9,7 @@ import { importerProcess } from './core/importer';
 import { LIMITS } from './core/limits';
 import { listen } from './core/listen';
 import { createLog } from './core/log';
+import { serveMetrics } from './core/metrics';
 import { migrate } from './core/migrate';
 import { runProgram, stopOnSignal } from './core/program';
 import { productionSettings, readSettings } from './core/settings';
@@ -42,18 +43,27 @@ runProgram(async () => {
     gateways: {
       mail,
       sms: smsByMail(mail, settings.SMS_ADDRESS_PATTERN),
-      push: expoPushSender(),
+      push: expoPushSender({ log, accessToken: settings.EXPO_ACCESS_TOKEN }),
     },
   };
 
-  const app = createApp(ctx, consolePages(builtConsole()));
-  app.set('trust proxy', settings.TRUSTED_PROXIES ?? false);
-  const listener = await listen(app, settings.HOST, settings.PORT);
+  const { METRICS_HOST, METRICS_PORT, TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = settings;
+  const metrics =
+    METRICS_PORT === undefined ? undefined : await serveMetrics(db, METRICS_HOST, METRICS_PORT);
+  const app = createApp(ctx, {
+    pages: consolePages(builtConsole()),
+    metrics,
+    httpsOnly: { trustedProxies: settings.TRUSTED_PROXIES ?? [] },
+  });
+  const listener = await listen(app, settings.HOST, settings.PORT, {
+    tls: cert && key && { cert, key },
+  });
   const jobs = startJobs(ctx, JOBS);
-  log.info({ host: settings.HOST, port: listener.port }, 'Listening');
+  log.info({ host: settings.HOST, port: listener.port, metricsPort: metrics?.port }, 'Listening');
 
   stopOnSignal(async () => {
-    await Promise.all([listener.close(), jobs.stop()]);
+    log.info('Stopping');
+    await Promise.all([listener.close(), metrics?.close(), jobs.stop()]);
     await db.close();
   });
 });

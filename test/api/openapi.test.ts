@@ -222,7 +222,19 @@ test('a real answer from every JSON route has exactly its described shape', asyn
 
   await check('patch /me', { cityId: city.id });
   await check('get /me');
+  const email = 'asha@example.com';
+  await check('post /me/email/code', { email });
+  await check('put /me/email', { email, code: world.lastCode(email) });
+  await check('patch /me/notifications', { bookings: false });
+  await check('get /me/notifications');
   await check('put /me/push-token', { token: 'device' });
+  await check('get /me/export');
+  await check('get /me/deletion');
+  await ok((await world.signIn()).post('/me/deletion'));
+  await check('get /admin/deletions');
+  await check('patch /admin/team/:id', { admin: true }, member);
   await check('post /auth/sign-out');
+  world.admin = await world.signIn(hired.phone);
+  await check('post /me/deletion');
   expect([...uncalled]).toEqual([]);
 });

@@ -135,7 +135,7 @@ test('nothing reaches a device after sign-out, not even what was queued before',
   await ok(mark(world.admin, booking, 'seated'));
 
   expect(await titles(diner)).toEqual([]);
-  expect(await world.db.rows(sql`select id from push_queue`)).toEqual([]);
+  expect(await world.db.rows(sql`select id from message_queue`)).toEqual([]);
 });
 
 test("a phone that changes hands gets none of its last owner's pushes", async () => {

@@ -5,8 +5,10 @@ import { undoCancelledOrders } from '../services/events/cancelling';
 import { forgetLapsedRecords } from '../services/housekeeping';
 import { advanceUploads } from '../services/import/uploads';
 import { followUpMemberships } from '../services/memberships';
+import { deliverMails } from '../services/messages/mails';
+import { deliverPushes, readPushReceipts } from '../services/messages/pushes';
 import { followUpPayments } from '../services/payments/follow-up';
-import { deliverPushes } from '../services/push-delivery';
+import { anonymiseDueAccount } from '../services/privacy/deletion';
 import { refreshTrending } from '../services/trending';
 import { expireLapsedCredit } from '../services/wallet';
 import { type Job } from './runner';
@@ -21,6 +23,9 @@ export const JOBS: Job[] = [
   { name: 'credit-expiry', everyMs: MINUTE_MS, sweep: expireLapsedCredit },
   { name: 'imports', everyMs: 500, sweep: advanceUploads },
   { name: 'trending', everyMs: 15 * MINUTE_MS, sweep: refreshTrending },
+  { name: 'anonymisation', everyMs: 10 * MINUTE_MS, sweep: anonymiseDueAccount },
   { name: 'housekeeping', everyMs: 10 * MINUTE_MS, sweep: forgetLapsedRecords },
+  { name: 'push-receipts', everyMs: MINUTE_MS, sweep: readPushReceipts },
+  { name: 'mails', everyMs: 2000, sweep: deliverMails },
   { name: 'pushes', everyMs: 500, sweep: deliverPushes },
 ];

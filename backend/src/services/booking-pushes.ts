@@ -4,7 +4,7 @@ import { dayOf } from '@aaiye/rules/time';
 import { type Booking } from '@aaiye/schemas/booking';
 
 import { type Db } from '../core/database';
-import { queuePushes, queueStaffPush } from '../queries/push-queue';
+import { queueMessages, queueStaffPush } from '../queries/message-queue';
 
 type Titles = Partial<Record<BookingStatus, string>>;
 
@@ -34,14 +34,15 @@ export async function announceBookings(tx: Db, bookings: Booking[]): Promise<voi
     const title = DINER_TITLES[booking.status];
     if (!title) return [];
     const content = { title, body: summaryOf(booking), path: `/booking/${booking.id}` };
-    return { userId: booking.userId, content };
+    return { userId: booking.userId, topic: 'bookings' as const, content };
   });
-  await queuePushes(tx, toDiners);
+  await queueMessages(tx, toDiners);
 
   for (const booking of bookings) {
     const title = STAFF_TITLES[booking.status];
     if (!title) continue;
     const path = `/partner?restaurantId=${booking.restaurantId}&date=${booking.date}`;
-    await queueStaffPush(tx, booking.restaurantId, { title, body: summaryOf(booking), path });
+    const content = { title, body: summaryOf(booking), path };
+    await queueStaffPush(tx, booking.restaurantId, 'partnerBookings', content);
   }
 }

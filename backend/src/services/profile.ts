@@ -12,8 +12,15 @@ export function getProfile(ctx: Context, caller: Caller): Promise<User> {
 export async function updateProfile(
   ctx: Context,
   caller: Caller,
-  patch: ProfilePatch,
+  { email, ...fields }: ProfilePatch,
 ): Promise<User> {
+  if (email && email !== (await getUser(ctx.db, caller.id)).email) {
+    throw invalid(
+      { email: 'Verify a new address with the code we mail to it' },
+      'email_unverified',
+    );
+  }
+  const patch = email === null ? { ...fields, email } : fields;
   await updateUser(ctx.db, caller.id, patch).catch(
     onBreach({ user_city_exists: () => invalid({ cityId: 'There is no such city' }) }),
   );

@@ -12,7 +12,14 @@ const code = z
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), NOT_A_CODE);
 
-export const codeRequest = z.object({ phone });
+export const codeRequest = z.object({
+  phone,
+  channel: z
+    .enum(['sms', 'mail'], 'Use sms or mail')
+    .optional()
+    .describe("`mail` goes to the account's verified address. The answer is the same with none"),
+});
+export type CodeRequest = z.infer<typeof codeRequest>;
 export const codeAttempt = z.object({ phone, code });
 export type CodeAttempt = z.infer<typeof codeAttempt>;
 
@@ -41,6 +48,7 @@ export const authApi = {
     path: '/auth/sign-out',
     summary: 'End this token and its pushes',
     access: 'user',
+    neverLimited: true,
     response: nothing,
   }),
 };

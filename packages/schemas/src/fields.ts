@@ -49,6 +49,14 @@ export const phone = z
   .regex(/^\+91[6-9]\d{9}$/, NOT_A_MOBILE)
   .describe('An Indian mobile number, taken as people type it and returned as E.164');
 
+const NOT_AN_EMAIL = 'Enter an e-mail address like asha@example.com';
+export const email = z
+  .string(NOT_AN_EMAIL)
+  .trim()
+  .toLowerCase()
+  .max(254, { error: NOT_AN_EMAIL, abort: true })
+  .check(z.email(NOT_AN_EMAIL));
+
 export const picture = text(1, 500)
   .regex(/^(https?:\/\/|[^:]+$)/, 'Use a web address or the path of an uploaded photo')
   .describe('A web address, or the path of an uploaded photo');

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { endpoint } from './endpoint';
-import { id, instant, nothing, text } from './fields';
+import { email, id, instant, nothing, text } from './fields';
 
 export const user = z
   .object({
     id,
     name: z.string().describe('Empty until the first sign-in has asked for it'),
-    phone: z.string(),
-    email: z.string().nullable(),
+    phone: z.string().describe('Empty once the account is deleted'),
+    email: z.string().nullable().describe('Always one that has been verified'),
     cityId: id.nullable(),
     role: z.enum(['diner', 'staff', 'admin']),
     restaurantIds: z.array(id),
@@ -21,7 +21,13 @@ export const user = z
   .meta({ id: 'User' });
 export type User = z.infer<typeof user>;
 
-export const profileFields = z.object({ name: text(1, 60), cityId: id });
+export const profileFields = z.object({
+  name: text(1, 60),
+  cityId: id,
+  email: email
+    .nullable()
+    .describe('Null removes it. A new address is refused: verify it with a code'),
+});
 export type ProfilePatch = Partial<z.infer<typeof profileFields>>;
 
 export const meApi = {

@@ -5,7 +5,7 @@ import { sendCode, signIn } from '../../services/sign-in';
 import { type Route, route } from '../route';
 
 export const authRoutes: Route[] = [
-  route(authApi.requestCode, (ctx, { body, address }) => sendCode(ctx, body.phone, address())),
+  route(authApi.requestCode, (ctx, { body, address }) => sendCode(ctx, body, address())),
   route(authApi.verify, (ctx, { body, address }) => signIn(ctx, body, address())),
   route(authApi.signOut, (ctx, { caller }) => signOut(ctx, caller)),
 ];

@@ -1,5 +1,12 @@
+import { emailApi } from '@aaiye/schemas/email';
+import { notificationApi } from '@aaiye/schemas/notifications';
 import { meApi } from '@aaiye/schemas/user';
 
+import { sendEmailCode, verifyEmail } from '../../services/email';
+import {
+  changeNotificationSettings,
+  getNotificationSettings,
+} from '../../services/messages/settings';
 import { getProfile, updateProfile } from '../../services/profile';
 import { setPushToken } from '../../services/sessions';
 import { type Route, route } from '../route';
@@ -8,4 +15,10 @@ export const meRoutes: Route[] = [
   route(meApi.get, (ctx, { caller }) => getProfile(ctx, caller)),
   route(meApi.update, (ctx, { caller, body }) => updateProfile(ctx, caller, body)),
   route(meApi.setPushToken, (ctx, { caller, body }) => setPushToken(ctx, caller, body.token)),
+  route(emailApi.requestCode, (ctx, { caller, body }) => sendEmailCode(ctx, caller.id, body.email)),
+  route(emailApi.verify, (ctx, { caller, body }) => verifyEmail(ctx, caller.id, body)),
+  route(notificationApi.get, (ctx, { caller }) => getNotificationSettings(ctx, caller.id)),
+  route(notificationApi.update, (ctx, { caller, body }) =>
+    changeNotificationSettings(ctx, caller.id, body),
+  ),
 ];

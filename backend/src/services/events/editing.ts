@@ -9,7 +9,7 @@ import {
   replaceDoorStaff,
   updateEvent,
 } from '../../queries/admin-events';
-import { queuePushes } from '../../queries/push-queue';
+import { queueMessages } from '../../queries/message-queue';
 import { listHolders } from '../../queries/tickets';
 import { ensureUser } from '../../queries/users';
 import { editRecord } from '../edits';
@@ -68,11 +68,13 @@ async function announceMove(tx: Db, { id, title, startsAt, venue }: AdminEvent):
     title: `New details for ${title}`,
     body: [formatMoment(startsAt), venue].filter(Boolean).join(' · '),
   };
-  const pushes = (await listHolders(tx, id)).map((ticket) => ({
+  const messages = (await listHolders(tx, id)).map((ticket) => ({
     userId: ticket.userId,
+    topic: 'always' as const,
     content: { ...words, path: `/ticket/${ticket.id}` },
+    mail: { paymentId: ticket.id, isRefund: false },
   }));
-  await queuePushes(tx, pushes);
+  await queueMessages(tx, messages);
 }
 
 export function changeEvent(

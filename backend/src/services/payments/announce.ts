@@ -5,7 +5,7 @@ import { type PushContent } from '@aaiye/schemas/push';
 
 import { type Db } from '../../core/database';
 import { getCancelReason } from '../../queries/events';
-import { queuePushes, queueStaffPush } from '../../queries/push-queue';
+import { queueMessages, queueStaffPush } from '../../queries/message-queue';
 
 type Words = Pick<PushContent, 'title' | 'body'>;
 
@@ -43,19 +43,22 @@ async function ticketWords(
   return payable ? refundWords(payment, title) : { title: 'Your ticket is cancelled', body: what };
 }
 
-/** Queues the pushes for the status that a payment has just taken. */
+/** Queues the pushes and the mail for the status that a payment has just taken. */
 export async function announcePayment(tx: Db, payment: Payment): Promise<void> {
   const { id, userId, restaurantId, status, receiptCode, restaurant, tickets } = payment;
   if (status === 'failed') return;
   const path = tickets?.ticketId ? `/ticket/${tickets.ticketId}` : `/payment/${id}`;
+  const isRefund = status === 'refunded';
+  const topic = isRefund ? 'always' : 'payments';
+  const mail = { paymentId: id, isRefund };
   const tell = (words: Words): Promise<void> =>
-    queuePushes(tx, [{ userId, content: { ...words, path } }]);
+    queueMessages(tx, [{ userId, topic, content: { ...words, path }, mail }]);
 
   if (tickets) await tell(await ticketWords(tx, payment, tickets));
   if (!restaurant || !restaurantId) return;
   await tell(billWords(payment, restaurant.name));
   if (!receiptCode) return;
-  await queueStaffPush(tx, restaurantId, {
+  await queueStaffPush(tx, restaurantId, isRefund ? 'always' : 'partnerPayments', {
     title: `A bill of ${formatPaise(payment.billAmount)} was ${status}`,
     body: `${restaurant.name} · Receipt ${formatShortCode(receiptCode)}`,
     path: `/partner?restaurantId=${restaurantId}&view=payments`,

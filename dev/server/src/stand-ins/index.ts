@@ -41,6 +41,7 @@ export function createStandIns(): StandIns {
             inbox.add({ channel: 'push', to: token, text, push: content });
             return 'sent';
           }),
+        readReceipts: async (ids) => ids.map(() => 'sent'),
       },
     },
   };
