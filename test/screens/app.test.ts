@@ -11,6 +11,8 @@ import './topics/membership';
 import './topics/my-bookings';
 import './topics/offers';
 import './topics/pay-bill';
+import './topics/privacy';
+import './topics/profile';
 import './topics/restaurant';
 import './topics/reviews';
 import './topics/search';

@@ -4,12 +4,15 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Root } from '@/root';
 import { type Services } from '@/services';
+import { deviceSaveFile } from '@/services/device/files';
 import { deviceTokenStore } from '@/services/device/token-store';
 
 import { serverUrl } from './server-url';
+import { downloadInBrowser } from './stand-ins/download';
 import { NotificationShade } from './stand-ins/notification-shade';
 import { PaymentSheet, standInCollector } from './stand-ins/payment-sheet';
 import { standInPush } from './stand-ins/push';
+import { SettingsSheet } from './stand-ins/settings-sheet';
 import { SketchMap } from './stand-ins/sketch-map';
 import { StoreSheet } from './stand-ins/store-sheet';
 import { standInSubscriptions } from './stand-ins/subscriptions';
@@ -19,6 +22,7 @@ const services: Services = {
   serverUrl,
   tokenStore: Platform.OS === 'web' ? windowTokenStore : deviceTokenStore,
   push: standInPush,
+  saveFile: Platform.OS === 'web' ? downloadInBrowser : deviceSaveFile(),
   paymentCollector: standInCollector,
   subscriptions: standInSubscriptions,
   MapView: SketchMap,
@@ -30,6 +34,7 @@ export function DevApp(): ReactNode {
       <Root services={services} />
       <PaymentSheet />
       <StoreSheet />
+      <SettingsSheet />
       <NotificationShade />
     </SafeAreaProvider>
   );

@@ -28,6 +28,7 @@ export function makePhone({ position, secret, pushesDenied = false, tappedPush }
       phone.scan = (code) => isPaused || onScan(code);
       return null;
     },
+    saveFile: async (file) => void (phone.savedFile = file),
     paymentCollector: { collect: async () => 'paid' },
     tokenStore: {
       read: async () => phone.secret,
@@ -43,6 +44,7 @@ export function makePhone({ position, secret, pushesDenied = false, tappedPush }
     push: {
       register: async () => (phone.pushesDenied ? null : 'push-token'),
       isDenied: async () => phone.pushesDenied,
+      openSettings: async () => void (phone.isInSettings = true),
       onReceive(listener) {
         phone.receivePush = listener;
         return () => (phone.receivePush = undefined);

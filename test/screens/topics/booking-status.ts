@@ -53,6 +53,8 @@ describe("a booking's status", () => {
     expectShown('Notifications are off');
     expect(server.callsTo(meApi.setPushToken)).toEqual([]);
 
+    await tap('Open settings');
+    expect(phone.isInSettings).toBe(true);
     phone.pushesDenied = false;
     await leaveAndReturn();
     expectGone('Notifications are off');

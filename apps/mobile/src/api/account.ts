@@ -1,4 +1,4 @@
-import { authApi, type CodeAttempt } from '@aaiye/schemas/auth';
+import { authApi, type CodeAttempt, type CodeRequest } from '@aaiye/schemas/auth';
 import { meApi, type ProfilePatch, type User } from '@aaiye/schemas/user';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
@@ -25,8 +25,8 @@ export function useUpdateMe(): Mutation<ProfilePatch, User> {
   });
 }
 
-export function useRequestCode(): Mutation<string> {
-  return useMutation({ mutationFn: (phone) => call(authApi.requestCode, { body: { phone } }) });
+export function useRequestCode(): Mutation<CodeRequest> {
+  return useMutation({ mutationFn: (body) => call(authApi.requestCode, { body }) });
 }
 
 export function useVerifyCode(): Mutation<CodeAttempt, User> {

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useMe } from '@/api/account';
-import { CodeStep } from '@/components/account/code-step';
 import { NameStep } from '@/components/account/name-step';
+import { PhoneCodeStep } from '@/components/account/phone-code-step';
 import { PhoneStep } from '@/components/account/phone-step';
 import { goBack } from '@/lib/navigation';
 
@@ -18,6 +18,7 @@ export default function SignInRoute(): ReactNode {
 
   if (isDone) return null;
   if (me) return <NameStep />;
-  if (isSent) return <CodeStep phone={phone} onBack={() => setRequest({ phone, isSent: false })} />;
+  if (isSent)
+    return <PhoneCodeStep phone={phone} onBack={() => setRequest({ phone, isSent: false })} />;
   return <PhoneStep phone={phone} onSent={(to) => setRequest({ phone: to, isSent: true })} />;
 }

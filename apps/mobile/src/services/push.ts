@@ -5,6 +5,8 @@ export interface PushService {
   register(): Promise<string | null>;
   /** Whether the person has refused notifications. */
   isDenied(): Promise<boolean>;
+  /** Opens this app's page in the phone's settings, where they can change their mind. */
+  openSettings(): Promise<void>;
   /** A push arrived while the app was open. */
   onReceive(listener: () => void): Unsubscribe;
   /** A push was tapped, which may be what launched the app. `path` is the screen that it names. */

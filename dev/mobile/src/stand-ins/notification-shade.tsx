@@ -14,7 +14,7 @@ import { radii, shadows, space, themedStyles } from '@/theme';
 import { openListeners, receiveListeners } from './push';
 import { watchMessages } from './watch-messages';
 
-const PUSH_SHOWN_MS = 6000;
+const NEWS_SHOWN_MS = 6000;
 const CODE_SHOWN_MS = 30_000;
 const ICONS = { push: 'notifications', sms: 'chatbubble', mail: 'mail' } as const;
 
@@ -40,7 +40,8 @@ export function NotificationShade(): ReactNode {
   }, [isSignedIn]);
 
   useEffect(() => {
-    const timer = setTimeout(dismiss, message?.push ? PUSH_SHOWN_MS : CODE_SHOWN_MS);
+    const isCode = /^\d{6} /.test(message?.mail?.subject ?? message?.text ?? '');
+    const timer = setTimeout(dismiss, isCode ? CODE_SHOWN_MS : NEWS_SHOWN_MS);
     return () => clearTimeout(timer);
   }, [message]);
 

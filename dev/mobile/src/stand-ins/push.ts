@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
 
 import { type PushService } from '@/services/push';
 
@@ -13,13 +14,18 @@ function join<Listener>(listeners: Set<Listener>, listener: Listener): () => voi
 }
 
 // Set this key to "denied" in the browser's local storage to play someone who said no.
+const PERMISSION = 'aaiye.stand-in.notifications';
 const isDenied = async (): Promise<boolean> =>
-  (await AsyncStorage.getItem('aaiye.stand-in.notifications')) === 'denied';
+  (await AsyncStorage.getItem(PERMISSION)) === 'denied';
+export const allowPushes = (): Promise<void> => AsyncStorage.removeItem(PERMISSION);
+
+export const usePhoneSettings = create(() => ({ isOpen: false }));
 
 /** Its pushes are shown, and its listeners called, by the NotificationShade. */
 export const standInPush: PushService = {
   register: async () => ((await isDenied()) ? null : PUSH_TOKEN),
   isDenied,
+  openSettings: async () => usePhoneSettings.setState({ isOpen: true }),
   onReceive: (listener) => join(receiveListeners, listener),
   onOpen: (listener) => join(openListeners, listener),
 };

@@ -7,6 +7,7 @@ import { useMe } from '@/api/account';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
+import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
@@ -22,6 +23,7 @@ function Identity({
   detail: string;
   prompt?: string;
 }): ReactNode {
+  const { t } = useTranslation();
   return (
     <Card>
       <Row gap="md">
@@ -30,6 +32,13 @@ function Identity({
           <Text type="heading">{name}</Text>
           <Text color="inkSoft">{detail}</Text>
         </Column>
+        {!prompt && (
+          <IconButton
+            icon="pencil"
+            label={t('profile.editName')}
+            onPress={() => router.push('/settings/name')}
+          />
+        )}
       </Row>
       {prompt && <Button label={prompt} onPress={() => router.push('/sign-in')} />}
     </Card>

@@ -1,21 +1,35 @@
-import { formatMobile } from '@aaiye/rules/phone';
 import { CODE_LENGTH } from '@aaiye/schemas/auth';
+import { type User } from '@aaiye/schemas/user';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRequestCode, useVerifyCode } from '@/api/account';
+import { type Mutation } from '@/api/query-client';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Column } from '@/components/ui/stack';
 
 import { CodeEntry } from './code-entry';
 import { SignInStep } from './sign-in-step';
 
 const RESEND_AFTER_SECONDS = 30;
 
-export function CodeStep({ phone, onBack }: { phone: string; onBack: () => void }): ReactNode {
+interface Props<Request> {
+  sentTo: string;
+  /** What the code was asked for with. */
+  request: Request;
+  /** Asks for it by mail instead. */
+  mailRequest?: Request;
+  resend: Mutation<Request>;
+  verify: Mutation<Request & { code: string }, User>;
+  onVerified?: () => void;
+  onBack: () => void;
+}
+
+export function CodeStep<Request>(props: Props<Request>): ReactNode {
+  const { sentTo, request, mailRequest, resend, verify, onVerified, onBack } = props;
   const { t } = useTranslation();
-  const verify = useVerifyCode();
-  const resend = useRequestCode();
   const [code, setCode] = useState('');
+  const [isMailed, setIsMailed] = useState(false);
   const [seconds, setSeconds] = useState(RESEND_AFTER_SECONDS);
 
   useEffect(() => {
@@ -25,20 +39,27 @@ export function CodeStep({ phone, onBack }: { phone: string; onBack: () => void 
 
   const submit = (digits: string): void => {
     resend.reset();
-    // A refused code is cleared for the next try. One that never got through is kept.
-    verify.mutate({ phone, code: digits }, { onError: ({ status }) => status && setCode('') });
+    verify.mutate(
+      { ...request, code: digits },
+      // A refused code is cleared for the next try. One that never got through is kept.
+      { onSuccess: () => onVerified?.(), onError: ({ status }) => status && setCode('') },
+    );
   };
 
-  const askAgain = (): void => {
+  const askAgain = (again: Request): void => {
     verify.reset();
     setCode('');
-    resend.mutate(phone, { onSuccess: () => setSeconds(RESEND_AFTER_SECONDS) });
+    const onSuccess = (): void => {
+      setIsMailed(again === mailRequest);
+      if (again === request) setSeconds(RESEND_AFTER_SECONDS);
+    };
+    resend.mutate(again, { onSuccess });
   };
 
   return (
     <SignInStep
       title={t('signIn.codeTitle')}
-      hint={t('signIn.codeHint', { phone: formatMobile(phone) })}
+      hint={t('signIn.codeHint', { sentTo })}
       onBack={onBack}
       action={{
         label: t('signIn.verify'),
@@ -57,14 +78,29 @@ export function CodeStep({ phone, onBack }: { phone: string; onBack: () => void 
           else verify.reset();
         }}
       />
-      <Button
-        compact
-        look="link"
-        label={seconds > 0 ? t('signIn.resendIn', { seconds }) : t('signIn.resend')}
-        disabled={seconds > 0}
-        busy={resend.isPending}
-        onPress={askAgain}
-      />
+      <Column gap="xs">
+        <Button
+          compact
+          look="link"
+          label={seconds > 0 ? t('signIn.resendIn', { seconds }) : t('signIn.resend')}
+          disabled={seconds > 0}
+          busy={resend.isPending}
+          onPress={() => askAgain(request)}
+        />
+        {isMailed && (
+          <Notice icon="mail" title={t('signIn.mailed')} message={t('signIn.mailedHint')} />
+        )}
+        {mailRequest && !isMailed && (
+          <Button
+            compact
+            needsNetwork
+            look="link"
+            label={t('signIn.byMail')}
+            disabled={resend.isPending}
+            onPress={() => askAgain(mailRequest)}
+          />
+        )}
+      </Column>
     </SignInStep>
   );
 }

@@ -12,21 +12,33 @@ import { SignInStep } from './sign-in-step';
 
 const nameForm = profileFields.pick({ name: true });
 
-export function NameStep(): ReactNode {
+interface Props {
+  /** The name so far, when it is being changed. */
+  name?: string;
+  onSaved?: () => void;
+}
+
+export function NameStep({ name: earlier = '', onSaved }: Props): ReactNode {
   const { t } = useTranslation();
   const { city } = useCityStore();
   const updateMe = useUpdateMe();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(nameForm),
-    defaultValues: { name: '' },
+    defaultValues: { name: earlier },
   });
-  const submit = handleSubmit(({ name }) => updateMe.mutate({ name, cityId: city?.id }));
+  const submit = handleSubmit(({ name }) =>
+    updateMe.mutate({ name, cityId: city?.id }, { onSuccess: () => onSaved?.() }),
+  );
 
   return (
     <SignInStep
       title={t('signIn.nameTitle')}
       hint={t('signIn.nameHint')}
-      action={{ label: t('signIn.saveName'), busy: updateMe.isPending, onPress: submit }}
+      action={{
+        label: t(earlier ? 'profile.saveName' : 'signIn.saveName'),
+        busy: updateMe.isPending,
+        onPress: submit,
+      }}
     >
       <FormTextField
         control={control}

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestCode } from '@/api/account';
+import { PrivacyLink } from '@/components/privacy/privacy-rows';
 import { FormTextField } from '@/components/ui/text-field';
 
 import { SignInStep } from './sign-in-step';
@@ -25,7 +26,7 @@ export function PhoneStep({ phone: earlier, onSent }: Props): ReactNode {
     defaultValues: { phone: earlier.replace(INDIA, '') },
   });
   const submit = handleSubmit(({ phone }) => {
-    if (!requestCode.isPending) requestCode.mutate(phone, { onSuccess: () => onSent(phone) });
+    if (!requestCode.isPending) requestCode.mutate({ phone }, { onSuccess: () => onSent(phone) });
   });
 
   return (
@@ -45,6 +46,7 @@ export function PhoneStep({ phone: earlier, onSent }: Props): ReactNode {
         autoFocus
         onSubmitEditing={() => submit()}
       />
+      <PrivacyLink />
     </SignInStep>
   );
 }

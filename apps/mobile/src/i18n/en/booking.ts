@@ -60,7 +60,7 @@ export const booking = {
   yourNote: 'Your note',
   findAnotherTime: 'Find another time',
   pushesOff: 'Notifications are off',
-  pushesOffHint: "We can't tell you when this booking changes unless the app is open.",
+  pushesOffHint: "We can't tell you when a booking changes unless the app is open.",
   cancel: {
     action: 'Cancel booking',
     title: 'Cancel this booking?',

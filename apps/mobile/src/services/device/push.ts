@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
@@ -39,6 +40,8 @@ export function devicePush(projectId: string | undefined): PushService {
       if (status !== 'denied') return false;
       return !canAskAgain || (await AsyncStorage.getItem(HAS_ASKED)) !== null;
     },
+
+    openSettings,
 
     onReceive(listener) {
       const subscription = Notifications.addNotificationReceivedListener(listener);
