@@ -86,7 +86,7 @@ test('a name stays text in the page and in the headers', async () => {
 
 test.each([
   [451, '4.3.0 Try later', [RECEIPT, REFUND]],
-  [554, '5.7.1 Relay access denied', [RECEIPT, REFUND]],
+  [550, 'Relay not permitted', [RECEIPT, REFUND]],
   [550, '5.1.1 No such mailbox', [REFUND]],
 ])('after "%i %s" what arrives is %j', async (status, words, expected) => {
   let failure = smtpError(status, words);
@@ -117,7 +117,8 @@ test('mail that was waiting is not sent to an address that has been removed', as
 });
 
 test('a mistyped address is pointed out, and the error does not quote it', async () => {
-  const onRcptTo = ({ address }, _session, done) => done(smtpError(550, `No mailbox ${address}`));
+  const onRcptTo = ({ address }, _session, done) =>
+    done(smtpError(550, `5.1.1 No mailbox ${address}`));
   const { diner } = await dinerWithMailbox({ onRcptTo });
   const email = 'typo@example.com';
   expect(await badFields(diner.post('/me/email/code', { email }))).toEqual(['email']);

@@ -19,11 +19,14 @@ interface SmtpFailure {
   responseCode?: number;
 }
 
+/** RFC 3463's statuses for a bad destination. */
+const NO_SUCH_MAILBOX = /^5\d\d[ -]5\.1\.([1236]|10) /;
+
 /** Leaves out the server's own words, which quote the address. */
-function explain({ code, command, response = '', responseCode = 0 }: SmtpFailure): never {
-  const message = `The mail server failed at ${command} (${responseCode || code})`;
-  // 530 and 5.7.x refuse the sender's sign-in or policy, which an operator can put right.
-  const isAboutAddress = command === 'RCPT TO' && responseCode >= 550 && !/\b5\.7\./.test(response);
+function explain({ code, command, response = '', responseCode }: SmtpFailure): never {
+  const message = `The mail server failed at ${command} (${responseCode ?? code})`;
+  // A bare 550 can also be about the sender or relaying, which an operator can put right.
+  const isAboutAddress = command === 'RCPT TO' && NO_SUCH_MAILBOX.test(response);
   throw isAboutAddress
     ? new UndeliverableMail(message)
     : Object.assign(new Error(message), { code });
