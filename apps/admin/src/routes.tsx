@@ -31,6 +31,7 @@ const PAGES = [
   page('reviews', () => import('@/pages/reviews/review-list')),
   page('team', () => import('@/pages/team/team-list')),
   page('team/:id', () => import('@/pages/team/member-editor')),
+  page('deletions', () => import('@/pages/deletions/deletion-list')),
   page('audit', () => import('@/pages/audit/audit-log')),
 ];
 

@@ -8,7 +8,8 @@ import { bookingColumns, isUpcoming } from './bookings';
 
 const partnerBookings = sql`
   select ${bookingColumns}, (
-    select json_build_object('name', name, 'phone', phone) from users where id = b.user_id
+    select json_build_object('name', name, 'phone', coalesce(phone, ''))
+    from users where id = b.user_id
   ) as guest
   from bookings b`;
 

@@ -19,7 +19,6 @@ export const standingColumns = sql`
 const userColumns = selectFields('u', [
   'id',
   'name',
-  'phone',
   'email',
   'cityId',
   'promoBalance',
@@ -29,7 +28,7 @@ const userColumns = selectFields('u', [
 
 export function getUser(db: Db, id: string): Promise<User> {
   return db.one(sql`
-    select ${userColumns}, ${standingColumns}, (
+    select ${userColumns}, coalesce(u.phone, '') as phone, ${standingColumns}, (
       select coalesce(mode() within group (order by party_size), ${DEFAULT_PARTY_SIZE})
       from (
         select party_size from bookings

@@ -4,7 +4,7 @@ import { type User } from '@aaiye/schemas/user';
 
 import { type DataContext } from '../core/context';
 import { type Db } from '../core/database';
-import { conflict, invalid, onBreach } from '../core/errors';
+import { conflict, invalid, notFound, onBreach } from '../core/errors';
 import { isLastAdmin } from '../queries/team';
 import { ensureUser, getUser, replaceStaffRestaurants, updateUser } from '../queries/users';
 import { editRecord } from './edits';
@@ -22,6 +22,7 @@ export function setRoles(
 ): Promise<void> {
   return editRecord(db, { table: 'users', id, version }, async (tx) => {
     await requirePerson(tx, id);
+    if ((await getUser(tx, id)).deletionRequestedAt) throw notFound('person');
     if (admin === false && (await isLastAdmin(tx, id)))
       throw conflict('last_admin', 'This is the only admin. Make someone else an admin first');
     await updateUser(tx, id, { isAdmin: admin });

@@ -1,5 +1,6 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import { type SaveFile } from './files';
 import { type MapProps } from './map';
 import { type PaymentCollector } from './payment-collector';
 import { type PushService } from './push';
@@ -12,6 +13,7 @@ export interface Services {
   serverUrl: string;
   tokenStore: TokenStore;
   push: PushService;
+  saveFile: SaveFile;
   /** Without one, the app doesn't offer to take payment. */
   paymentCollector?: PaymentCollector;
   /** Without one, the app doesn't offer the membership for sale. */

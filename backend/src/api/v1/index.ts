@@ -25,6 +25,7 @@ import { offerRoutes } from './offers';
 import { partnerRoutes } from './partner';
 import { paymentRoutes } from './payments';
 import { photoRoutes } from './photos';
+import { privacyRoutes } from './privacy';
 import { restaurantRoutes } from './restaurants';
 import { reviewRoutes } from './reviews';
 import { searchRoutes } from './search';
@@ -43,6 +44,7 @@ export const ROUTES: Route[] = [
   ...partnerRoutes,
   ...cityRoutes,
   ...meRoutes,
+  ...privacyRoutes,
   ...authRoutes,
   ...adminCityRoutes,
   ...adminRestaurantRoutes,

@@ -1,6 +1,7 @@
 import { type Context } from '@aaiye/backend/core/context';
 
 import { addBookings } from './bookings';
+import { addDeletionRequest } from './deletion';
 import { addEvents } from './events';
 import { addYearlyFestival } from './festival';
 import { addMembership } from './membership';
@@ -24,4 +25,5 @@ export async function addDemoContent(ctx: Context): Promise<void> {
   await addBookings(ctx, restaurants, people);
   await addReviews(ctx, restaurants, people);
   await addEvents(ctx, restaurants, people);
+  await addDeletionRequest(ctx);
 }

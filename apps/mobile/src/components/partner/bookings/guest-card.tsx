@@ -43,11 +43,13 @@ export function GuestCard({ booking }: { booking: PartnerBooking }): ReactNode {
               <StatusBadge status={status} />
             </Row>
           </Column>
-          <IconButton
-            icon="call-outline"
-            label={t('partner.booking.call', { name: guest.name })}
-            onPress={() => openURL(`tel:${guest.phone}`)}
-          />
+          {Boolean(guest.phone) && (
+            <IconButton
+              icon="call-outline"
+              label={t('partner.booking.call', { name: guest.name })}
+              onPress={() => openURL(`tel:${guest.phone}`)}
+            />
+          )}
         </Row>
         {offer && <KeptOffer offer={offer} reader="staff" />}
         {booking.memberBuffet && <MemberBuffet reader="staff" />}

@@ -1,0 +1,49 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+
+export interface Identity {
+  id: string;
+  name: string;
+  phone: string;
+  email: string | null;
+}
+
+/** Regular expressions that find a person in typed text, each wider than the one before. */
+export interface Mentions {
+  /** Their number and e-mail address. */
+  contacts: string;
+  /** Those, and their name where all of it is written. */
+  fullName: string;
+  /** Those, and any one word of their name. */
+  anyName: string;
+}
+
+/** What one table holds of a person. Words in place of a statement say why none is needed. */
+export interface Holding {
+  export: { as: string; rows: (userId: string) => Sql } | string;
+  /** Runs when they ask, and again in the job, for a write that was under way. */
+  erase: ((person: Identity) => Sql) | string;
+  /** Runs only in the job, since it may read the whole table. */
+  redact?: (person: Identity & Mentions) => Sql;
+}
+
+export const REDACTED = '[removed]';
+
+export function redactColumn(table: string, column: string, pattern: Sql | string): Sql {
+  const text = raw(column);
+  return sql`
+    update ${raw(table)} set ${text} = regexp_replace(${text}, ${pattern}, ${REDACTED}, 'gi')
+    where ${text} ~* ${pattern}`;
+}
+
+/** One pattern for the person's own rows, and another for everyone else's. */
+export function ownOrOthers(userId: string, own: string, others: string): Sql {
+  return sql`case when user_id = ${userId} then ${own} else ${others} end`;
+}
+
+export const rupees = (column: string): Sql => raw(`(${column} / 100.0)::double precision`);
+
+export const indiaTime = (column: string): Sql =>
+  raw(`to_char(${column} at time zone 'Asia/Kolkata', 'YYYY-MM-DD HH24:MI')`);
+
+export const restaurantName = sql`(select name from restaurants where id = restaurant_id)`;
+export const eventTitle = sql`(select title from events where id = event_id)`;
