@@ -11,6 +11,8 @@ import sql from 'sql-template-tag';
 import { type Db } from '../core/database';
 import { selectFields } from './fields';
 
+const PART_BYTES = 64 * 1024;
+
 const columns = selectFields('u', upload.keyof().options);
 
 /** An upload at one step. Each step has a new version, so late work on an old one changes nothing. */
@@ -39,8 +41,13 @@ export function findUpload(db: Db, id: string): Promise<Upload | undefined> {
   return db.maybe(sql`select ${columns} from uploads u where id = ${id}`);
 }
 
+/** In parts, because the driver needs several times a value's size to receive it. */
 export async function readUploadedFile(db: Db, id: string): Promise<Buffer> {
-  return (await db.one<{ file: Buffer }>(sql`select file from uploads where id = ${id}`)).file;
+  const parts = await db.rows<{ bytes: Buffer }>(sql`
+    select substr(file, start, ${PART_BYTES}) as bytes
+    from uploads, generate_series(1, length(file), ${PART_BYTES}::integer) as start
+    where id = ${id} order by start`);
+  return Buffer.concat(parts.map(({ bytes }) => bytes));
 }
 
 export function findRowsToMend(
