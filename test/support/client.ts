@@ -1,9 +1,9 @@
 /** Calls a server as one person. Each verb gives `{status, body, headers}`. */
-export function clientOf(baseUrl, token?) {
+export function clientOf(baseUrl, token?, send = fetch) {
   const verb =
     (method) =>
     async (path, body?, headers = {}) => {
-      const response = await fetch(baseUrl + path, {
+      const response = await send(baseUrl + path, {
         method,
         body: body instanceof Blob ? body : JSON.stringify(body),
         headers: {

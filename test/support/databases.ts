@@ -26,6 +26,13 @@ export function missingDatabase() {
   return urlOf(uniqueName(process.env.TEST_TEMPLATE));
 }
 
+/** The address of a new database with no tables. The run drops it when it ends. */
+export async function emptyDatabase() {
+  const name = uniqueName(process.env.TEST_TEMPLATE);
+  await onServer(`create database ${name}`);
+  return urlOf(name);
+}
+
 /** The address of a new, migrated, empty database. The run drops it when it ends. */
 export async function freshDatabase() {
   const name = uniqueName(process.env.TEST_TEMPLATE);

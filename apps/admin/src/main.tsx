@@ -1,4 +1,5 @@
 import './styles.css';
+import '@/lib/without-eval';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';

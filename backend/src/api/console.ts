@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import express, { type ErrorRequestHandler, Router } from 'express';
 
+import { consoleHeaders } from './security';
+
 /** Where `npm run build` puts the console, wherever the server is started from. */
 export function builtConsole(): string {
   const manifest = createRequire(import.meta.url).resolve('@aaiye/admin/package.json');
@@ -18,5 +20,5 @@ export function consolePages(root: string): Router {
     .get(/^[^.]*$/, (_req, res) => res.sendFile('index.html', { root }))
     .use('/assets', express.static(path.join(root, 'assets'), { immutable: true, maxAge: '1y' }))
     .use(express.static(root, { fallthrough: false }), plainRefusal);
-  return Router().use('/admin', pages);
+  return Router().use('/admin', consoleHeaders, pages);
 }

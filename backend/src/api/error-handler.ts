@@ -1,7 +1,11 @@
 import { type ErrorRequestHandler } from 'express';
 import { type Logger } from 'pino';
 
+import { DatabaseUnavailable } from '../core/database';
 import { invalid, Refusal, tooLarge } from '../core/errors';
+import { logFor } from './request-log';
+
+const TRY_AGAIN = 'Something went wrong. Try again';
 
 /** What Express and its body parser throw at a request that they can't read. */
 interface UnreadableRequest {
@@ -23,8 +27,11 @@ export function errorHandler(log: Logger): ErrorRequestHandler {
     if (res.headersSent) return next(err);
     let refusal = asRefusal(err);
     if (!refusal) {
-      log.error({ err }, 'A request failed');
-      refusal = new Refusal(500, 'server_error', 'Something went wrong. Try again');
+      logFor(log, res).error({ err }, 'A request failed');
+      refusal =
+        err instanceof DatabaseUnavailable
+          ? new Refusal(503, 'unavailable', TRY_AGAIN, { retryAfterMs: 2000 })
+          : new Refusal(500, 'server_error', TRY_AGAIN);
     }
     const { retryAfterMs } = refusal.details;
     if (retryAfterMs) res.setHeader('retry-after', Math.ceil(retryAfterMs / 1000));

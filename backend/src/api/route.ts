@@ -11,9 +11,12 @@ import { z } from 'zod';
 import { type Caller } from '../core/caller';
 import { type Context } from '../core/context';
 import { found } from '../core/errors';
+import { networkOf } from '../core/network';
 import { admit } from './admit';
 import { contextFor } from './audit';
 import { fileReaderFor } from './file-body';
+import { logFor } from './request-log';
+import { type Throttle } from './throttle';
 import { validate } from './validate';
 
 export const idempotencyKey = text(1, 200).optional();
@@ -31,7 +34,7 @@ type Returned<Answer> = Answer extends Record<string, never> ? void : Answer;
 
 export interface Route {
   endpoint: Endpoint;
-  handlerFor(ctx: Context): RequestHandler;
+  handlerFor(ctx: Context, throttle: Throttle): RequestHandler;
 }
 
 function readInput({ params, query, body, idempotent }: Endpoint, req: Request): object {
@@ -42,7 +45,7 @@ function readInput({ params, query, body, idempotent }: Endpoint, req: Request):
     body: body && validate(body, req.body ?? {}, 'body'),
     idempotencyKey:
       idempotent && validate(idempotencyKey, req.headers[IDEMPOTENCY_HEADER], 'Idempotency-Key'),
-    address: () => req.ip ?? '',
+    address: () => networkOf(req.ip),
   };
 }
 
@@ -66,12 +69,14 @@ export function route<E extends Endpoint>(
   const readFile = endpoint.body instanceof z.ZodFile && fileReaderFor(endpoint.body);
   return {
     endpoint,
-    handlerFor: (ctx) => async (req, res) => {
+    handlerFor: (ctx, throttle) => async (req, res) => {
       const caller = await admit(ctx, endpoint.access, req);
+      await throttle(endpoint, caller, req);
       // Only now, so that a stranger can't make the server hold a large file.
       if (readFile) await readFile(req, res);
       const call = { ...readInput(endpoint, req), caller } as Call<E>;
-      await send(endpoint, res, await handle(contextFor(ctx, endpoint, call), call));
+      const traced = { ...ctx, log: logFor(ctx.log, res) };
+      await send(endpoint, res, await handle(contextFor(traced, endpoint, call), call));
     },
   };
 }

@@ -1,6 +1,9 @@
 import pg from 'pg';
 import { type Logger } from 'pino';
-import { type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
+
+import { connectionTo } from './connection';
+import { REQUEST_TIMEOUTS, setTimeouts, type Timeouts } from './timeouts';
 
 /** What queries run on: the pool, or one transaction. */
 export interface Db {
@@ -18,7 +21,33 @@ export interface Db {
 }
 
 export interface Database extends Db {
+  connections(): { busy: number; idle: number; waiting: number };
   close(): Promise<void>;
+}
+
+/** The database was out of reach or out of time, so the same call may well work later. */
+export class DatabaseUnavailable extends Error {
+  override readonly name = 'DatabaseUnavailable';
+  readonly code: string | undefined;
+
+  constructor(cause: NodeJS.ErrnoException) {
+    super(cause.message, { cause });
+    this.code = cause.code;
+  }
+}
+
+const STATEMENT_TIMED_OUT = '57014';
+const LOCK_TIMED_OUT = '55P03';
+
+/** For `.catch()` on the driver's calls. A TypeError there is a value that it couldn't send. */
+function rethrow(error: Error): never {
+  const isUnavailable =
+    error instanceof pg.DatabaseError
+      ? error.severity === 'FATAL' ||
+        error.code === STATEMENT_TIMED_OUT ||
+        error.code === LOCK_TIMED_OUT
+      : !(error instanceof TypeError);
+  throw isUnavailable ? new DatabaseUnavailable(error) : error;
 }
 
 export const POOL_SIZE = 10;
@@ -44,10 +73,11 @@ function preparedName(text: string): string | undefined {
 
 function runOn(connection: pg.Pool | pg.PoolClient, transaction: Db['transaction']): Db {
   const send = ({ text, values }: Sql): Promise<pg.QueryResult> =>
-    connection.query({ name: preparedName(text), text, values });
+    connection.query({ name: preparedName(text), text, values }).catch(rethrow);
   return {
     rows: async (query) => (await send(query)).rows,
-    rowsUnprepared: async ({ text, values }) => (await connection.query(text, values)).rows,
+    rowsUnprepared: async ({ text, values }) =>
+      (await connection.query(text, values).catch(rethrow)).rows,
     maybe: async (query) => (await send(query)).rows[0],
     one: async (query) => {
       const [row] = (await send(query)).rows;
@@ -59,13 +89,18 @@ function runOn(connection: pg.Pool | pg.PoolClient, transaction: Db['transaction
   };
 }
 
-export function openDatabase(url: string, log: Logger): Database {
+export function openDatabase(
+  url: string,
+  log: Logger,
+  timeouts: Timeouts = REQUEST_TIMEOUTS,
+): Database {
+  // Compiling a plan takes longer than running any of ours.
+  const setUp = sql`${setTimeouts(timeouts, 'connection')}, set_config('jit', 'off', false)`;
   const pool = new pg.Pool({
-    connectionString: url,
+    ...connectionTo(url),
     types,
     max: POOL_SIZE,
-    // Compiling a plan takes longer than running any of ours.
-    onConnect: (client) => client.query('set jit = off'),
+    onConnect: (client) => client.query(setUp.text, setUp.values),
     connectionTimeoutMillis: 10_000,
   });
   // A dropped connection fails its own query. Left unheard, its event would end the process.
@@ -73,13 +108,13 @@ export function openDatabase(url: string, log: Logger): Database {
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
 
   const db = runOn(pool, async (work) => {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(rethrow);
     const tx: Db = runOn(client, (nested) => nested(tx));
     let isBroken = false;
     try {
-      await client.query('begin');
+      await client.query('begin').catch(rethrow);
       const result = await work(tx);
-      await client.query('commit');
+      await client.query('commit').catch(rethrow);
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (isBroken = true));
@@ -88,5 +123,13 @@ export function openDatabase(url: string, log: Logger): Database {
       client.release(isBroken);
     }
   });
-  return { ...db, close: () => pool.end() };
+  return {
+    ...db,
+    connections: () => ({
+      busy: pool.totalCount - pool.idleCount,
+      idle: pool.idleCount,
+      waiting: pool.waitingCount,
+    }),
+    close: () => pool.end(),
+  };
 }

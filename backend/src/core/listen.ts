@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
+import { createServer as createHttpsServer } from 'node:https';
 import { type AddressInfo } from 'node:net';
 
 import { OperatorError } from './errors';
@@ -10,21 +11,31 @@ export interface Listener {
   close(): Promise<void>;
 }
 
-const GRACE_MS = 10_000;
+interface ListenOptions {
+  /** Where the address came from, for the advice when it can't be had. */
+  hostSetting?: string;
+  portSetting?: string;
+  tls?: { cert: Buffer; key: Buffer };
+}
 
-/** `setting` is where the port came from, for the advice when it can't be had. */
+const GRACE_MS = 20_000;
+// Longer than a proxy's usual minute, so that it never reuses a connection as this end closes it.
+const KEEP_ALIVE_MS = 75_000;
+
 export async function listen(
   app: RequestListener,
   host: string,
   port: number,
-  setting: string = 'PORT',
+  { hostSetting = 'HOST', portSetting = 'PORT', tls }: ListenOptions = {},
 ): Promise<Listener> {
-  const server = createServer(app).listen(port, host);
+  const server = tls ? createHttpsServer(tls, app) : createServer(app);
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
+  server.listen(port, host);
   await once(server, 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     throw new OperatorError(
       code === 'EADDRINUSE'
-        ? `Port ${port} is taken. Stop what is using it, or set ${setting} to another.`
-        : `Can't listen on ${host}:${port} (${code}). Set HOST and ${setting} to an address of this computer.`,
+        ? `Port ${port} is taken. Stop what is using it, or set ${portSetting} to another.`
+        : `Can't listen on ${host}:${port} (${code}). Set ${hostSetting} and ${portSetting} to an address of this computer.`,
     );
   });
   return {

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
-import { parseIntoClientConfig } from 'pg-connection-string';
 
+import { connectionTo } from './connection';
 import { OperatorError } from './errors';
 
 // Found from the package, because this file's own place differs in the built server.
@@ -24,6 +24,11 @@ async function connect(config: pg.ClientConfig): Promise<pg.Client> {
     void client.end();
     const { message, code } = cause as NodeJS.ErrnoException;
     const server = `PostgreSQL at ${client.host}:${client.port}`;
+    if (config.ssl && /SSL|TLS|certificate/.test(message) && !(cause instanceof pg.DatabaseError)) {
+      throw new OperatorError(
+        `Can't reach ${server} over verified TLS (${message}).\nEnd DATABASE_URL with ?sslrootcert=FILE to trust its authority, or with ?sslmode=disable on a network that you trust.`,
+      );
+    }
     const hasAnswered = cause instanceof pg.DatabaseError || message.startsWith('SASL');
     const advice = hasAnswered
       ? `${server} refused the login of "${client.user}" (${message}).\nSet DATABASE_URL to a login and database that it accepts, ${EXAMPLE}`
@@ -34,7 +39,7 @@ async function connect(config: pg.ClientConfig): Promise<pg.Client> {
 
 /** Brings the database up to date. Servers that start together take turns. */
 export async function migrate(url: string): Promise<void> {
-  const client = await connect(parseIntoClientConfig(url));
+  const client = await connect(connectionTo(url));
   try {
     await runner({
       dbClient: client,
@@ -52,7 +57,7 @@ export async function migrate(url: string): Promise<void> {
 
 /** Creates the database that the address names, and says whether it had to. */
 export async function createDatabaseIfMissing(url: string): Promise<boolean> {
-  const config = parseIntoClientConfig(url);
+  const config = connectionTo(url);
   try {
     await (await connect(config)).end();
     return false;

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { OperatorError } from './errors';
 
 /** Runs an entry point. What an operator can put right is printed plainly, with no stack. */
@@ -8,10 +10,15 @@ export function runProgram(main: () => Promise<void>): void {
   });
 }
 
+// Whatever is still running by then is safe to cut: it rolls back, and a job is taken up again.
+const STOP_LIMIT_MS = 25_000;
+
 /** Calls `stop` once on Ctrl-C or a termination signal, then exits. */
 export function stopOnSignal(stop: () => Promise<void>): void {
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => (stopping ??= stop().then(() => process.exit(0))));
+    process.on(signal, () => {
+      stopping ??= Promise.race([stop(), sleep(STOP_LIMIT_MS)]).then(() => process.exit(0));
+    });
   }
 }

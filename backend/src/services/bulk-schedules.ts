@@ -11,6 +11,7 @@ import { type PartnerRestaurant } from '@aaiye/schemas/partner';
 import { type Context } from '../core/context';
 import { type Db } from '../core/database';
 import { conflict } from '../core/errors';
+import { ALLOW_LONG_WORK } from '../core/timeouts';
 import { listPartnerRestaurants } from '../queries/restaurants';
 import { listChosenIds, updateSchedules } from '../queries/schedules';
 import { batchesOf } from './import/lists';
@@ -69,6 +70,7 @@ export function saveSchedules(
   { restaurants, expectedCount, ...change }: ConfirmedChange,
 ): Promise<{ restaurants: number }> {
   return ctx.db.transaction(async (tx) => {
+    await tx.run(ALLOW_LONG_WORK);
     const ids = await listChosenIds(tx, restaurants, 'lock');
     if (ids.length !== (expectedCount ?? ids.length)) {
       throw conflict(

@@ -5,7 +5,7 @@ export const EVERY_ADDRESS = '0.0.0.0';
 
 /** Refuses a taken port before any slow work starts. For 0, it gives a free one. */
 export async function checkPort(host: string, port: number, setting: string): Promise<number> {
-  const trial = await listen((req) => req.destroy(), host, port, setting);
+  const trial = await listen((req) => req.destroy(), host, port, { portSetting: setting });
   await trial.close();
   return trial.port;
 }
