@@ -52,6 +52,15 @@ test("a build needs the server's address", () => {
   expect(() => builtWith({ serverUrl: '' })).toThrow('Set EXPO_PUBLIC_SERVER_URL');
 });
 
+test('a release refuses a plain address, which a development build may use', () => {
+  const serverUrl = 'http://aaiye.test';
+  expect(builtWith({ serverUrl }).serverUrl).toBe(serverUrl);
+  const release = jest.replaceProperty(global, '__DEV__', false);
+  expect(() => builtWith({ serverUrl })).toThrow('A release needs an https:// address');
+  expect(builtWith().serverUrl).toBe('https://aaiye.test');
+  release.restore();
+});
+
 describe('the token store', () => {
   test('keeps its secret in the keychain alone, until it is cleared', async () => {
     const { tokenStore } = builtWith();
