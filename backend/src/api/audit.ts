@@ -1,4 +1,4 @@
-import { type Endpoint } from '@aaiye/schemas/endpoint';
+import { type Endpoint, isRead } from '@aaiye/schemas/endpoint';
 import { byId } from '@aaiye/schemas/fields';
 
 import { type Caller } from '../core/caller';
@@ -8,11 +8,12 @@ import { audited } from '../services/audit/recording';
 /** What an admin writes with an admin's powers is audited. What they do as a diner is their own. */
 export function contextFor(
   ctx: Context,
-  { access, method, path, summary }: Endpoint,
+  endpoint: Endpoint,
   { caller, params }: { caller: Caller | undefined; params?: unknown },
 ): Context {
+  const { access, summary } = endpoint;
   if (caller?.role !== 'admin' || (access !== 'admin' && access !== 'staff')) return ctx;
-  if (method === 'get' || path.endsWith('/preview')) return ctx;
+  if (isRead(endpoint)) return ctx;
   const firstSentence = summary.replace(/\. .*/, '');
   const subjectId = byId.safeParse(params).data?.id;
   return audited(ctx, { adminId: caller.id, action: firstSentence, subjectId });

@@ -12,7 +12,7 @@ const RATES = {
   emailCodesPerAccount: { count: 5, of: 'codes asked for', perMs: 60 * MINUTE_MS },
   emailCodesPerMailbox: { count: 5, of: 'codes sent to this address', perMs: 60 * MINUTE_MS },
   // Generous, because a whole mobile network can sit behind one address.
-  signInCallsPerAddress: { count: 600, of: 'sign-ins from this network', perMs: 15 * MINUTE_MS },
+  signInCallsPerAddress: { count: 6000, of: 'sign-ins from this network', perMs: 15 * MINUTE_MS },
   exportsPerAccount: { count: 10, of: 'downloads', perMs: 15 * MINUTE_MS },
   guestCallsPerAddress: { count: 60_000, of: 'requests from this network', perMs: MINUTE_MS },
   readsPerAccount: { count: 12_000, of: 'requests', perMs: MINUTE_MS },

@@ -3,6 +3,7 @@ import { type TicketOrder } from '@aaiye/schemas/ticket';
 import sql from 'sql-template-tag';
 
 import { type Db } from '../core/database';
+import { orderedSeats } from './caps';
 import { shownTo, type Viewer } from './events';
 import { spendableCredit } from './promo-credits';
 import { seatsLeft, tiersWithLoads } from './tiers';
@@ -13,6 +14,8 @@ export interface TicketTerms {
   hasStarted: boolean;
   tier: { id: string; price: number; seatsLeft: number } | null;
   credit: number;
+  /** The tickets that the buyer has for this event already. */
+  owned: number;
   openOrder: { id: string; tierId: string } | null;
 }
 
@@ -36,6 +39,7 @@ export function findTicketTerms(
         from promo_draws d join promo_credits c on c.id = d.credit_id
         where d.payment_id = o.id and c.expires_at >= ${today}
       ) as credit,
+      ${orderedSeats(buyer.userId, eventId)} - coalesce(o.qty, 0) as owned,
       case when o.id is not null then json_build_object('id', o.id, 'tierId', o.tier_id) end
         as "openOrder"
     from events e left join payments o

@@ -18,6 +18,7 @@ import {
 } from '../queries/bookings';
 import { findListedRestaurant } from '../queries/restaurants';
 import { announceBookings } from './booking-pushes';
+import { requireRoomForBooking } from './caps';
 import { onceFor } from './idempotency';
 import { getChosenOffer } from './offers';
 
@@ -47,6 +48,7 @@ export function bookTable(
     const sitting = findSitting(restaurant, date, slot, now);
     if (typeof sitting === 'string') throw invalid(SLOT_PROBLEMS[sitting], 'slot_unavailable');
     const offer = offerId ? await getChosenOffer(tx, restaurantId, date, offerId) : null;
+    await requireRoomForBooking(ctx, tx, caller.id);
 
     const fields = { ...sitting, userId: caller.id, restaurantId, partySize, note: note || null };
     const booking = await insertBooking(tx, { ...fields, offer }, now);

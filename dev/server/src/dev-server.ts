@@ -53,6 +53,7 @@ const LOCAL_PAGES = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const WITHOUT_ADDRESS_LIMITS: Limits = {
   ...LIMITS,
   signInCallsPerAddress: { ...LIMITS.signInCallsPerAddress, count: Infinity },
+  guestCallsPerAddress: { ...LIMITS.guestCallsPerAddress, count: Infinity },
 };
 
 const { resolve } = createRequire(import.meta.url);

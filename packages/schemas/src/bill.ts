@@ -58,6 +58,7 @@ export const billApi = {
     path: '/payments/quote',
     summary: "A bill's breakdown. Saves nothing",
     access: 'user',
+    readOnly: true,
     body: billRequest,
     response: breakdown,
     conflicts: ['payments_off', 'pays_at_table'],

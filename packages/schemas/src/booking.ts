@@ -71,7 +71,7 @@ export const bookingApi = {
     response: booking,
     creates: true,
     idempotent: true,
-    conflicts: ['slot_full', 'already_booked'],
+    conflicts: ['slot_full', 'already_booked', 'too_many_bookings'],
   }),
   list: endpoint({
     method: 'get',
@@ -94,6 +94,7 @@ export const bookingApi = {
     path: '/bookings/:id/cancel',
     summary: 'Cancel a pending or confirmed booking before it starts',
     access: 'user',
+    neverLimited: true,
     params: byId,
     response: booking,
     conflicts: ['wrong_status'],

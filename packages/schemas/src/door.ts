@@ -54,6 +54,7 @@ export const doorApi = {
     path: '/partner/check-ins/preview',
     summary: 'What a code is worth at this door. Admits nobody',
     access: 'staff',
+    readOnly: true,
     body: scan,
     response: verdict,
   }),

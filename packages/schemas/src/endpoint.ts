@@ -29,12 +29,20 @@ export interface Endpoint {
   idempotent?: true;
   /** The answer at this address never changes, so anyone may keep it. */
   immutable?: true;
+  /** Changes nothing though it is not a GET, as with a preview or a quote. */
+  readOnly?: true;
+  /** Ends or gives up something, which no rate limit may stand in the way of. */
+  neverLimited?: true;
   /** The error codes that come with a 409. */
   conflicts?: readonly string[];
 }
 
 export function endpoint<const E extends Endpoint>(definition: E): E {
   return definition;
+}
+
+export function isRead({ method, readOnly }: Endpoint): boolean {
+  return readOnly ?? method === 'get';
 }
 
 type Part = 'params' | 'query' | 'body';

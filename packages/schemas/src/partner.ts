@@ -82,6 +82,7 @@ export const partnerApi = {
     path: '/partner/restaurants/:id/schedule/preview',
     summary: 'The bookings that new hours, slots and capacity would affect. Saves nothing',
     access: 'staff',
+    readOnly: true,
     params: byId,
     body: schedule,
     response: scheduleImpact,

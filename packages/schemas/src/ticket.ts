@@ -56,7 +56,7 @@ export const ticketApi = {
     response: payment,
     creates: true,
     idempotent: true,
-    conflicts: ['sold_out', 'sales_closed', 'payments_off', 'amount_changed'],
+    conflicts: ['sold_out', 'too_many_tickets', 'sales_closed', 'payments_off', 'amount_changed'],
   }),
   list: endpoint({
     method: 'get',

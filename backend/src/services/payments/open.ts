@@ -7,6 +7,7 @@ import { type Payment } from '@aaiye/schemas/payment';
 
 import { type Context, type DataContext } from '../../core/context';
 import { conflict, found, onBreach, Refusal } from '../../core/errors';
+import { countOrderedSeats } from '../../queries/caps';
 import { type Charge, insertPayment } from '../../queries/payments';
 import { lockTierLoads } from '../../queries/tiers';
 import { requireGateway } from '../features';
@@ -77,9 +78,17 @@ async function openAt(ctx: Context, attempt: PaymentAttempt, charge: Charge): Pr
         .catch(explainOutage(ctx))
     : null;
 
-  return onceFor(ctx, attempt, (tx) =>
-    record({ db: tx, clock: ctx.clock }, charge, { id, userId, gatewayOrderId }),
-  ).catch(explainBreach);
+  return onceFor(ctx, attempt, async (tx) => {
+    const payment = await record({ db: tx, clock: ctx.clock }, charge, {
+      id,
+      userId,
+      gatewayOrderId,
+    });
+    // `buyer_has_one_open_order` made this order wait for any rival, so the count is exact.
+    const seats = 'eventId' in charge ? await countOrderedSeats(tx, userId, charge.eventId) : 0;
+    if (seats > ctx.limits.ticketsPerEvent.count) throw OUTRUN;
+    return payment;
+  }).catch(explainBreach);
 }
 
 /** Prices something, makes the gateway's order and holds its credit and seats, once for a key. */

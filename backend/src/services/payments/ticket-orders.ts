@@ -7,6 +7,7 @@ import { type Context } from '../../core/context';
 import { conflict, found, invalid } from '../../core/errors';
 import { type Charge, findPayment } from '../../queries/payments';
 import { findTicketTerms } from '../../queries/ticket-terms';
+import { requireRoomForTickets } from '../caps';
 import { explainOutage, openPayment } from './open';
 import { reconcile } from './reconcile';
 
@@ -20,12 +21,13 @@ async function isStillOpen(ctx: Context, paymentId: string): Promise<boolean> {
 async function priceOrder(ctx: Context, userId: string, order: TicketOrder): Promise<Charge> {
   const { eventId, qty, usePromo } = order;
   const terms = await findTicketTerms(ctx.db, { userId, now: ctx.clock.now() }, order);
-  const { isCancelled, hasStarted, tier, credit, openOrder } = found(terms, 'event');
+  const { isCancelled, hasStarted, tier, credit, owned, openOrder } = found(terms, 'event');
   if (isCancelled) throw conflict('sales_closed', 'This event has been cancelled');
   if (hasStarted) throw conflict('sales_closed', 'Sales closed when this event started');
   if (!tier) throw invalid({ tier: 'This event has no such tier' });
   if (tier.seatsLeft < qty)
     throw conflict('sold_out', tier.seatsLeft ? `Only ${tier.seatsLeft} left` : 'Sold out');
+  requireRoomForTickets(ctx, owned, qty);
   if (openOrder && !(await isStillOpen(ctx, openOrder.id))) return priceOrder(ctx, userId, order);
 
   const amounts = priceTickets(tier.price, qty, usePromo ? credit : 0);

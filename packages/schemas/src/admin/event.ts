@@ -140,6 +140,7 @@ export const adminEventApi = {
     path: '/admin/events/:id/cancel',
     summary: 'Cancel an event for good, refunding every ticket and telling its holder',
     access: 'admin',
+    neverLimited: true,
     params: byId,
     body: z.object({ reason: text(1, 300).describe('Ticket holders are told it') }),
     response: adminEvent,

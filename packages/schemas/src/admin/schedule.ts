@@ -52,6 +52,7 @@ export const adminScheduleApi = {
     path: '/admin/schedules/preview',
     summary: 'What new hours, slots or capacity would do to many restaurants. Saves nothing',
     access: 'admin',
+    readOnly: true,
     body: bulkChange,
     response: bulkImpact,
   }),

@@ -38,6 +38,7 @@ export const supportApi = {
     path: '/admin/support/search',
     summary: 'Find a person or a payment. A POST, so that no phone number is in an address',
     access: 'admin',
+    readOnly: true,
     body: lookUp,
     response: match,
   }),

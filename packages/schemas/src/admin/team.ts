@@ -35,6 +35,7 @@ export const teamApi = {
     path: '/admin/team/search',
     summary: 'Staff and admins. The words are in the body, since they may be a phone number',
     access: 'admin',
+    readOnly: true,
     query: teamQuery.omit({ q: true }),
     body: teamQuery.pick({ q: true }),
     response: pageOf(teamMember),
