@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { itemsOf, type PagedResult } from '@/api/paging';
+import { useIsOffline } from '@/store/network';
 import { space, useColors } from '@/theme';
 
 import { Button } from './button';
 import { QueryView } from './query-view';
+import { Column } from './stack';
 
 interface Props<Item> {
   query: PagedResult<Item>;
@@ -17,6 +19,22 @@ interface Props<Item> {
   skeleton: ReactNode;
   empty: ReactNode;
   ref?: Ref<FlashListRef<Item>>;
+}
+
+/** The rows outlast a failed refresh, so this says that they may be out of date. */
+function RefreshFailure({ query }: { query: PagedResult<unknown> }): ReactNode {
+  if (useIsOffline() || !query.isRefetchError) return null;
+  return (
+    <Column pad="lg">
+      <Button
+        compact
+        look="danger"
+        icon="refresh"
+        label={query.error.message}
+        onPress={() => query.refetch()}
+      />
+    </Column>
+  );
 }
 
 function ListEnd({ query }: { query: PagedResult<unknown> }): ReactNode {
@@ -51,7 +69,12 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => (
         <View style={styles.row}>{renderItem(item, items[index - 1])}</View>
       )}
-      ListHeaderComponent={<View style={header ? styles.row : styles.top}>{header}</View>}
+      ListHeaderComponent={
+        <>
+          <RefreshFailure query={query} />
+          <View style={header ? styles.row : styles.top}>{header}</View>
+        </>
+      }
       ListEmptyComponent={
         <View style={styles.row}>
           <QueryView query={query} skeleton={skeleton}>

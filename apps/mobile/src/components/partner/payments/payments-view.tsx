@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { usePartnerPayments } from '@/api/payment-history';
 import { DateRail } from '@/components/booking/date-rail';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
@@ -51,9 +50,6 @@ export function PaymentsView({ restaurantId, date: chosenDate, onDateChange }: P
               {formatPaise(takings.owed)}
             </Text>
           </Row>
-        )}
-        {takings && (query.isError || query.isPaused) && (
-          <Notice tone="caution" icon="cloud-offline-outline" title={t('partner.day.stale')} />
         )}
       </Column>
       <PagedList
