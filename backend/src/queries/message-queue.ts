@@ -85,17 +85,24 @@ export function claimDueMessages<On extends Channel>(
 ): Promise<QueuedMessage<On>[]> {
   // `not in` is hashed. A `not exists` planned on an empty queue is quadratic on a full one.
   return db.rows(sql`
-    with claimed as (
+    with due as materialized (
+      select id, ${recipient} as recipient from message_queue
+      where channel = ${channel} and due_at <= ${now} and ${recipient} not in (
+        select distinct ${recipient} from message_queue
+        where channel = ${channel} and due_at > ${now}
+      )
+      order by id limit ${limit} for update skip locked
+    ), passed_over as (
+      -- Such as what another server is claiming at this moment.
+      select distinct ${recipient} as recipient from message_queue
+      where channel = ${channel} and id < (select max(id) from due)
+        and id not in (select id from due)
+    ), claimed as (
       update message_queue set
         attempts = attempts + 1,
         due_at = ${now}::timestamptz + (attempts + 1) * ${retryMs} * interval '1 millisecond'
       where id = any(array(
-        select id from message_queue
-        where channel = ${channel} and due_at <= ${now} and ${recipient} not in (
-          select distinct ${recipient} from message_queue
-          where channel = ${channel} and due_at > ${now}
-        )
-        order by id limit ${limit} for update skip locked
+        select id from due where recipient not in (select recipient from passed_over)
       ))
       returning id, session_id, user_id, content, attempts
     )
