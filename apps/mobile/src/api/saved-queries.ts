@@ -89,10 +89,12 @@ export function restoreSavedQueries(): Promise<void> {
 export function keepSavingQueries(): () => void {
   // A poll that brings nothing new keeps the same object, and so writes nothing.
   const lastSaved = new WeakMap<Query, unknown>();
-  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+  return queryClient.getQueryCache().subscribe(async ({ type, query }) => {
     if (!isKept(query) || (type !== 'removed' && lastSaved.get(query) === query.state.data)) return;
     lastSaved.set(query, query.state.data);
-    void persistQueryClientSave({
+    // Sign-out removes an account's queries one by one, and none may be saved as the guest's.
+    await Promise.resolve();
+    await persistQueryClientSave({
       queryClient,
       persister,
       buster: buster(),
