@@ -52,7 +52,7 @@ test('a member downloads their data, stops the renewal and deletes the account',
   expect(await storedOn(phone)).not.toContain(member.user.id);
 
   const desk = await openConsole();
-  await tap(desk, 'Deletion requests', 'link');
+  await tap(desk, 'Deletions', 'link');
   await expect(desk.getByRole('row', { name: /Asha Rao/ })).toContainText('9 Apr 2027');
   await expectAccessible(desk);
 });

@@ -32,7 +32,7 @@ export const SECTIONS: Record<string, { to: string; label: string; icon: LucideI
     { to: '/support', label: 'Support', icon: LifeBuoy },
     { to: '/reviews', label: 'Reviews', icon: Flag },
     { to: '/team', label: 'Staff and admins', icon: UsersRound },
-    { to: '/deletions', label: 'Deletion requests', icon: UserRoundX },
+    { to: '/deletions', label: 'Deletions', icon: UserRoundX },
     { to: '/audit', label: 'Audit log', icon: ScrollText },
   ],
 };

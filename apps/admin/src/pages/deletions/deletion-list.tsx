@@ -46,7 +46,7 @@ const COLUMNS: Column<DeletionRequest>[] = [
 export default function DeletionList(): ReactNode {
   const rows = useRows(adminDeletionApi.list, { query: {} });
   return (
-    <Page title="Deletion requests">
+    <Page title="Deletions">
       <p className="text-ink-soft max-w-2xl">
         These accounts are already closed. Each is erased by itself {ERASE_AFTER_DAYS} days after
         the request, and then leaves this list. If one is running late, tell whoever runs the
