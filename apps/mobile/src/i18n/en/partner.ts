@@ -31,6 +31,7 @@ export const partner = {
     lastNight_one: '{{count}} booking from last night is still active',
     lastNight_other: '{{count}} bookings from last night are still active',
     showLastNight: 'Show last night',
+    stale: 'Reconnecting. This list may be out of date',
     none: 'No bookings on this day',
     noneHint: 'New ones appear here as they are made.',
     notBookable: "Diners can't book yet",

@@ -73,6 +73,9 @@ export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Pro
             />
           </Notice>
         )}
+        {bookings && (query.isError || query.isPaused) && (
+          <Notice tone="caution" icon="cloud-offline-outline" title={t('partner.day.stale')} />
+        )}
       </Column>
       <Divider />
       <SlotList
