@@ -1,3 +1,4 @@
+import { type Closure } from '@aaiye/rules/slots';
 import {
   type AdminRestaurant,
   adminRestaurant,
@@ -8,6 +9,7 @@ import { type Restaurant, restaurant } from '@aaiye/schemas/restaurant';
 import sql from 'sql-template-tag';
 
 import { type Db } from '../core/database';
+import { closuresColumn } from './closures';
 import { insertFields, selectFields, setFields } from './fields';
 
 const dinerColumns = selectFields('r', restaurant.keyof().options);
@@ -20,8 +22,12 @@ const withJsonHours = (fields: Partial<NewRestaurant>): object => ({
   hours: JSON.stringify(fields.hours),
 });
 
-export function findListedRestaurant(db: Db, id: string): Promise<Restaurant | undefined> {
-  return db.maybe(sql`select ${dinerColumns} from restaurants r where id = ${id} and listed`);
+export function findListedRestaurant(
+  db: Db,
+  id: string,
+): Promise<(Restaurant & { closures: Closure[] }) | undefined> {
+  return db.maybe(sql`
+    select ${dinerColumns}, ${closuresColumn} from restaurants r where id = ${id} and listed`);
 }
 
 export function findAdminRestaurant(db: Db, id: string): Promise<AdminRestaurant | undefined> {

@@ -25,12 +25,14 @@ import { getChosenOffer } from './offers';
 const SLOT_PROBLEMS: Record<SlotRefusal, Record<string, string>> = {
   not_offered: { slot: "The restaurant doesn't take bookings at that time" },
   outside_hours: { slot: 'The restaurant is closed at that time' },
+  closed: { slot: 'The restaurant is not taking bookings for that time' },
   started: { slot: 'That date and time have already passed' },
   too_far_ahead: { date: `Tables can be booked up to ${BOOKING_HORIZON_DAYS} days ahead` },
 };
 
 const explainBreach = onBreach({
   slot_is_not_overfull: () => conflict('slot_full', 'Slot full'),
+  slot_is_open: () => invalid(SLOT_PROBLEMS.closed, 'slot_unavailable'),
   one_booking_per_sitting: () =>
     conflict('already_booked', 'You already have a table here at that time'),
 });

@@ -3,9 +3,16 @@ import { addDays, type Day, dayOf, instantAt, MINUTES_PER_DAY, minutesOf, type T
 
 export const BOOKING_HORIZON_DAYS = 30;
 
+/** A blocked slot or, with no slot, a closed date. */
+export interface Closure {
+  date: Day;
+  slot: Time | null;
+}
+
 export interface Timetable {
   hours: readonly OpeningSpan[];
   slots: readonly Time[];
+  closures?: readonly Closure[];
 }
 
 /** One slot on one date. The date is the day on which the slot's opening span began. */
@@ -15,7 +22,7 @@ export interface Sitting {
   startsAt: Date;
 }
 
-export type SlotRefusal = 'not_offered' | 'outside_hours' | 'started' | 'too_far_ahead';
+export type SlotRefusal = 'not_offered' | 'outside_hours' | 'closed' | 'started' | 'too_far_ahead';
 
 /** When a slot begins on a date, or null if the restaurant is shut then. */
 function startOf(hours: readonly OpeningSpan[], date: Day, slot: Time): Date | null {
@@ -26,6 +33,10 @@ function startOf(hours: readonly OpeningSpan[], date: Day, slot: Time): Date | n
   const isAfterMidnight =
     isOpenOn(hours, date, minute + MINUTES_PER_DAY) && !isOpenOn(hours, addDays(date, 1), minute);
   return isAfterMidnight ? instantAt(date, minute + MINUTES_PER_DAY) : null;
+}
+
+export function closes(closure: Closure, date: Day, slot: Time): boolean {
+  return closure.date === date && (closure.slot === null || closure.slot === slot);
 }
 
 /** The sitting that a diner would book, or why it can't be booked. Seats are not counted here. */
@@ -40,6 +51,7 @@ export function findSitting(
   if (!timetable.slots.includes(slot)) return 'not_offered';
   const startsAt = startOf(timetable.hours, date, slot);
   if (!startsAt) return 'outside_hours';
+  if (timetable.closures?.some((closure) => closes(closure, date, slot))) return 'closed';
   return startsAt.getTime() > now.getTime() ? { date, slot, startsAt } : 'started';
 }
 
