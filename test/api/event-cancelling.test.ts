@@ -65,7 +65,8 @@ test('an order that slips in as the event is cancelled is refunded too', async (
 });
 
 test('another server finishes a cancellation that broke off halfway', async () => {
-  const own = await startWorld();
+  // One buyer stands in for a full house.
+  const own = await startWorld({ limits: { ticketsPerEvent: { count: Infinity } } });
   onTestFinished(own.stop);
   const event = await addEvent(own, { tiers: [{ ...GENERAL, seats: 60 }] });
   const buyer = await own.signIn();
