@@ -26,7 +26,8 @@ test('of forty bookings at once an account gets 25, and more only as those go', 
     return book(client, restaurant, sitting, { 'idempotency-key': `table-${nth}` });
   };
   const answers = await atOnce(40, diner, bookNth);
-  const message = 'You can have up to 25 upcoming bookings. Cancel one to book another';
+  const message =
+    'You can have up to 25 upcoming bookings, waitlists included. Cancel one to book another';
   expect(answers.filter(({ status }) => status !== 201)).toMatchObject(
     Array(15).fill({ status: 409, body: { error: { code: 'too_many_bookings', message } } }),
   );

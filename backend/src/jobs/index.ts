@@ -9,7 +9,9 @@ import { deliverMails } from '../services/messages/mails';
 import { deliverPushes, readPushReceipts } from '../services/messages/pushes';
 import { followUpPayments } from '../services/payments/follow-up';
 import { anonymiseDueAccount } from '../services/privacy/deletion';
+import { remindOfVisits } from '../services/reminders';
 import { refreshTrending } from '../services/trending';
+import { endLapsedWaits } from '../services/waitlist';
 import { expireLapsedCredit } from '../services/wallet';
 import { type Job } from './runner';
 
@@ -17,6 +19,8 @@ import { type Job } from './runner';
 export const JOBS: Job[] = [
   { name: 'auto-confirm', everyMs: 5000, sweep: confirmUnansweredBookings },
   { name: 'auto-complete', everyMs: MINUTE_MS, sweep: completeFinishedVisits },
+  { name: 'reminders', everyMs: MINUTE_MS, sweep: remindOfVisits },
+  { name: 'waitlist', everyMs: MINUTE_MS, sweep: endLapsedWaits },
   { name: 'cancelled-events', everyMs: 2000, sweep: undoCancelledOrders },
   { name: 'payments', everyMs: 2000, sweep: followUpPayments },
   { name: 'memberships', everyMs: MINUTE_MS, sweep: followUpMemberships },

@@ -6,7 +6,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 import { type Window } from '../core/paging';
-import { insertFields, selectFields } from './fields';
+import { insertFields, selectFields, setFields } from './fields';
 
 const storedFields = bookingFields.omit({ memberBuffet: true }).keyof().options;
 
@@ -20,19 +20,21 @@ export const bookingColumns = sql`${selectFields('b', storedFields)}, (
   )
 ) as "memberBuffet"`;
 
-const dinerColumns = sql`${bookingColumns}, (
+export const restaurantColumn = sql`(
   select to_json(summary) from (
     select ${selectFields('r', booking.shape.restaurant.keyof().options)}
     from restaurants r where r.id = b.restaurant_id
   ) summary
 ) as restaurant`;
 
+const dinerColumns = sql`${bookingColumns}, ${restaurantColumn}`;
+
 /** Whether `b` is still to come or under way. Unmarked visits that began by `overBy` are not. */
 export function isUpcoming(overBy: Date): Sql {
   return sql`(b.status = 'seated' or b.seats_held > 0 and b.starts_at > ${overBy})`;
 }
 
-interface NewBooking extends Sitting {
+export interface NewBooking extends Sitting {
   userId: string;
   restaurantId: string;
   partySize: number;
@@ -50,6 +52,27 @@ export function insertBooking(db: Db, fields: NewBooking, now: Date): Promise<Bo
     updatedAt: now,
   };
   return db.one(sql`insert into bookings as b ${insertFields(row)} returning ${dinerColumns}`);
+}
+
+type Amendment = Partial<NewBooking & Pick<Booking, 'offerId' | 'status'>> & {
+  statusChangedAt?: Date;
+};
+
+/** As with an insert, the seats move, or are refused, when the transaction commits. */
+export function updateBooking(db: Db, id: string, fields: Amendment, now: Date): Promise<Booking> {
+  return db.one(sql`
+    update bookings b set ${setFields({ ...fields, updatedAt: now })}
+    where id = ${id} returning ${dinerColumns}`);
+}
+
+export async function hasTableAt(
+  db: Db,
+  { userId, restaurantId, startsAt }: NewBooking,
+): Promise<boolean> {
+  return !!(await db.maybe(sql`
+    select from bookings
+    where user_id = ${userId} and restaurant_id = ${restaurantId} and starts_at = ${startsAt}
+      and status not in ('cancelled', 'rejected')`));
 }
 
 export function findBooking(db: Db, id: string): Promise<Booking | undefined> {

@@ -43,15 +43,17 @@ export async function queueMessages(db: Db, messages: Message[]): Promise<void> 
     ) copy`);
 }
 
+/** The name of the diner `about` leads the body, as it stands when the push is sent. */
 export async function queueStaffPush(
   db: Db,
   restaurantId: string,
   topic: MessageTopic,
   content: PushContent,
+  about: string | null = null,
 ): Promise<void> {
   await db.run(sql`
-    insert into message_queue (session_id, content)
-    select s.id, ${JSON.stringify(content)}::jsonb
+    insert into message_queue (session_id, content, about)
+    select s.id, ${JSON.stringify(content)}::jsonb, ${about}::uuid
     from restaurant_staff join sessions s using (user_id) join users u on u.id = s.user_id
     where restaurant_id = ${restaurantId} and s.push_token is not null
       and ${topic} <> all(u.muted_topics)`);
@@ -104,9 +106,12 @@ export function claimDueMessages<On extends Channel>(
       where id = any(array(
         select id from due where recipient not in (select recipient from passed_over)
       ))
-      returning id, session_id, user_id, content, attempts
+      returning id, session_id, user_id, content, attempts, about
     )
-    select id, content, attempts, coalesce(
+    select id, attempts, content || coalesce((
+      select jsonb_build_object('body', name || ' · ' || (content ->> 'body'))
+      from users where id = claimed.about and name <> ''
+    ), '{}') as content, coalesce(
       (select push_token from sessions where id = claimed.session_id),
       (select email from users where id = claimed.user_id)
     ) as "to"

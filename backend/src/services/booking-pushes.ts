@@ -5,33 +5,46 @@ import { type Booking } from '@aaiye/schemas/booking';
 
 import { type Db } from '../core/database';
 import { queueMessages, queueStaffPush } from '../queries/message-queue';
+import { type Wait } from '../queries/waitlist';
 
-type Titles = Partial<Record<BookingStatus, string>>;
+/** Whoever has no title isn't told. */
+export interface Titles {
+  diner?: string;
+  staff?: string;
+}
 
-const DINER_TITLES: Titles = {
-  confirmed: 'Your table is confirmed',
-  rejected: "The restaurant couldn't take your booking",
-  cancelled: 'Your booking is cancelled',
-  seated: "You're seated. Enjoy your meal",
-  noShow: 'Your booking was marked a no-show',
-  completed: 'Your visit is completed. Do come again',
+const STATUS_TITLES: Record<BookingStatus, Titles> = {
+  pending: { staff: 'New booking to confirm' },
+  confirmed: { diner: 'Your table is confirmed' },
+  rejected: { diner: "The restaurant couldn't take your booking" },
+  cancelled: { diner: 'Your booking is cancelled', staff: 'A booking was cancelled' },
+  seated: { diner: "You're seated. Enjoy your meal" },
+  noShow: { diner: 'Your booking was marked a no-show' },
+  completed: { diner: 'Your visit is completed. Do come again' },
 };
 
-const STAFF_TITLES: Titles = {
-  pending: 'New booking to confirm',
-  cancelled: 'A booking was cancelled',
+export const FROM_WAITLIST: Titles = {
+  ...STATUS_TITLES.pending,
+  diner: 'Seats freed up, so we booked your table',
 };
+export const CHANGED: Titles = { staff: 'Changed booking to confirm' };
+export const NOTE_CHANGED: Titles = { staff: 'A guest changed their note' };
 
-function summaryOf({ restaurant, startsAt, slot, partySize }: Booking): string {
+function summaryOf({ restaurant, startsAt, slot, partySize }: Booking | Wait): string {
   const when = `${formatDay(dayOf(new Date(startsAt)))}, ${formatTime(slot)}`;
   // No-break spaces, so that the number never drops to a line of its own.
   return `${restaurant.name} · ${when} · Table\u00A0for\u00A0${partySize}`;
 }
 
-/** Queues the pushes for the status that each booking has just taken. */
-export async function announceBookings(tx: Db, bookings: Booking[]): Promise<void> {
+/** Queues the pushes for the status that each booking has just taken, or those of `titles`. */
+export async function announceBookings(
+  tx: Db,
+  bookings: Booking[],
+  titles?: Titles,
+): Promise<void> {
+  const titlesOf = ({ status }: Booking): Titles => titles ?? STATUS_TITLES[status];
   const toDiners = bookings.flatMap((booking) => {
-    const title = DINER_TITLES[booking.status];
+    const title = titlesOf(booking).diner;
     if (!title) return [];
     const content = { title, body: summaryOf(booking), path: `/booking/${booking.id}` };
     return { userId: booking.userId, topic: 'bookings' as const, content };
@@ -39,10 +52,20 @@ export async function announceBookings(tx: Db, bookings: Booking[]): Promise<voi
   await queueMessages(tx, toDiners);
 
   for (const booking of bookings) {
-    const title = STAFF_TITLES[booking.status];
+    const title = titlesOf(booking).staff;
     if (!title) continue;
     const path = `/partner?restaurantId=${booking.restaurantId}&date=${booking.date}`;
     const content = { title, body: summaryOf(booking), path };
-    await queueStaffPush(tx, booking.restaurantId, 'partnerBookings', content);
+    await queueStaffPush(tx, booking.restaurantId, 'partnerBookings', content, booking.userId);
   }
+}
+
+export async function announceLapsedWaits(tx: Db, waits: Wait[]): Promise<void> {
+  const messages = waits.map((wait) => {
+    const { userId, restaurantId, date, partySize } = wait;
+    const path = `/restaurant/${restaurantId}/book?date=${date}&partySize=${partySize}`;
+    const content = { title: 'No seats freed up. Try another time', body: summaryOf(wait), path };
+    return { userId, topic: 'bookings' as const, content };
+  });
+  await queueMessages(tx, messages);
 }

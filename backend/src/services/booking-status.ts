@@ -17,11 +17,14 @@ import { conflict, found, ownedBy, type Refusal } from '../core/errors';
 import {
   advanceOverdueBookings,
   completeSeatedBookings,
+  findBooking,
   lockBooking,
   setBookingStatus,
 } from '../queries/bookings';
 import { getPartnerBooking } from '../queries/partner-bookings';
+import { lockSeats } from '../queries/seat-locks';
 import { announceBookings } from './booking-pushes';
+import { fillFromWaitlist } from './waitlist';
 
 const STANDING: Record<BookingStatus, string> = {
   pending: 'This booking has to be confirmed first',
@@ -46,12 +49,21 @@ function refusalOf({ status }: Booking, wanted: BookingStatus): Refusal {
 async function move(tx: Db, bookingId: string, status: BookingStatus, now: Date): Promise<Booking> {
   const booking = await setBookingStatus(tx, bookingId, status, now);
   await announceBookings(tx, [booking]);
+  if (status === 'cancelled' || status === 'rejected')
+    await fillFromWaitlist(tx, booking.restaurantId, now);
   return booking;
+}
+
+/** Locks the caller's booking and, before it, its restaurant's seats. */
+export async function lockOwnBooking(tx: Db, caller: Caller, bookingId: string): Promise<Booking> {
+  const { restaurantId } = ownedBy(caller, await findBooking(tx, bookingId), 'booking');
+  await lockSeats(tx, restaurantId);
+  return found(await lockBooking(tx, bookingId), 'booking');
 }
 
 export function cancelBooking(ctx: Context, caller: Caller, bookingId: string): Promise<Booking> {
   return ctx.db.transaction(async (tx) => {
-    const booking = ownedBy(caller, await lockBooking(tx, bookingId), 'booking');
+    const booking = await lockOwnBooking(tx, caller, bookingId);
     const now = ctx.clock.now();
     if (!dinerCanCancel(booking, now)) throw refusalOf(booking, 'cancelled');
     return move(tx, bookingId, 'cancelled', now);
@@ -65,8 +77,10 @@ export function markBooking(
   status: StaffStatus,
 ): Promise<PartnerBooking> {
   return ctx.db.transaction(async (tx) => {
+    const { restaurantId } = found(await findBooking(tx, bookingId), 'booking');
+    requireStaffOf(caller, restaurantId);
+    await lockSeats(tx, restaurantId);
     const booking = found(await lockBooking(tx, bookingId), 'booking');
-    requireStaffOf(caller, booking.restaurantId);
     const now = ctx.clock.now();
     if (!staffChoices(booking, now).includes(status)) throw refusalOf(booking, status);
     await move(tx, bookingId, status, now);

@@ -1,5 +1,10 @@
 import { VISIT_MS } from '@aaiye/rules/booking';
-import { BOOKING_HORIZON_DAYS, findSitting, type SlotRefusal } from '@aaiye/rules/slots';
+import {
+  BOOKING_HORIZON_DAYS,
+  findSitting,
+  type Sitting,
+  type SlotRefusal,
+} from '@aaiye/rules/slots';
 import { later } from '@aaiye/rules/time';
 import { type Booking, type BookingRequest, type BookingsQuery } from '@aaiye/schemas/booking';
 import { id, instant } from '@aaiye/schemas/fields';
@@ -8,16 +13,18 @@ import { z } from 'zod';
 
 import { type Caller } from '../core/caller';
 import { type Context } from '../core/context';
-import { conflict, found, invalid, onBreach, ownedBy } from '../core/errors';
+import { type Db } from '../core/database';
+import { conflict, found, invalid, onBreach, ownedBy, type Refusal } from '../core/errors';
 import { paginate } from '../core/paging';
 import {
   findBooking,
   insertBooking,
   listBookingHistory,
   listUpcomingBookings,
+  type NewBooking,
 } from '../queries/bookings';
 import { findListedRestaurant } from '../queries/restaurants';
-import { announceBookings } from './booking-pushes';
+import { announceBookings, type Titles } from './booking-pushes';
 import { requireRoomForBooking } from './caps';
 import { onceFor } from './idempotency';
 import { getChosenOffer } from './offers';
@@ -30,12 +37,51 @@ const SLOT_PROBLEMS: Record<SlotRefusal, Record<string, string>> = {
   too_far_ahead: { date: `Tables can be booked up to ${BOOKING_HORIZON_DAYS} days ahead` },
 };
 
-const explainBreach = onBreach({
+export function alreadyBooked(): Refusal {
+  return conflict('already_booked', 'You already have a table here at that time');
+}
+
+export const explainBreach = onBreach({
   slot_is_not_overfull: () => conflict('slot_full', 'Slot full'),
   slot_is_open: () => invalid(SLOT_PROBLEMS.closed, 'slot_unavailable'),
-  one_booking_per_sitting: () =>
-    conflict('already_booked', 'You already have a table here at that time'),
+  one_booking_per_sitting: alreadyBooked,
 });
+
+export async function getSitting(
+  db: Db,
+  { restaurantId, date, slot }: Pick<BookingRequest, 'restaurantId' | 'date' | 'slot'>,
+  now: Date,
+): Promise<Sitting> {
+  const restaurant = found(await findListedRestaurant(db, restaurantId), 'restaurant');
+  const sitting = findSitting(restaurant, date, slot, now);
+  if (typeof sitting === 'string') throw invalid(SLOT_PROBLEMS[sitting], 'slot_unavailable');
+  return sitting;
+}
+
+/** Checks everything about a diner's request but the seats, and locks the diner. */
+export async function admitRequest(
+  ctx: Context,
+  tx: Db,
+  userId: string,
+  request: BookingRequest,
+): Promise<NewBooking> {
+  const { restaurantId, date, partySize, offerId, note } = request;
+  const sitting = await getSitting(tx, request, ctx.clock.now());
+  const offer = offerId ? await getChosenOffer(tx, restaurantId, date, offerId) : null;
+  await requireRoomForBooking(ctx, tx, userId);
+  return { ...sitting, userId, restaurantId, partySize, offer, note: note || null };
+}
+
+export async function placeBooking(
+  tx: Db,
+  fields: NewBooking,
+  now: Date,
+  titles?: Titles,
+): Promise<Booking> {
+  const booking = await insertBooking(tx, fields, now);
+  await announceBookings(tx, [booking], titles);
+  return booking;
+}
 
 export function bookTable(
   ctx: Context,
@@ -43,20 +89,9 @@ export function bookTable(
   request: BookingRequest,
   key?: string,
 ): Promise<Booking> {
-  const { restaurantId, date, slot, partySize, offerId, note } = request;
-  const now = ctx.clock.now();
-  return onceFor(ctx, { userId: caller.id, key, request }, async (tx) => {
-    const restaurant = found(await findListedRestaurant(tx, restaurantId), 'restaurant');
-    const sitting = findSitting(restaurant, date, slot, now);
-    if (typeof sitting === 'string') throw invalid(SLOT_PROBLEMS[sitting], 'slot_unavailable');
-    const offer = offerId ? await getChosenOffer(tx, restaurantId, date, offerId) : null;
-    await requireRoomForBooking(ctx, tx, caller.id);
-
-    const fields = { ...sitting, userId: caller.id, restaurantId, partySize, note: note || null };
-    const booking = await insertBooking(tx, { ...fields, offer }, now);
-    await announceBookings(tx, [booking]);
-    return booking;
-  }).catch(explainBreach);
+  return onceFor(ctx, { userId: caller.id, key, request }, async (tx) =>
+    placeBooking(tx, await admitRequest(ctx, tx, caller.id, request), ctx.clock.now()),
+  ).catch(explainBreach);
 }
 
 export async function getBooking(

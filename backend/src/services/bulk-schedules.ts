@@ -16,6 +16,7 @@ import { listPartnerRestaurants } from '../queries/restaurants';
 import { listChosenIds, updateSchedules } from '../queries/schedules';
 import { batchesOf } from './import/lists';
 import { listAffectedBookings } from './schedules';
+import { fillEditedRestaurants } from './waitlist';
 
 const BATCH_SIZE = 250;
 
@@ -79,6 +80,7 @@ export function saveSchedules(
       );
     }
     for await (const batch of inBatches(tx, ids, change)) await updateSchedules(tx, batch);
+    await fillEditedRestaurants(tx, ids, ctx.clock.now());
     return { restaurants: ids.length };
   });
 }

@@ -9,7 +9,7 @@ export async function requireRoomForBooking(ctx: Context, tx: Db, userId: string
   if ((await lockAndCountComingBookings(tx, userId, ctx.clock.now())) < most) return;
   throw conflict(
     'too_many_bookings',
-    `You can have up to ${most} upcoming bookings. Cancel one to book another`,
+    `You can have up to ${most} upcoming bookings, waitlists included. Cancel one to book another`,
   );
 }
 

@@ -20,10 +20,13 @@ import {
   updateRestaurant,
 } from '../queries/restaurants';
 import { editRecord } from './edits';
+import { fillEditedRestaurants } from './waitlist';
 
 const explainBreach = onBreach({
   restaurant_city_exists: () => invalid({ cityId: 'There is no such city' }),
   restaurant_position_is_whole: () => invalid({ lat: 'Give lat and lng together' }),
+  pure_veg_menu_is_veg: () =>
+    invalid({ pureVeg: 'Take the egg and non-veg dishes off its menu first' }),
 });
 
 export async function getRestaurant(
@@ -55,7 +58,9 @@ export function changeRestaurant(
   id: string,
   { version, ...patch }: RestaurantPatch,
 ): Promise<AdminRestaurant> {
-  return editRecord(ctx.db, { table: 'restaurants', id, version }, async (tx) =>
-    found(await updateRestaurant(tx, id, patch), 'restaurant'),
-  ).catch(explainBreach);
+  return editRecord(ctx.db, { table: 'restaurants', id, version }, async (tx) => {
+    const restaurant = found(await updateRestaurant(tx, id, patch), 'restaurant');
+    await fillEditedRestaurants(tx, [id], ctx.clock.now());
+    return restaurant;
+  }).catch(explainBreach);
 }

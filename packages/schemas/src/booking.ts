@@ -1,4 +1,5 @@
 import { BOOKING_STATUSES, MAX_NOTE_LENGTH, MAX_PARTY_SIZE } from '@aaiye/rules/booking';
+import { CLOSURE_REASONS } from '@aaiye/rules/slots';
 import { z } from 'zod';
 
 import { endpoint } from './endpoint';
@@ -19,10 +20,13 @@ export const bookingRequest = z.object({
 });
 export type BookingRequest = z.infer<typeof bookingRequest>;
 
+const bookingChange = bookingRequest.omit({ restaurantId: true }).partial();
+export type BookingChange = z.infer<typeof bookingChange>;
+
 /** What the diner and the staff both see of a booking. */
 export const bookingFields = z.object({
   id,
-  userId: id,
+  userId: id.nullable().describe('Null for a party that staff entered'),
   restaurantId: id,
   date: day.describe("The day on which the slot's opening span began"),
   slot: time,
@@ -33,6 +37,7 @@ export const bookingFields = z.object({
   memberBuffet: z.boolean().describe("A member's 1+1 buffet is to be given at the table"),
   note: z.string().nullable(),
   status: z.enum(BOOKING_STATUSES),
+  closureReason: z.enum(CLOSURE_REASONS).nullable().describe('Why the restaurant cancelled it'),
   statusChangedAt: instant,
   createdAt: instant,
   updatedAt: instant,
@@ -88,6 +93,16 @@ export const bookingApi = {
     access: 'user',
     params: byId,
     response: booking,
+  }),
+  change: endpoint({
+    method: 'patch',
+    path: '/bookings/:id',
+    summary: 'Change a booking before it starts. If that is refused, the old table is kept',
+    access: 'user',
+    params: byId,
+    body: bookingChange,
+    response: booking,
+    conflicts: ['slot_full', 'already_booked', 'wrong_status'],
   }),
   cancel: endpoint({
     method: 'post',

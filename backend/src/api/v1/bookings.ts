@@ -1,5 +1,6 @@
 import { bookingApi } from '@aaiye/schemas/booking';
 
+import { changeBooking } from '../../services/booking-changes';
 import { cancelBooking } from '../../services/booking-status';
 import { bookTable, getBooking, listBookings } from '../../services/bookings';
 import { type Route, route } from '../route';
@@ -10,5 +11,8 @@ export const bookingRoutes: Route[] = [
   ),
   route(bookingApi.list, (ctx, { caller, query }) => listBookings(ctx, caller.id, query)),
   route(bookingApi.get, (ctx, { caller, params }) => getBooking(ctx, caller, params.id)),
+  route(bookingApi.change, (ctx, { caller, params, body }) =>
+    changeBooking(ctx, caller, params.id, body),
+  ),
   route(bookingApi.cancel, (ctx, { caller, params }) => cancelBooking(ctx, caller, params.id)),
 ];

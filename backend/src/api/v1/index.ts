@@ -4,6 +4,7 @@ import { adminCityRoutes } from './admin/cities';
 import { adminEventRoutes } from './admin/events';
 import { adminFestivalRoutes } from './admin/festivals';
 import { adminImportRoutes } from './admin/imports';
+import { adminMenuRoutes } from './admin/menus';
 import { adminOfferRoutes } from './admin/offers';
 import { adminPhotoRoutes } from './admin/photos';
 import { adminRefundRoutes } from './admin/refunds';
@@ -21,6 +22,7 @@ import { eventRoutes } from './events';
 import { festivalRoutes } from './festivals';
 import { meRoutes } from './me';
 import { membershipRoutes } from './membership';
+import { menuRoutes } from './menus';
 import { offerRoutes } from './offers';
 import { partnerRoutes } from './partner';
 import { paymentRoutes } from './payments';
@@ -28,15 +30,19 @@ import { photoRoutes } from './photos';
 import { privacyRoutes } from './privacy';
 import { restaurantRoutes } from './restaurants';
 import { reviewRoutes } from './reviews';
+import { savedRoutes } from './saved';
 import { searchRoutes } from './search';
+import { waitlistRoutes } from './waitlist';
 
 export const ROUTES: Route[] = [
   ...searchRoutes,
   ...restaurantRoutes,
+  ...menuRoutes,
   ...photoRoutes,
   ...offerRoutes,
   ...festivalRoutes,
   ...bookingRoutes,
+  ...waitlistRoutes,
   ...paymentRoutes,
   ...eventRoutes,
   ...membershipRoutes,
@@ -44,10 +50,12 @@ export const ROUTES: Route[] = [
   ...partnerRoutes,
   ...cityRoutes,
   ...meRoutes,
+  ...savedRoutes,
   ...privacyRoutes,
   ...authRoutes,
   ...adminCityRoutes,
   ...adminRestaurantRoutes,
+  ...adminMenuRoutes,
   ...adminScheduleRoutes,
   ...adminPhotoRoutes,
   ...adminImportRoutes,

@@ -1,6 +1,11 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { type Holding, indiaTime, ownOrOthers, redactColumn, restaurantName } from './holding';
+
+const reviewedOrAnswered = (userId: string): Sql => sql`(
+  select id from reviews where user_id = ${userId}
+  union select review_id from review_replies where written_by = ${userId} or edited_by = ${userId}
+)`;
 
 export const VISIT_HOLDINGS: Record<string, Holding> = {
   bookings: {
@@ -15,6 +20,26 @@ export const VISIT_HOLDINGS: Record<string, Holding> = {
     erase: ({ id }) => sql`
       update bookings set note = null where user_id = ${id} and note is not null`,
   },
+  saved_restaurants: {
+    export: {
+      as: 'savedRestaurants',
+      rows: (id) => sql`
+        select ${restaurantName} as restaurant, ${indiaTime('saved_at')} as saved
+        from saved_restaurants where user_id = ${id} order by saved_at, restaurant_id`,
+    },
+    erase: ({ id }) => sql`delete from saved_restaurants where user_id = ${id}`,
+  },
+  waitlist: {
+    export: {
+      as: 'waitlist',
+      rows: (id) => sql`
+        select ${restaurantName} as restaurant, ${indiaTime('starts_at')} as "for",
+          party_size as guests, offer ->> 'description' as offer, note,
+          ${indiaTime('created_at')} as joined
+        from waitlist where user_id = ${id} order by starts_at, turn`,
+    },
+    erase: ({ id }) => sql`delete from waitlist where user_id = ${id}`,
+  },
   reviews: {
     export: {
       as: 'reviews',
@@ -27,6 +52,30 @@ export const VISIT_HOLDINGS: Record<string, Holding> = {
     // Anyone can take the name "Bad Service", so a name is never cut from another's review.
     redact: ({ id, anyName, contacts }) =>
       redactColumn('reviews', 'text', ownOrOthers(id, anyName, contacts)),
+  },
+  review_replies: {
+    export: {
+      as: 'repliesToReviews',
+      rows: (id) => sql`
+        select ${restaurantName} as restaurant, a.text, v.user_id = ${id} as "toYourReview",
+          ${indiaTime('a.created_at')} as written, ${indiaTime('a.edited_at')} as edited
+        from review_replies a join reviews v on v.id = a.review_id
+        where v.id in ${reviewedOrAnswered(id)} order by a.created_at, v.id`,
+    },
+    erase: "A reply is the restaurant's, and shows no one's name as its writer",
+    // Someone named "Thank You" must not be able to cut those words from every reply there is.
+    redact: ({ id, anyName, fullName, contacts }) =>
+      redactColumn(
+        'review_replies',
+        'text',
+        sql`case
+          when review_id in ${reviewedOrAnswered(id)} then ${anyName}
+          when (select restaurant_id from reviews where id = review_id) in (
+            select restaurant_id from reviews where id in ${reviewedOrAnswered(id)}
+            union select restaurant_id from bookings where user_id = ${id} and status = 'completed'
+          ) then ${fullName}
+          else ${contacts} end`,
+      ),
   },
   review_reports: {
     export: {

@@ -18,6 +18,7 @@ import {
 } from '../../queries/deletions';
 import { findMembership } from '../../queries/memberships';
 import { eraseHoldings, redactHoldings } from '../../queries/privacy';
+import { lockSeatsOfDiner } from '../../queries/seat-locks';
 import { isLastAdmin } from '../../queries/team';
 import { getUser } from '../../queries/users';
 import { cancelBooking } from '../booking-status';
@@ -46,6 +47,8 @@ export function requestDeletion(outer: Context, caller: Caller): Promise<void> {
     for (const { id } of await listOpenOrders(tx, caller.id))
       await markFailed(ctx, id, 'cancelled');
 
+    // Before the account's own lock, which would block anyone booking them from a waitlist.
+    await lockSeatsOfDiner(tx, caller.id, ctx.clock.now());
     const person = await lockOpenAccount(tx, caller.id);
     if (!person) return;
     await removeFromTeam(ctx, person.id);

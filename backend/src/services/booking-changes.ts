@@ -1,0 +1,67 @@
+import { dinerCanCancel } from '@aaiye/rules/booking';
+import { type Booking, type BookingChange } from '@aaiye/schemas/booking';
+import { type OfferSummary } from '@aaiye/schemas/offer';
+
+import { type Caller } from '../core/caller';
+import { type Context } from '../core/context';
+import { type Db } from '../core/database';
+import { conflict } from '../core/errors';
+import { updateBooking } from '../queries/bookings';
+import { announceBookings, CHANGED, NOTE_CHANGED } from './booking-pushes';
+import { lockOwnBooking } from './booking-status';
+import { explainBreach, getSitting } from './bookings';
+import { getChosenOffer } from './offers';
+import { fillFromWaitlist } from './waitlist';
+
+const TERMS = ['date', 'slot', 'partySize', 'offerId'] as const;
+
+/** On the same date an offer stays as it was promised. On another it has to run that day. */
+async function offerFor(tx: Db, old: Booking, wanted: Booking): Promise<OfferSummary | null> {
+  const { restaurantId, date, offerId } = wanted;
+  if (offerId === old.offerId && date === old.date) return old.offer;
+  return offerId ? getChosenOffer(tx, restaurantId, date, offerId) : null;
+}
+
+async function changeNote(tx: Db, old: Booking, note: string | null, now: Date): Promise<Booking> {
+  if (note === old.note) return old;
+  const booking = await updateBooking(tx, old.id, { note }, now);
+  await announceBookings(tx, [booking], NOTE_CHANGED);
+  return booking;
+}
+
+/** One update of one row, so a refusal leaves the old table as it was. */
+export function changeBooking(
+  ctx: Context,
+  caller: Caller,
+  bookingId: string,
+  change: BookingChange,
+): Promise<Booking> {
+  const work = async (tx: Db): Promise<Booking> => {
+    const old = await lockOwnBooking(tx, caller, bookingId);
+    const now = ctx.clock.now();
+    if (!dinerCanCancel(old, now))
+      throw conflict('wrong_status', 'This booking can no longer be changed');
+
+    const wanted = { ...old, ...change };
+    const note = wanted.note || null;
+    if (TERMS.every((term) => wanted[term] === old[term])) return changeNote(tx, old, note, now);
+
+    // A party may always shrink, even in a slot that is no longer offered.
+    const takesSeats =
+      wanted.date !== old.date || wanted.slot !== old.slot || wanted.partySize > old.partySize;
+    const fields = {
+      ...(takesSeats && (await getSitting(tx, wanted, now))),
+      partySize: wanted.partySize,
+      offerId: wanted.offerId,
+      offer: await offerFor(tx, old, wanted),
+      note,
+      status: 'pending' as const,
+      statusChangedAt: now,
+    };
+    const booking = await updateBooking(tx, bookingId, fields, now);
+    await announceBookings(tx, [booking], CHANGED);
+    await fillFromWaitlist(tx, booking.restaurantId, now);
+    return booking;
+  };
+  return ctx.db.transaction(work).catch(explainBreach);
+}
