@@ -52,7 +52,7 @@ test('a query parameter is described as required just when the server requires i
   }
 });
 
-const givingJson = ROWS.filter(({ endpoint }) => !(endpoint.response instanceof z.ZodFile));
+const givingJson = ROWS.filter(({ endpoint }) => !(endpoint?.response instanceof z.ZodFile));
 
 test.each(givingJson)('a real answer to $name has exactly its described shape', async (row) => {
   const { endpoint } = row;
