@@ -156,7 +156,9 @@ test('each change queued its messages once, and one that was rolled back queued 
 });
 
 test('every queued message went out, and nothing else did', () => {
-  const gistOf = (to, { title, body }) => [to, title, body].join('\n\n');
+  // A push to staff gains the diner's name only as it is sent.
+  const name = `${storm.cast.diners[0].user.name} · `;
+  const gistOf = (to, { title, body }) => [to, title, body.replace(name, '')].join('\n\n');
   const due = tally(queued.map(({ to, content }) => gistOf(to, content)));
   const sent = tally([
     ...storm.sent.push.map(({ token, content }) => gistOf(token, content)),
