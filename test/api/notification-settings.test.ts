@@ -4,6 +4,7 @@ import { cancel, mark } from '../support/bookings';
 import { ok } from '../support/client';
 import { addEmail } from '../support/email';
 import { payBill, refund } from '../support/payments';
+import { reply, writeReview } from '../support/reviews';
 import { useWorld } from '../support/use-world';
 import { book } from '../support/world';
 
@@ -15,6 +16,7 @@ const titles = async (person) => (await person.pushes()).map(({ title }) => titl
 const TOLD_UNDER = {
   bookings: 'Your table is confirmed',
   payments: 'Paid ₹2,000',
+  reviewReplies: 'Gulmohar replied to your review',
   mailedReceipts: 'Your receipt from Gulmohar',
   partnerBookings: 'New booking to confirm',
   partnerPayments: 'A bill of ₹2,000 was paid',
@@ -29,7 +31,9 @@ test.each(Object.keys(TOLD_UNDER))(
     const email = await addEmail(world, diner);
     for (const person of [diner, staff]) await choose(person, { [topic]: false });
     await ok(mark(staff, await ok(book(diner, restaurant)), 'confirmed'));
-    await ok(refund(world.admin, await payBill(world, diner, restaurant)));
+    const payment = await payBill(world, diner, restaurant);
+    await ok(reply(staff, await ok(writeReview(diner, restaurant))));
+    await ok(refund(world.admin, payment));
 
     const pushed = [...(await titles(diner)), ...(await titles(staff))];
     const mailed = world.standIns.inbox

@@ -1,10 +1,12 @@
 import sql, { raw } from 'sql-template-tag';
 
 import { ok } from './client';
+import { ring } from './desk';
 import { addEvent, buy, cancelEvent, changeEvent, checkIn } from './events';
 import { purchase } from './memberships';
 import { earnCredit, payBill, refund } from './payments';
-import { complete, pastDiner, writeReview } from './reviews';
+import { complete, pastDiner, reply, writeReview } from './reviews';
+import { wait } from './waitlist';
 import { book, ist, TODAY } from './world';
 
 export const ZARINA = {
@@ -41,9 +43,16 @@ export async function liveFully(world) {
   await ok(
     book(her, restaurant, { slot: '13:00', note: 'No walnuts' }, { 'idempotency-key': 'a' }),
   );
-  await ok(writeReview(her, restaurant, { text: 'Lovely dal. Call 097318-64205. Love, ZARINA' }));
+  const hers = await ok(
+    writeReview(her, restaurant, { text: 'Lovely dal. Call 097318-64205. Love, ZARINA' }),
+  );
+  await ok(her.put(`/me/saved-restaurants/${restaurant.id}`));
+  await ok(wait(her, restaurant, { slot: '20:30', partySize: 12, note: 'Still no walnuts' }));
+  await ok(ring(admin, restaurant, { guestName: name, guestPhone: phone, note: 'No walnuts' }));
   const friend = await pastDiner(world, restaurant);
   const review = await ok(writeReview(friend, restaurant, { text: `Ask ${email} about the dal` }));
+  await ok(reply(admin, hers, 'Thank you, Zarina ji'));
+  await ok(reply(admin, review, `${name} liked it too`));
   await ok(her.post(`/reviews/${review.id}/reports`, { reason: 'private' }));
   await ok(
     refund(admin, await payBill(world, her, restaurant), 'Ms Quettawala rang from +91 97318 64205'),

@@ -22,6 +22,9 @@ export const writeReview = (diner, { id }, fields = {}) =>
     ...fields,
   });
 
+export const reply = (staff, { id }, text = 'Thank you. Do come again.') =>
+  staff.put(`/partner/reviews/${id}/reply`, { text });
+
 export async function ratingOf(world, { id }) {
   const { ratingAvg, ratingCount } = await ok(world.guest.get(`/restaurants/${id}`));
   const { spread } = await ok(world.guest.get(`/restaurants/${id}/reviews/summary`));

@@ -4,12 +4,9 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 import { type Window } from '../core/paging';
-import { selectFields } from './fields';
+import { selectFields, spelt } from './fields';
 import { tiersOfEvent } from './tiers';
 
-// An event often leaves inside JSON, where PostgreSQL would spell its instants another way.
-const spelt = (instant: Sql): Sql =>
-  sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 const instants = sql`${spelt(sql`e.starts_at`)} as "startsAt",
   ${spelt(sql`e.cancelled_at`)} as "cancelledAt"`;
 const INSTANTS = { startsAt: true, cancelledAt: true } as const;

@@ -10,6 +10,10 @@ export function selectFields(table: string, fields: readonly string[]): Sql {
   return raw(fields.map((field) => `${table}.${columnOf(field)} as "${field}"`).join(', '));
 }
 
+/** An instant that leaves inside JSON, where PostgreSQL would spell it another way. */
+export const spelt = (instant: Sql): Sql =>
+  sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 function givenColumns(fields: object): { column: Sql; value: unknown }[] {
   return Object.entries(fields)
     .filter(([, value]) => value !== undefined)

@@ -4,18 +4,19 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import { type Db } from '../core/database';
 import { type Window } from '../core/paging';
 import { insertFields, selectFields, setFields } from './fields';
+import { shownReply } from './review-replies';
 
 export type ReviewWindow = Window<[createdAt: string, id: string]>;
 
 // Someone who typed their number where the name was asked for must not have it published.
 export const reviewColumns = sql`
-  ${selectFields('v', review.keyof().exclude(['authorName']).options)}, (
+  ${selectFields('v', review.keyof().exclude(['authorName', 'reply']).options)}, (
     select case
       when u.deletion_requested_at is not null then 'Former user'
       when u.name = '' or u.name ~ '([0-9][^0-9]*){10}' then 'A diner'
       else u.name
     end from users u where u.id = v.user_id
-  ) as "authorName"`;
+  ) as "authorName", ${shownReply} as reply`;
 
 /** Ends a `where` over reviews `v` with one page of them. */
 export function newestFirst({ after, limit }: ReviewWindow): Sql {

@@ -14,6 +14,7 @@ import { type Caller } from '../core/caller';
 import { type Context } from '../core/context';
 import { conflict, found, ownedBy, Refusal } from '../core/errors';
 import { paginate } from '../core/paging';
+import { deleteReply } from '../queries/review-replies';
 import {
   eraseReview,
   findRating,
@@ -113,5 +114,8 @@ export async function editReview(
 
 export async function deleteReview(ctx: Context, caller: Caller, reviewId: string): Promise<void> {
   ownedBy(caller, await findReview(ctx.db, reviewId), 'review');
-  await eraseReview(ctx.db, reviewId);
+  await ctx.db.transaction(async (tx) => {
+    await eraseReview(tx, reviewId);
+    await deleteReply(tx, reviewId);
+  });
 }

@@ -7,7 +7,9 @@ const isOn = z.boolean('Use true or false');
 export const notificationSettings = z
   .object({
     bookings: isOn.describe("Pushes for changes to the diner's bookings"),
+    reminders: isOn.describe('A push a few hours before a confirmed visit'),
     payments: isOn.describe('Pushes for paid bills and new tickets'),
+    reviewReplies: isOn.describe("Pushes for a restaurant's reply to the diner's review"),
     mailedReceipts: isOn.describe('Receipts and tickets by mail'),
     partnerBookings: isOn.describe('Pushes to staff for new and cancelled bookings'),
     partnerPayments: isOn.describe('Pushes to staff for paid bills'),

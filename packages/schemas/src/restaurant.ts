@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { endpoint } from './endpoint';
-import { byId, id, latitude, longitude, picture, text, wholeNumber } from './fields';
+import { byId, day, id, latitude, longitude, picture, text, time, wholeNumber } from './fields';
 import { offer, offerSummary } from './offer';
 import { schedule } from './schedule';
 
@@ -23,6 +23,9 @@ export const restaurantFields = z.object({
   supersaver: z.boolean(),
   memberPartner: z.boolean(),
   fiveStarBuffet: z.boolean(),
+  pureVeg: z.boolean().describe('Serves no meat, fish or egg'),
+  jain: z.boolean().describe('Cooks Jain food'),
+  halal: z.boolean(),
   cashbackPercent: wholeNumber(0, 20),
 });
 
@@ -32,22 +35,36 @@ export const restaurant = restaurantFields
     ratingAvg: z.number().describe('0 while `ratingCount` is 0'),
     ratingCount: z.int(),
     trendingScore: z.number(),
+    dishCount: z.int().describe('0 while it has no menu'),
     takesBookings: z.boolean().describe('False until it has hours, slots and capacity'),
   })
   .meta({ id: 'Restaurant' });
 export type Restaurant = z.infer<typeof restaurant>;
 
+const bestOffer = offerSummary.extend({
+  billOffers: z
+    .array(offerSummary)
+    .optional()
+    .describe("Where they are others, the day's best on the whole bill, in the app and out of it"),
+});
+
 export const restaurantCard = restaurant
+  .omit({ pureVeg: true, jain: true, halal: true, dishCount: true })
   .omit({ hours: true, slots: true, capacityPerSlot: true })
   .extend({
-    offer: offerSummary.nullable().describe("Today's best offer"),
+    offer: bestOffer.nullable().describe('The best offer today, or on the `date` of a search'),
     distanceM: z.int().optional().describe('Given when the request has a position'),
   })
   .meta({ id: 'RestaurantCard' });
 export type RestaurantCard = z.infer<typeof restaurantCard>;
 
 export const restaurantDetail = restaurant
-  .extend({ offers: z.array(offer).describe("Today's, largest first") })
+  .extend({
+    offers: z.array(offer).describe("Today's, largest first"),
+    closures: z
+      .array(z.object({ date: day, slot: time.nullable() }))
+      .describe('Blocked slots and, with no slot, closed dates'),
+  })
   .meta({ id: 'RestaurantDetail' });
 export type RestaurantDetail = z.infer<typeof restaurantDetail>;
 

@@ -1,4 +1,5 @@
 import {
+  MAX_REPLY_LENGTH,
   MAX_REVIEW_LENGTH,
   MAX_STARS,
   MIN_REVIEW_LENGTH,
@@ -17,6 +18,12 @@ export const reviewFields = z.object({
 });
 export type ReviewFields = z.infer<typeof reviewFields>;
 
+export const replyFields = z.object({ text: text(1, MAX_REPLY_LENGTH) });
+export type ReplyFields = z.infer<typeof replyFields>;
+
+const reply = z.object({ text: z.string(), createdAt: instant, editedAt: instant.nullable() });
+export type Reply = z.infer<typeof reply>;
+
 export const review = z
   .object({
     id,
@@ -27,6 +34,7 @@ export const review = z
     hidden: z.boolean().describe('Only its author and admins are given a hidden review'),
     createdAt: instant,
     editedAt: instant.nullable(),
+    reply: reply.nullable().describe("The restaurant's answer. A hidden review shows none"),
   })
   .meta({ id: 'Review' });
 export type Review = z.infer<typeof review>;
@@ -104,6 +112,23 @@ export const reviewApi = {
     path: '/reviews/:id',
     summary: "Delete one of the caller's reviews",
     access: 'user',
+    params: byId,
+    response: nothing,
+  }),
+  reply: endpoint({
+    method: 'put',
+    path: '/partner/reviews/:id/reply',
+    summary: "Write or edit the restaurant's public reply to a review",
+    access: 'staff',
+    params: byId,
+    body: replyFields,
+    response: review,
+  }),
+  removeReply: endpoint({
+    method: 'delete',
+    path: '/partner/reviews/:id/reply',
+    summary: "Remove the restaurant's reply to a review",
+    access: 'staff',
     params: byId,
     response: nothing,
   }),

@@ -1,7 +1,14 @@
 import { ok } from '../../support/client';
-import { complete, pastDiner, writeReview } from '../../support/reviews';
-import { diner, restaurant } from '../../support/route-table/records';
-import { ACCOUNT, ADMIN,ANYONE, onlyTheDiner, OWNER } from '../../support/route-table/rules';
+import { complete, pastDiner, reply, writeReview } from '../../support/reviews';
+import { diner, restaurant, staff } from '../../support/route-table/records';
+import {
+  ACCOUNT,
+  ADMIN,
+  ANYONE,
+  ITS_STAFF,
+  onlyTheDiner,
+  OWNER,
+} from '../../support/route-table/rules';
 import { book } from '../../support/world';
 
 const WORDS = { stars: 5, text: 'A lovely evening.' };
@@ -23,7 +30,9 @@ async function reported(get) {
   return { id };
 }
 
-const reviewed = { given: [review, strangersReview], params: restaurant };
+const answered = async (get) => ok(reply(await get(staff), await get(review)));
+
+const reviewed = { given: [answered, strangersReview], params: restaurant };
 
 export const rows = {
   'get /restaurants/:id/reviews': { rule: ANYONE, ...reviewed },
@@ -38,6 +47,12 @@ export const rows = {
   'patch /reviews/:id': { rule: OWNER, params: review, body: WORDS },
   'delete /reviews/:id': { rule: OWNER, params: review },
   'post /reviews/:id/reports': { rule: ACCOUNT, params: strangersReview, body: { reason: 'spam' } },
+  'put /partner/reviews/:id/reply': {
+    rule: ITS_STAFF,
+    params: review,
+    body: { text: 'Thank you' },
+  },
+  'delete /partner/reviews/:id/reply': { rule: ITS_STAFF, params: answered },
   'get /admin/reviews': { rule: ADMIN, given: reported },
   'post /admin/reviews/:id/decision': { rule: ADMIN, params: reported, body: { decision: 'hide' } },
 };

@@ -25,12 +25,17 @@ export const aRestaurant = (fields) => ({
   supersaver: false,
   memberPartner: false,
   fiveStarBuffet: false,
+  pureVeg: false,
+  jain: false,
+  halal: false,
+  dishCount: 0,
   cashbackPercent: 0,
   ratingAvg: 0,
   ratingCount: 0,
   trendingScore: 0,
   takesBookings: true,
   offers: [],
+  closures: [],
   ...fields,
 });
 

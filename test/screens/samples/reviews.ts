@@ -15,6 +15,7 @@ export const aReview = (fields?) => ({
   hidden: false,
   createdAt: '2027-02-20T19:00:00.000Z',
   editedAt: null,
+  reply: null,
   ...fields,
 });
 

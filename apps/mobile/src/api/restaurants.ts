@@ -21,7 +21,8 @@ export function useRestaurant(id: string): UseQueryResult<RestaurantDetail> {
 export function useRestaurantOrItsCard(id: string): UseQueryResult<RestaurantDetail> {
   const fromCard = (): RestaurantDetail | undefined => {
     const card = findListedCard(id);
-    return card && { ...card, hours: [], slots: [], capacityPerSlot: 0, offers: [] };
+    const food = { pureVeg: false, jain: false, halal: false, dishCount: 0 };
+    return card && { ...card, ...food, hours: [], slots: [], capacityPerSlot: 0, offers: [], closures: [] };
   };
   return useQuery({ ...restaurantQuery(id), placeholderData: fromCard });
 }

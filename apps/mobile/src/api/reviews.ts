@@ -1,5 +1,6 @@
 import { type ReportReason } from '@aaiye/rules/review';
 import {
+  type ReplyFields,
   type Review,
   reviewApi,
   type ReviewFields,
@@ -89,6 +90,24 @@ export function useDeleteReview({ id, restaurantId }: Review): Mutation<void> {
     mutationFn: () => call(reviewApi.remove, { params: { id } }),
     onSuccess: () => showOwnReview(restaurantId, null),
     onSettled: () => refreshRatings(restaurantId),
+  });
+}
+
+/** Waits for the list, so that a form closes onto what it saved. */
+const refreshReviews = (id: string): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: [REVIEWS, id] });
+
+export function useSaveReply({ id, restaurantId }: Review): Mutation<ReplyFields> {
+  return useMutation({
+    mutationFn: (body) => call(reviewApi.reply, { params: { id }, body }),
+    onSuccess: () => refreshReviews(restaurantId),
+  });
+}
+
+export function useRemoveReply({ id, restaurantId }: Review): Mutation<void> {
+  return useMutation({
+    mutationFn: () => call(reviewApi.removeReply, { params: { id } }),
+    onSuccess: () => refreshReviews(restaurantId),
   });
 }
 

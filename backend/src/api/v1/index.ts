@@ -18,6 +18,7 @@ import { adminTeamRoutes } from './admin/team';
 import { authRoutes } from './auth';
 import { bookingRoutes } from './bookings';
 import { cityRoutes } from './cities';
+import { deskRoutes } from './desk';
 import { eventRoutes } from './events';
 import { festivalRoutes } from './festivals';
 import { meRoutes } from './me';
@@ -48,6 +49,7 @@ export const ROUTES: Route[] = [
   ...membershipRoutes,
   ...reviewRoutes,
   ...partnerRoutes,
+  ...deskRoutes,
   ...cityRoutes,
   ...meRoutes,
   ...savedRoutes,

@@ -1,5 +1,6 @@
 import { reviewApi } from '@aaiye/schemas/review';
 
+import { removeReply, replyToReview } from '../../services/review-replies';
 import { reportReview } from '../../services/review-reports';
 import {
   deleteReview,
@@ -22,6 +23,10 @@ export const reviewRoutes: Route[] = [
     editReview(ctx, caller, params.id, body),
   ),
   route(reviewApi.remove, (ctx, { caller, params }) => deleteReview(ctx, caller, params.id)),
+  route(reviewApi.reply, (ctx, { caller, params, body }) =>
+    replyToReview(ctx, caller, params.id, body.text),
+  ),
+  route(reviewApi.removeReply, (ctx, { caller, params }) => removeReply(ctx, caller, params.id)),
   route(reviewApi.report, (ctx, { caller, params, body }) =>
     reportReview(ctx, caller, params.id, body.reason),
   ),

@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 
+import { forgetGuests } from '../partner-bookings';
 import { type Holding, indiaTime, ownOrOthers, redactColumn, restaurantName } from './holding';
 
 const reviewedOrAnswered = (userId: string): Sql => sql`(
@@ -19,6 +20,21 @@ export const VISIT_HOLDINGS: Record<string, Holding> = {
     },
     erase: ({ id }) => sql`
       update bookings set note = null where user_id = ${id} and note is not null`,
+  },
+  // In `bookings` too, but tied to a person only by their number.
+  phone_bookings: {
+    export: {
+      as: 'bookingsByPhone',
+      rows: (id) => sql`
+        select ${restaurantName} as restaurant, ${indiaTime('starts_at')} as "for",
+          party_size as guests, guest_name as name, note, status
+        from bookings where guest_phone = (select phone from users where id = ${id})
+        order by starts_at, id`,
+    },
+    // A table that they ring for after asking is not part of the request.
+    erase: ({ id, phone }) =>
+      forgetGuests(sql`guest_phone = ${phone}
+        and created_at <= (select deletion_requested_at from users where id = ${id})`),
   },
   saved_restaurants: {
     export: {

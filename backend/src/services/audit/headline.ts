@@ -33,6 +33,7 @@ function deedOn({ kind, changes }: AuditedRecord): string {
     [now.isAdmin, 'Made someone an admin'],
     [was.isAdmin, 'Removed an admin'],
     [now.admitted, 'Let guests in'],
+    ['sections' in now, 'Changed a menu'],
     ['userId' in now, "Changed an event's door staff"],
   ];
   return deeds.find(([applies]) => applies)?.[1] ?? `Changed ${noun}`;

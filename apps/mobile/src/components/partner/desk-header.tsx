@@ -11,8 +11,10 @@ import { goBack } from '@/lib/navigation';
 import { DoorLink } from './door/door-link';
 import { openSchedule } from './open-schedule';
 import { RestaurantSwitcher, type SwitcherProps } from './restaurant-switcher';
+import { ReviewsLink } from './reviews/reviews-link';
 
-type DeskView = 'bookings' | 'payments';
+export const DESK_VIEWS = ['bookings', 'covers', 'payments'] as const;
+type DeskView = (typeof DESK_VIEWS)[number];
 
 interface Props extends SwitcherProps {
   view: DeskView;
@@ -38,16 +40,16 @@ export function DeskHeader({ restaurant, workplaces, view, onViewChange }: Props
         </Row>
         <DoorLink />
       </NightHeader>
-      <Column pad="lg" style={{ paddingBottom: 0 }}>
-        <Segments
-          options={[
-            { value: 'bookings', label: t('partner.views.bookings') },
-            { value: 'payments', label: t('partner.views.payments') },
-          ]}
-          value={view}
-          onChange={onViewChange}
-        />
-      </Column>
+      <Row gap="sm" pad="lg" style={{ paddingBottom: 0 }}>
+        <Column grow>
+          <Segments
+            options={DESK_VIEWS.map((value) => ({ value, label: t(`partner.views.${value}`) }))}
+            value={view}
+            onChange={onViewChange}
+          />
+        </Column>
+        <ReviewsLink restaurantId={restaurant.id} />
+      </Row>
     </>
   );
 }

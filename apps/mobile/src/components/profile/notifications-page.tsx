@@ -25,7 +25,9 @@ function Switches({ settings }: { settings: NotificationSettings }): ReactNode {
       <Section minor title={t('notifications.byPush')}>
         <Column gap="md">
           <TopicSwitch topic="bookings" icon="calendar-outline" settings={settings} />
+          <TopicSwitch topic="reminders" icon="alarm-outline" settings={settings} />
           <TopicSwitch topic="payments" icon="card-outline" settings={settings} />
+          <TopicSwitch topic="reviewReplies" icon="chatbubble-outline" settings={settings} />
         </Column>
       </Section>
       {Boolean(me?.restaurantIds.length) && (

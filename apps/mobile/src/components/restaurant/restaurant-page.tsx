@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/account';
 import { PayBillButton, useTakesPayment } from '@/components/bill/pay-bill-button';
 import { QuickBook } from '@/components/booking/quick-book';
+import { MenuEntry } from '@/components/menu/menu-entry';
 import { OffersSection } from '@/components/offer/offers-section';
 import { ReviewsSection } from '@/components/review/reviews-section';
 import { Button } from '@/components/ui/button';
@@ -15,6 +16,7 @@ import { Notice } from '@/components/ui/notice';
 import { ActionBar } from '@/components/ui/screen';
 import { Row } from '@/components/ui/stack';
 
+import { CoverActions } from './cover-actions';
 import { LocationCard } from './location-card';
 import { Perks } from './perks';
 import { PhotoGallery } from './photo-gallery';
@@ -31,7 +33,11 @@ export function RestaurantPage({ restaurant }: { restaurant: RestaurantDetail })
 
   return (
     <>
-      <CoverPage title={name} cover={<PhotoGallery restaurant={restaurant} />}>
+      <CoverPage
+        title={name}
+        cover={<PhotoGallery restaurant={restaurant} />}
+        actions={(look) => <CoverActions restaurant={restaurant} look={look} />}
+      >
         <RestaurantSummary restaurant={restaurant} />
         {takesBookings ? (
           <QuickBook restaurantId={id} partySize={partySize} onPartySizeChange={setChosenSize} />
@@ -42,6 +48,7 @@ export function RestaurantPage({ restaurant }: { restaurant: RestaurantDetail })
             message={t('restaurant.noBookingsHint')}
           />
         )}
+        <MenuEntry restaurant={restaurant} />
         <OffersSection offers={restaurant.offers} />
         <Perks restaurant={restaurant} />
         <ReviewsSection restaurant={restaurant} />

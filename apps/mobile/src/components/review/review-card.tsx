@@ -1,4 +1,3 @@
-import { dayOf } from '@aaiye/rules/time';
 import { type Review } from '@aaiye/schemas/review';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
@@ -7,39 +6,24 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { dayLabel } from '@/lib/dates';
-import { dotted } from '@/lib/text';
-import { useNow } from '@/store/clock';
+import { Row } from '@/components/ui/stack';
 
 import { DeleteReview } from './delete-review';
 import { ReportReview } from './report-review';
-import { Stars } from './stars';
+import { ReviewWords } from './review-words';
 
 /** Its author can edit or delete it, and anyone else can report it. */
 export function ReviewCard({ review, isOwn }: { review: Review; isOwn?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { restaurantId, authorName, stars, text, hidden, createdAt, editedAt } = review;
-  const written = dayLabel(dayOf(new Date(createdAt)), useNow(), 'd MMM yyyy');
+  const { restaurantId, authorName, hidden } = review;
 
   return (
     <Card>
-      <Row gap="md">
-        <Column grow gap="xxs">
-          <Text type="strong" numberOfLines={2}>
-            {isOwn ? t('review.yours') : authorName}
-          </Text>
-          <Row gap="sm" wrap>
-            <Stars rating={stars} />
-            <Text type="small" color="inkSoft">
-              {dotted(written, editedAt && t('review.edited'))}
-            </Text>
-          </Row>
-        </Column>
-        {!isOwn && <ReportReview review={review} />}
-      </Row>
-      <Text>{text}</Text>
+      <ReviewWords
+        review={review}
+        title={isOwn ? t('review.yours') : authorName}
+        aside={!isOwn && <ReportReview review={review} />}
+      />
       {hidden && (
         <Notice
           tone="caution"

@@ -24,7 +24,9 @@ export const notifications = {
   always: 'We always tell you about a refund, or a change to an event that you have tickets for.',
   topics: {
     bookings: { title: 'Booking updates', detail: 'When a table is confirmed or changes' },
+    reminders: { title: 'Reminders', detail: 'A few hours before your table' },
     payments: { title: 'Payments', detail: 'When a bill is paid or a ticket is ready' },
+    reviewReplies: { title: 'Replies', detail: 'When a restaurant answers your review' },
     mailedReceipts: { title: 'Receipts and tickets', detail: 'A copy to keep, with any QR code' },
     partnerBookings: { title: 'Table requests', detail: 'When a guest books or cancels' },
     partnerPayments: { title: 'Bills paid', detail: 'When a guest pays in the app' },

@@ -1,0 +1,15 @@
+export const menu = {
+  title: 'Menu',
+  dishes_one: '{{count}} dish',
+  dishes_other: '{{count}} dishes',
+  sections: 'Sections of the menu',
+  vegOnly: 'Veg only',
+  allVeg: 'Every dish on this menu is veg',
+  marks: { veg: 'Veg', egg: 'Contains egg', nonVeg: 'Non-veg' },
+  diets: { pureVeg: 'Pure veg', jain: 'Jain food', halal: 'Halal' },
+  smallPrint: 'Prices are before offers, and taxes may be extra. Ask the staff about allergies.',
+  none: 'No menu here yet',
+  noneHint: 'The restaurant will have one for you at the table.',
+  noVeg: 'No veg dishes on this menu',
+  showAll: 'Show every dish',
+};

@@ -1,0 +1,23 @@
+export const reply = {
+  from: 'Reply from the restaurant',
+  write: 'Reply',
+  writeTo: 'Reply to {{name}}',
+  resume: 'Finish reply',
+  resumeTo: 'Finish reply to {{name}}',
+  edit: 'Edit reply',
+  editTo: 'Edit reply to {{name}}',
+  field: 'Your reply',
+  placeholder: 'Thank them, or say what you have put right',
+  hint: 'Everyone can read it. Your name is not shown.',
+  post: 'Post reply',
+  save: 'Save reply',
+  noReviewsHint: 'Diners can write one after a visit. You can then reply to it here.',
+  remove: {
+    action: 'Remove',
+    actionTo: 'Remove reply to {{name}}',
+    title: 'Remove this reply?',
+    message: 'The review stays, and you can reply to it again.',
+    confirm: 'Remove reply',
+    keep: 'Keep it',
+  },
+};

@@ -1,0 +1,8 @@
+import { menuApi } from '@aaiye/schemas/menu';
+
+import { getMenu } from '../../services/menus';
+import { type Route, route } from '../route';
+
+export const menuRoutes: Route[] = [
+  route(menuApi.get, (ctx, { params }) => getMenu(ctx, params.id)),
+];
