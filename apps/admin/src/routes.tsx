@@ -19,6 +19,7 @@ const PAGES = [
   page('restaurants', () => import('@/pages/restaurants/restaurant-list')),
   page('restaurants/schedules', () => import('@/pages/restaurants/bulk-schedules')),
   page('restaurants/:id', () => import('@/pages/restaurants/restaurant-editor')),
+  page('restaurants/:id/menu', () => import('@/pages/menus/menu-editor')),
   page('offers', () => import('@/pages/offers/offer-list')),
   page('offers/:id', () => import('@/pages/offers/offer-editor')),
   page('festivals', () => import('@/pages/festivals/festival-list')),

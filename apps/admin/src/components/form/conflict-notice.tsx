@@ -22,12 +22,20 @@ function describe([name, value]: [string, unknown]): string {
   return typeof value === 'object' || CODED.test(name) ? words : `${words} (now “${value}”)`;
 }
 
-export function ConflictNotice({ changes }: { changes: FieldValues }): ReactNode {
+export interface Conflict {
+  /** What the other person changed. */
+  changes: FieldValues;
+  /** Whether both of them changed one field. A list, such as a menu, is one field. */
+  overlaps: boolean;
+}
+
+export function ConflictNotice({ changes, overlaps }: Conflict): ReactNode {
   const theirs = Object.entries(changes).map(describe).join(', ');
   return (
     <Notice tone="caution" title="Not saved yet: someone else changed this while you were editing">
       {theirs && `They changed: ${theirs}. `}
       The form now has their changes with yours on top. Check it, and save again.
+      {overlaps && ' Where you both changed the same field or list, saving replaces theirs.'}
     </Notice>
   );
 }

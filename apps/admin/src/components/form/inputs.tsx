@@ -73,6 +73,7 @@ export function SelectField({
 export function CheckField({ name, label, hint }: FieldProps): ReactNode {
   const {
     field: { value, ...field },
+    fieldState: { error },
   } = useController({ name });
   return (
     <label className="flex items-start gap-3 py-1">
@@ -85,6 +86,11 @@ export function CheckField({ name, label, hint }: FieldProps): ReactNode {
       <span>
         <span className="block font-semibold">{label}</span>
         {hint && <span className="text-ink-soft block text-[13px]">{hint}</span>}
+        {error && (
+          <span role="alert" className="text-bad block text-[13px] font-semibold">
+            {error.message}
+          </span>
+        )}
       </span>
     </label>
   );

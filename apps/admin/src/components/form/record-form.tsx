@@ -13,7 +13,7 @@ import { asLastSeen } from '@/components/table/use-list';
 import { Button, ButtonLink } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
 
-import { changesBetween, ConflictNotice } from './conflict-notice';
+import { changesBetween, type Conflict, ConflictNotice } from './conflict-notice';
 import { Form } from './form';
 import { LeaveGuard } from './leave-guard';
 
@@ -66,7 +66,7 @@ export function RecordForm<Saved extends Versioned, Values extends FieldValues>(
     );
 
   const [base, setBase] = useState(record);
-  const [theirChanges, setTheirChanges] = useState<FieldValues>();
+  const [conflict, setConflict] = useState<Conflict>();
   const form = useForm({
     resolver: zodResolver(kind.shape),
     defaultValues: valuesOf(record) as DefaultValues<FieldValues>,
@@ -78,7 +78,8 @@ export function RecordForm<Saved extends Versioned, Values extends FieldValues>(
     const latest = await kind.load(stale.id);
     const mine = changesBetween(valuesOf(stale), form.getValues());
     setBase(latest);
-    setTheirChanges(changesBetween(valuesOf(stale), valuesOf(latest)));
+    const changes = changesBetween(valuesOf(stale), valuesOf(latest));
+    setConflict({ changes, overlaps: Object.keys(mine).some((name) => name in changes) });
     form.reset(valuesOf(latest));
     form.reset({ ...valuesOf(latest), ...mine }, { keepDefaultValues: true });
   };
@@ -105,7 +106,7 @@ export function RecordForm<Saved extends Versioned, Values extends FieldValues>(
     <Form form={form} onSubmit={save}>
       {children}
       <div className="bg-page sticky bottom-0 -mb-6 flex flex-col gap-3 border-t py-3">
-        {theirChanges && <ConflictNotice changes={theirChanges} />}
+        {conflict && <ConflictNotice {...conflict} />}
         <ErrorNotice error={errors.root} />
         <div className="flex items-center justify-end gap-2">
           {hasFieldErrors && (

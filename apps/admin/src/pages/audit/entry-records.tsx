@@ -3,6 +3,8 @@ import { type AuditedRecord, type AuditEntry } from '@aaiye/schemas/admin/audit'
 import { Fragment, type ReactNode } from 'react';
 import { Link } from 'react-router';
 
+import { dishChanges } from '@/pages/menus/menu-words';
+
 import { labelOf, wordsFor } from './change-words';
 
 const CHANGES_SHOWN_OPEN = 3;
@@ -32,10 +34,15 @@ function RecordLink({ record: { kind, name, pageId } }: { record: AuditedRecord 
   );
 }
 
+function changesOf({ changes }: AuditedRecord): AuditedRecord['changes'] {
+  const menu = changes.find(({ field }) => field === 'sections');
+  return menu ? dishChanges(menu) : changes;
+}
+
 function Changes({ record }: { record: AuditedRecord }): ReactNode {
   return (
     <dl className="my-1 grid grid-cols-[7.5rem_1fr] gap-x-3 gap-y-0.5 text-sm">
-      {record.changes.map(({ field, from, to }, index) => (
+      {changesOf(record).map(({ field, from, to }, index) => (
         <Fragment key={index}>
           <dt className="text-ink-soft">{labelOf(field)}</dt>
           <dd>
@@ -52,7 +59,7 @@ function Changes({ record }: { record: AuditedRecord }): ReactNode {
 export function EntryRecords({ entry: { records, unlisted } }: { entry: AuditEntry }): ReactNode {
   const [first] = records;
   if (!first) return null;
-  const count = records.flatMap(({ changes }) => changes).length + unlisted;
+  const count = records.flatMap(changesOf).length + unlisted;
   const details = records.map((record) => (
     <Fragment key={record.id}>
       {record !== first && <RecordLink record={record} />}

@@ -1,10 +1,13 @@
 import { BRAND } from '@aaiye/rules/brand';
+import { type AdminRestaurant } from '@aaiye/schemas/admin/restaurant';
+import { BookOpen } from 'lucide-react';
 import { type ReactNode } from 'react';
 
 import { useCityOptions } from '@/api/cities';
 import { Fields } from '@/components/form/field';
 import { CheckField, SelectField, TextField } from '@/components/form/inputs';
 import { NumberField, PositionField, RupeesField } from '@/components/form/typed-fields';
+import { ButtonLink } from '@/components/ui/button';
 import { Panel } from '@/components/ui/page';
 
 import { CuisinesField } from './cuisines-field';
@@ -33,6 +36,35 @@ export function DetailsPanel(): ReactNode {
           label="Position"
           hint="Paste it from a maps app. Without one this is a draft, hidden from diners."
         />
+      </Fields>
+    </Panel>
+  );
+}
+
+export function FoodPanel({ saved }: { saved?: AdminRestaurant }): ReactNode {
+  const menuHint = saved?.dishCount
+    ? `Dishes on the menu: ${saved.dishCount}.`
+    : 'It has no menu yet.';
+  return (
+    <Panel
+      title="Menu and diets"
+      hint={saved ? menuHint : 'Its menu can be entered once it is added.'}
+      actions={
+        saved && (
+          <ButtonLink look="tinted" icon={BookOpen} to={`/restaurants/${saved.id}/menu`}>
+            Edit the menu
+          </ButtonLink>
+        )
+      }
+    >
+      <Fields>
+        <CheckField name="pureVeg" label="Pure veg" hint="Serves no meat, fish or egg." />
+        <CheckField
+          name="jain"
+          label="Jain food"
+          hint="Will cook with no onion, garlic or roots."
+        />
+        <CheckField name="halal" label="Halal" hint="All its meat is halal." />
       </Fields>
     </Panel>
   );

@@ -13,7 +13,7 @@ import { type RecordKind } from '@/components/form/record-form';
 import { RecordPage } from '@/components/form/record-page';
 import { Panel } from '@/components/ui/page';
 
-import { DealsPanel, DetailsPanel } from './detail-panels';
+import { DealsPanel, DetailsPanel, FoodPanel } from './detail-panels';
 import { HoursEditor } from './hours-editor';
 import { useImpactDialog } from './impact-dialog';
 import { PhotosPanel } from './photos-panel';
@@ -46,6 +46,9 @@ const RESTAURANT: RecordKind<AdminRestaurant, NewRestaurant> = {
     supersaver: false,
     memberPartner: false,
     fiveStarBuffet: false,
+    pureVeg: false,
+    jain: false,
+    halal: false,
     cashbackPercent: null,
   }),
   titleOf: ({ name }) => name,
@@ -73,10 +76,11 @@ export default function RestaurantEditor(): ReactNode {
   return (
     <>
       <RecordPage kind={{ ...RESTAURANT, confirm }}>
-        {() => (
+        {(saved) => (
           <>
             <DetailsPanel />
             <PhotosPanel />
+            <FoodPanel saved={saved} />
             <Panel
               title="Opening hours"
               hint="Add hours twice on a day that has a break between lunch and dinner."

@@ -46,6 +46,12 @@ function Review({ review }: { review: AdminReview }): ReactNode {
         <span className="text-ink-soft text-sm">{formatMoment(review.createdAt)}</span>
       </div>
       <p className="whitespace-pre-line">{review.text}</p>
+      {review.reply && (
+        <p className="rounded-field bg-well px-3 py-2 text-sm whitespace-pre-line">
+          <span className="font-semibold">The restaurant replied: </span>
+          {review.reply.text}
+        </p>
+      )}
       <div className="flex flex-wrap gap-1 empty:hidden">
         {review.reports.map(({ reason, count }) => (
           <Badge key={reason} tone="caution">
