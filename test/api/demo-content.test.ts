@@ -10,6 +10,7 @@ import { TEST_LOGINS } from '@aaiye/dev-server/test-logins';
 import { metresBetween } from '@aaiye/rules/geo';
 import { sittingsOn } from '@aaiye/rules/slots';
 import { addDays } from '@aaiye/rules/time';
+import { menu } from '@aaiye/schemas/menu';
 import { photoUrl } from '@aaiye/schemas/photo';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
@@ -152,6 +153,12 @@ test.each(['diner', 'member'])('the test %s has past visits and one to come', as
   ]);
 });
 
+test('the test member waits, second in line, for a full slot at the flagship', async () => {
+  expect(await list(member, '/waitlist')).toMatchObject([
+    { restaurant: { name: FLAGSHIP_NAME }, date: TOMORROW, place: 2 },
+  ]);
+});
+
 test('most restaurants are rated, a few are new, and every review follows a visit', async () => {
   const ratings = restaurants.filter((each) => each.ratingCount).map((each) => each.ratingAvg);
   expect(ratings.length).toBeGreaterThan(restaurants.length * 0.8);
@@ -235,4 +242,20 @@ test("the test staff keep the door of the test diner's show tonight", async () =
   const [door] = await list(staff, '/partner/events');
   expect(tickets).toMatchObject([{ eventId: door.id, qty: 2, status: 'valid' }]);
   expect(new Date(door.startsAt)).toEqual(new Date(ist(`${TODAY} 20:30`)));
+});
+
+test('every restaurant has a valid menu, and every city has each diet', async () => {
+  for (const { id, costForTwo } of restaurants) {
+    const { sections } = menu.parse(await ok(world.guest.get(`/restaurants/${id}/menu`)));
+    const dearest = Math.max(...sections.flatMap(({ dishes }) => dishes.map(({ price }) => price)));
+    expect(dearest / 100).toBeGreaterThan(costForTwo / 5);
+    expect(dearest / 100).toBeLessThan(costForTwo);
+  }
+  for (const diet of ['pureVeg', 'jain', 'halal']) {
+    const without = cities.filter((city) => !city.restaurants.some((each) => each[diet]));
+    expect(
+      without.map(({ name }) => name),
+      diet,
+    ).toEqual([]);
+  }
 });

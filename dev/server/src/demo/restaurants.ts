@@ -11,6 +11,7 @@ import { type CityGuide, type Listing } from './cities/guide';
 import { type Dice, diceFor, inTurn } from './dice';
 import { FLAGSHIP_NAME, SISTER_NAME } from './flagship';
 import { type Kitchen, KITCHENS } from './kitchens';
+import { dietsOf } from './menus';
 import { TIMETABLES } from './timetables';
 
 export interface DemoRestaurant extends Restaurant {
@@ -23,6 +24,8 @@ const NOT_LEFT_TO_CHANCE: Record<string, RestaurantPatch> = {
   [FLAGSHIP_NAME]: {
     ...TIMETABLES.noonTillLate,
     costForTwo: 1800,
+    jain: true,
+    halal: true,
     capacityPerSlot: 30,
     paysInApp: true,
     supersaver: false,
@@ -82,12 +85,13 @@ export async function addRestaurants(ctx: Context): Promise<DemoRestaurant[]> {
   for (const guide of CITY_GUIDES) {
     const city = await addCity(ctx, guide.city);
     for (const [rank, listing] of guide.listings.entries()) {
-      const [name, kitchen] = listing;
+      const [name, kitchen, cuisines] = listing;
       const dice = diceFor(name);
       const fields = newRestaurant.parse({
         cityId: city.id,
         name,
         ...tradeOf(listing, dice),
+        ...dietsOf(name, kitchen, cuisines),
         ...whereaboutsOf(guide, rank, dice),
         ...NOT_LEFT_TO_CHANCE[name],
       });
