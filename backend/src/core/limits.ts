@@ -26,6 +26,7 @@ export type RateName = keyof typeof RATES;
 const CAPS = {
   comingBookings: { count: 25 },
   ticketsPerEvent: { count: 20 },
+  savedRestaurants: { count: 200 },
 };
 
 export const LIMITS = { ...RATES, ...CAPS };

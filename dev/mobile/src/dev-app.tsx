@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Root } from '@/root';
 import { type Services } from '@/services';
 import { deviceSaveFile } from '@/services/device/files';
+import { deviceShare } from '@/services/device/share';
 import { deviceTokenStore } from '@/services/device/token-store';
 
 import { serverUrl } from './server-url';
@@ -13,6 +14,7 @@ import { NotificationShade } from './stand-ins/notification-shade';
 import { PaymentSheet, standInCollector } from './stand-ins/payment-sheet';
 import { standInPush } from './stand-ins/push';
 import { SettingsSheet } from './stand-ins/settings-sheet';
+import { shareByCopying, ShareSheet } from './stand-ins/share-sheet';
 import { SketchMap } from './stand-ins/sketch-map';
 import { StoreSheet } from './stand-ins/store-sheet';
 import { standInSubscriptions } from './stand-ins/subscriptions';
@@ -23,6 +25,7 @@ const services: Services = {
   tokenStore: Platform.OS === 'web' ? windowTokenStore : deviceTokenStore,
   push: standInPush,
   saveFile: Platform.OS === 'web' ? downloadInBrowser : deviceSaveFile(),
+  share: Platform.OS === 'web' ? shareByCopying : deviceShare,
   paymentCollector: standInCollector,
   subscriptions: standInSubscriptions,
   MapView: SketchMap,
@@ -35,6 +38,7 @@ export function DevApp(): ReactNode {
       <PaymentSheet />
       <StoreSheet />
       <SettingsSheet />
+      <ShareSheet />
       <NotificationShade />
     </SafeAreaProvider>
   );

@@ -29,6 +29,7 @@ export function makePhone({ position, secret, pushesDenied = false, tappedPush }
       return null;
     },
     saveFile: async (file) => void (phone.savedFile = file),
+    share: async (text) => void (phone.sharedText = text),
     paymentCollector: { collect: async () => 'paid' },
     tokenStore: {
       read: async () => phone.secret,
@@ -50,6 +51,7 @@ export function makePhone({ position, secret, pushesDenied = false, tappedPush }
         return () => (phone.receivePush = undefined);
       },
       onOpen(listener) {
+        phone.tapPush = listener;
         if (tappedPush) listener(tappedPush);
         return () => {};
       },

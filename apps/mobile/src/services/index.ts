@@ -5,6 +5,7 @@ import { type MapProps } from './map';
 import { type PaymentCollector } from './payment-collector';
 import { type PushService } from './push';
 import { type ScannerProps } from './scanner';
+import { type ShareText } from './share';
 import { type SubscriptionService } from './subscriptions';
 import { type TokenStore } from './token-store';
 
@@ -14,6 +15,7 @@ export interface Services {
   tokenStore: TokenStore;
   push: PushService;
   saveFile: SaveFile;
+  share: ShareText;
   /** Without one, the app doesn't offer to take payment. */
   paymentCollector?: PaymentCollector;
   /** Without one, the app doesn't offer the membership for sale. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePartnerPath } from '@/api/account';
 import { MembershipRow } from '@/components/membership/membership-row';
+import { SavedRow } from '@/components/saved/saved-row';
 import { ListRow } from '@/components/ui/list-row';
 import { MoneyRows } from '@/components/wallet/money-rows';
 
@@ -22,6 +23,7 @@ export function OwnRows(): ReactNode {
           onPress={() => router.push(partnerPath)}
         />
       )}
+      <SavedRow />
       <ListRow
         icon="ticket-outline"
         title={t('ticket.mine')}

@@ -1,14 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '@/lib/navigation';
 import { radii, sizes, space, themedStyles } from '@/theme';
 
-import { IconButton } from './icon-button';
+import { BackButton } from './back-button';
+import { type IconButtonLook } from './icon-button';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
@@ -16,19 +15,19 @@ interface Props {
   /** Shown in the bar once the cover has scrolled away. */
   title: string;
   cover: ReactNode;
-  /** Floating controls opposite the back button. */
-  actions?: ReactNode;
+  /** Controls opposite the back button, given its look. */
+  actions?: (look: IconButtonLook) => ReactNode;
   children: ReactNode;
 }
 
 /** In place of Header and Body: a page that opens on a picture and slides up over it. */
 export function CoverPage({ title, cover, actions, children }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [coverHeight, setCoverHeight] = useState(Infinity);
   const [isPastCover, setIsPastCover] = useState(false);
+  const look = isPastCover ? 'quiet' : 'floating';
 
   return (
     <Column grow>
@@ -37,16 +36,11 @@ export function CoverPage({ title, cover, actions, children }: Props): ReactNode
         gap="md"
         style={[styles.bar, isPastCover && styles.solidBar, { paddingTop: top + space.md }]}
       >
-        <IconButton
-          look={isPastCover ? 'quiet' : 'floating'}
-          icon="chevron-back"
-          label={t('common.back')}
-          onPress={goBack}
-        />
+        <BackButton look={look} />
         <Text type="heading" numberOfLines={1} grow aria-hidden>
           {isPastCover && title}
         </Text>
-        {actions}
+        {actions?.(look)}
       </Row>
       <ScrollView
         scrollEventThrottle={32}

@@ -1,22 +1,32 @@
 import { type ReactNode } from 'react';
 
-import { radii, shadows, sizes, themedStyles } from '@/theme';
+import { type ColorName, radii, shadows, sizes, themedStyles } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
+
+/** `floating` sits on a photo, and `night` in the dark header. */
+export type IconButtonLook = 'quiet' | 'floating' | 'night';
 
 interface Props {
   icon: IconName;
   label: string;
   onPress: () => void;
-  /** `floating` sits on a photo, and `night` in the dark header. */
-  look?: 'quiet' | 'floating' | 'night';
+  look?: IconButtonLook;
+  color?: ColorName;
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, look = 'quiet', disabled }: Props): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  look = 'quiet',
+  color,
+  disabled,
+}: Props): ReactNode {
   const styles = useStyles();
-  const ink = look === 'night' ? 'onNight' : 'ink';
+  const ink = color ?? (look === 'night' ? 'onNight' : 'ink');
   return (
     <Touchable
       aria-label={label}

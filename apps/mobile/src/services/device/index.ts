@@ -3,6 +3,7 @@ import { deviceSaveFile } from './files';
 import { DeviceMap, hasDeviceMap } from './map';
 import { devicePush } from './push';
 import { DeviceScanner } from './scanner';
+import { deviceShare } from './share';
 import { deviceTokenStore } from './token-store';
 
 export function deviceServices(): Services {
@@ -16,6 +17,7 @@ export function deviceServices(): Services {
     tokenStore: deviceTokenStore,
     push: devicePush(process.env.EXPO_PUBLIC_PUSH_PROJECT_ID),
     saveFile: deviceSaveFile(),
+    share: deviceShare,
     MapView: hasDeviceMap() ? DeviceMap : null,
     Scanner: DeviceScanner,
   };
