@@ -25,21 +25,25 @@ create index bookings_by_guest_phone on bookings (guest_phone, restaurant_id)
   where guest_phone is not null;
 create index bookings_naming_a_guest on bookings (starts_at) where guest_name is not null;
 
--- Closing locks the restaurant's row against this, so a booking that races a closure is either
--- seen by it or refused here. The foreign key takes the same lock, so an insert waits no more.
+-- The overview counts only what was booked in the app.
+drop index standing_bookings_by_date;
+create index standing_bookings_by_date on bookings (date) include (restaurant_id, party_size)
+  where status not in ('cancelled', 'rejected') and source = 'app';
+
+-- Closing holds the lock on the restaurant's seats, and this runs once a booking has had that
+-- lock. So a booking that races a closure is either seen by it or refused here.
 create function refuse_closed_slot() returns trigger language plpgsql as $$
 begin
-  perform from restaurants where id = new.restaurant_id for key share;
   if exists (
     select from closures
     where restaurant_id = new.restaurant_id and date = new.date and (slot is null or slot = new.slot)
   ) then
     raise check_violation using constraint = 'slot_is_open', message = 'The slot is closed';
   end if;
-  return new;
+  return null;
 end
 $$;
 
-create trigger slot_is_open before insert or update of date, slot on bookings
+create trigger slot_is_open after insert or update of date, slot on bookings
   for each row when (new.status in ('pending', 'confirmed'))
   execute function refuse_closed_slot();

@@ -19,11 +19,13 @@ create index waitlist_by_start on waitlist (starts_at);
 
 -- New bookings share this lock, so they never wait for each other. Whatever frees seats or waits
 -- for them holds it alone. Unlike a row's lock it is fair: a rush can't starve a cancellation.
+-- Restaurants share 1,024 of them, so that a bulk edit can't fill PostgreSQL's table of locks.
 create function seats_lock(restaurant uuid) returns bigint language sql immutable
-  return uuid_hash_extended(restaurant, 0);
+  return uuid_hash_extended(restaurant, 0) & 1023;
 
 create function take_seats_in_turn() returns trigger language plpgsql as $$
 begin
+  perform from restaurants where id = new.restaurant_id for key share;
   perform pg_advisory_xact_lock_shared(seats_lock(new.restaurant_id));
   -- However a diner comes by a table, they no longer wait for it.
   delete from waitlist
@@ -32,7 +34,6 @@ begin
 end
 $$;
 
--- Triggers run by name, so `slot_is_open` has locked the restaurant's row by now.
 create trigger take_seats_in_turn before insert or update of starts_at on bookings
   for each row execute function take_seats_in_turn();
 
@@ -40,7 +41,10 @@ create trigger take_seats_in_turn before insert or update of starts_at on bookin
 create or replace function lock_and_count_coming_bookings(diner uuid, moment timestamptz)
 returns bigint language plpgsql as $$
 begin
-  perform from users where id = diner for no key update;
+  perform from users where id = diner and deletion_requested_at is null for no key update;
+  if not found then
+    return null;
+  end if;
   return (
     select count(*) from bookings where user_id = diner and starts_at > moment and seats_held > 0
   ) + (select count(*) from waitlist where user_id = diner);

@@ -43,7 +43,7 @@ export function found<Value>(value: Value | undefined, thing: string): Value {
 }
 
 /** The caller's own record. Another person's gets the same 404 as one that doesn't exist. */
-export function ownedBy<Owned extends { userId: string }>(
+export function ownedBy<Owned extends { userId: string | null }>(
   caller: { id: string },
   record: Owned | undefined,
   thing: string,

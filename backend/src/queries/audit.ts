@@ -89,7 +89,7 @@ export function nameRecords(db: Db, ids: string[]): Promise<RecordName[]> {
       union all select 'tier', id, ${event} || ' · ' || name, event_id, null from event_tiers
       union all select 'import', id, file_name, id, null from uploads
       union all select 'person', id, ${nameOfPerson(sql`u.id`)}, id, null from users u
-      union all select 'booking', id, ${diner} || ' at ' || ${restaurant}, user_id, null from bookings
+      union all select 'booking', id, coalesce(${diner}, 'A guest') || ' at ' || ${restaurant}, user_id, null from bookings
       union all select 'review', id, ${diner} || ' on ' || ${restaurant}, user_id, null from reviews
     ) named where id = any(${ids}::uuid[])`);
 }

@@ -1,5 +1,5 @@
 import { type BookingStatus } from '@aaiye/rules/booking';
-import { type Sitting } from '@aaiye/rules/slots';
+import { type ClosureReason, type Sitting } from '@aaiye/rules/slots';
 import { type Booking, booking, bookingFields } from '@aaiye/schemas/booking';
 import { type OfferSummary } from '@aaiye/schemas/offer';
 import sql, { empty, type Sql } from 'sql-template-tag';
@@ -42,8 +42,20 @@ export interface NewBooking extends Sitting {
   note: string | null;
 }
 
+/** A party that staff enter, which belongs to no account. */
+export interface GuestBooking extends Omit<NewBooking, 'userId'> {
+  source: 'phone' | 'walkIn';
+  status: BookingStatus;
+  guestName: string | null;
+  guestPhone?: string | null;
+}
+
 /** Its seats are taken, or refused by `slot_is_not_overfull`, when the transaction commits. */
-export function insertBooking(db: Db, fields: NewBooking, now: Date): Promise<Booking> {
+export function insertBooking(
+  db: Db,
+  fields: NewBooking | GuestBooking,
+  now: Date,
+): Promise<Booking> {
   const row = {
     ...fields,
     offerId: fields.offer?.id,
@@ -124,6 +136,16 @@ export function setBookingStatus(
   now: Date,
 ): Promise<Booking> {
   return db.one(statusUpdate(status, now, sql`id = ${id}`));
+}
+
+export async function cancelClosedBookings(
+  db: Db,
+  ids: string[],
+  reason: ClosureReason,
+  now: Date,
+): Promise<Booking[]> {
+  await db.run(sql`update bookings set closure_reason = ${reason} where id = any(${ids})`);
+  return db.rows(statusUpdate('cancelled', now, sql`id = any(${ids})`));
 }
 
 /** Moves a batch of the bookings that have been `from` since `since` or before. */

@@ -21,6 +21,7 @@ export async function getBusiness(db: Db, { from, to, cityId }: OverviewQuery): 
       select b.date, r.city_id, count(*), sum(b.party_size), 0, 0, 0, 0
       from bookings b join restaurants r on r.id = b.restaurant_id
       where b.date between ${from} and ${to} and b.status not in ('cancelled', 'rejected')
+        and b.source = 'app'
         ${cityId ? sql`and r.city_id = ${cityId}` : empty}
       group by 1, 2
       union all

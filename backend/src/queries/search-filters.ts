@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_M, type Position } from '@aaiye/rules/geo';
+import { tradingDay } from '@aaiye/rules/slots';
 import { type Day, dayOf, MINUTES_PER_DAY, minutesOf, timeOf, weekdayOf } from '@aaiye/rules/time';
 import { type SearchFilters } from '@aaiye/schemas/search';
 import sql, { raw, type Sql } from 'sql-template-tag';
@@ -8,6 +9,9 @@ const FLAGS = {
   supersaver: sql`r.supersaver`,
   memberPartner: sql`r.member_partner`,
   fiveStarBuffet: sql`r.five_star_buffet`,
+  pureVeg: sql`r.pure_veg`,
+  jain: sql`r.jain`,
+  halal: sql`r.halal`,
 };
 
 /** A value that the planner can't look at, so it settles on one plan and stops replanning. */
@@ -43,18 +47,25 @@ export function inBox(table: 'r' | 'b', { centre, km }: { centre: Position; km: 
     and ${raw(table)}.lng between ${centre.lng - wide} and ${centre.lng + wide}`;
 }
 
-function openAt(now: Date): Sql {
-  const minute = weekdayOf(dayOf(now)) * MINUTES_PER_DAY + minutesOf(timeOf(now));
-  const weekLater = minute + 7 * MINUTES_PER_DAY;
-  return sql`(r.open_minutes @> ${minute}::integer or r.open_minutes @> ${weekLater}::integer)`;
+/** `minute` counts from the start of Sunday, whose first hours may belong to Saturday night. */
+export function openIn(minute: Sql): Sql {
+  return sql`(r.open_minutes @> (${minute}) or r.open_minutes @> (${minute} + ${7 * MINUTES_PER_DAY}))`;
 }
 
-function servesBuffet(now: Date): Sql {
-  return sql`(r.five_star_buffet or ${bestOffer('has_buffet', dayOf(now))})`;
+function openAt(now: Date): Sql {
+  return openIn(sql`${weekdayOf(dayOf(now)) * MINUTES_PER_DAY + minutesOf(timeOf(now))}::integer`);
+}
+
+function notClosedOn(day: Day): Sql {
+  return sql`r.id not in (select restaurant_id from closures where date = ${day} and slot is null)`;
+}
+
+function servesBuffet(day: Day): Sql {
+  return sql`(r.five_star_buffet or ${bestOffer('has_buffet', day)})`;
 }
 
 /** Each is on `restaurants r`, and works under any sort. The distance is a search's `area`. */
-export function conditionsOf(filters: SearchFilters, now: Date): Sql[] {
+export function conditionsOf(filters: SearchFilters, now: Date, day: Day): Sql[] {
   const { cuisine = '', minRating, minCost, maxCost } = filters;
   const cuisines = cuisine.split(',').flatMap((name) => name.trim() || []);
   const conditions = Object.entries(FLAGS).flatMap(([flag, condition]) =>
@@ -65,7 +76,7 @@ export function conditionsOf(filters: SearchFilters, now: Date): Sql[] {
   if (minCost) conditions.push(sql`r.cost_for_two >= ${minCost}`);
   // A cost of 0 is unknown, so it is within no budget.
   if (maxCost !== undefined) conditions.push(sql`r.cost_for_two between 1 and ${maxCost}`);
-  if (filters.openNow) conditions.push(openAt(now));
-  if (filters.buffet) conditions.push(servesBuffet(now));
+  if (filters.openNow) conditions.push(openAt(now), notClosedOn(tradingDay(now)));
+  if (filters.buffet) conditions.push(servesBuffet(day));
   return conditions;
 }

@@ -11,7 +11,7 @@ export function updateTrendingScores(
   return db.run(sql`
     with visits as (
       select restaurant_id from bookings
-      where created_at between ${since} and ${until}
+      where created_at between ${since} and ${until} and source = 'app'
         and status not in ('cancelled', 'rejected', 'noShow')
       union all
       select restaurant_id from payments

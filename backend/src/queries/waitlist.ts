@@ -1,3 +1,4 @@
+import { type ClosureTarget } from '@aaiye/schemas/closure';
 import { waitFields, type WaitlistEntry } from '@aaiye/schemas/waitlist';
 import sql from 'sql-template-tag';
 
@@ -50,8 +51,8 @@ export function lockCandidates(db: Db, restaurantId: string, after: Date): Promi
 
 export async function listAwaitedRestaurants(db: Db, among: string[]): Promise<string[]> {
   const rows = await db.rows<{ id: string }>(sql`
-    select distinct restaurant_id as id from waitlist where restaurant_id = any(${among})
-    order by 1`);
+    select restaurant_id as id from waitlist where restaurant_id = any(${among})
+    group by restaurant_id order by seats_lock(restaurant_id)`);
   return rows.map(({ id }) => id);
 }
 
@@ -65,5 +66,16 @@ export function takeLapsedWaits(db: Db, by: Date): Promise<Wait[]> {
     delete from waitlist b where id = any(array(
       select id from waitlist where starts_at <= ${by} limit 500 for update skip locked
     ))
+    returning ${waitColumns}`);
+}
+
+export function takeClosedWaits(
+  db: Db,
+  restaurantId: string,
+  { date, slot }: ClosureTarget,
+): Promise<Wait[]> {
+  return db.rows(sql`
+    delete from waitlist b
+    where restaurant_id = ${restaurantId} and date = ${date} and slot = coalesce(${slot}, slot)
     returning ${waitColumns}`);
 }

@@ -1,5 +1,6 @@
 import { type BookingStatus } from '@aaiye/rules/booking';
 import { formatDay, formatTime } from '@aaiye/rules/format';
+import { type ClosureReason } from '@aaiye/rules/slots';
 import { dayOf } from '@aaiye/rules/time';
 import { type Booking } from '@aaiye/schemas/booking';
 
@@ -28,6 +29,13 @@ export const FROM_WAITLIST: Titles = {
   diner: 'Seats freed up, so we booked your table',
 };
 export const CHANGED: Titles = { staff: 'Changed booking to confirm' };
+export const CLOSED_FOR: Record<ClosureReason, Titles> = {
+  privateEvent: { diner: 'The restaurant had to cancel, for a private event' },
+  holiday: { diner: 'The restaurant had to cancel, for a holiday' },
+  repairs: { diner: 'The restaurant had to cancel, for repairs' },
+  unforeseen: { diner: 'The restaurant had to cancel unexpectedly' },
+};
+export const WAIT_CLOSED = 'The restaurant closed the time you were waiting for';
 export const NOTE_CHANGED: Titles = { staff: 'A guest changed their note' };
 
 function summaryOf({ restaurant, startsAt, slot, partySize }: Booking | Wait): string {
@@ -45,26 +53,32 @@ export async function announceBookings(
   const titlesOf = ({ status }: Booking): Titles => titles ?? STATUS_TITLES[status];
   const toDiners = bookings.flatMap((booking) => {
     const title = titlesOf(booking).diner;
-    if (!title) return [];
+    if (!title || !booking.userId) return [];
     const content = { title, body: summaryOf(booking), path: `/booking/${booking.id}` };
-    return { userId: booking.userId, topic: 'bookings' as const, content };
+    // Whatever they have muted, nobody should travel to a closed door.
+    const topic = booking.closureReason ? ('always' as const) : ('bookings' as const);
+    return { userId: booking.userId, topic, content };
   });
   await queueMessages(tx, toDiners);
 
   for (const booking of bookings) {
     const title = titlesOf(booking).staff;
-    if (!title) continue;
+    if (!title || !booking.userId) continue;
     const path = `/partner?restaurantId=${booking.restaurantId}&date=${booking.date}`;
     const content = { title, body: summaryOf(booking), path };
     await queueStaffPush(tx, booking.restaurantId, 'partnerBookings', content, booking.userId);
   }
 }
 
-export async function announceLapsedWaits(tx: Db, waits: Wait[]): Promise<void> {
+export async function announceLapsedWaits(
+  tx: Db,
+  waits: Wait[],
+  title: string = 'No seats freed up. Try another time',
+): Promise<void> {
   const messages = waits.map((wait) => {
     const { userId, restaurantId, date, partySize } = wait;
     const path = `/restaurant/${restaurantId}/book?date=${date}&partySize=${partySize}`;
-    const content = { title: 'No seats freed up. Try another time', body: summaryOf(wait), path };
+    const content = { title, body: summaryOf(wait), path };
     return { userId, topic: 'bookings' as const, content };
   });
   await queueMessages(tx, messages);

@@ -3,9 +3,11 @@ import {
   AUTO_CONFIRM_MS,
   type BookingStatus,
   dinerCanCancel,
+  staffCanCancel,
   staffChoices,
   type StaffStatus,
 } from '@aaiye/rules/booking';
+import { type ClosureReason } from '@aaiye/rules/slots';
 import { later } from '@aaiye/rules/time';
 import { type Booking } from '@aaiye/schemas/booking';
 import { type PartnerBooking } from '@aaiye/schemas/partner';
@@ -16,6 +18,7 @@ import { type Db } from '../core/database';
 import { conflict, found, ownedBy, type Refusal } from '../core/errors';
 import {
   advanceOverdueBookings,
+  cancelClosedBookings,
   completeSeatedBookings,
   findBooking,
   lockBooking,
@@ -23,7 +26,7 @@ import {
 } from '../queries/bookings';
 import { getPartnerBooking } from '../queries/partner-bookings';
 import { lockSeats } from '../queries/seat-locks';
-import { announceBookings } from './booking-pushes';
+import { announceBookings, CLOSED_FOR } from './booking-pushes';
 import { fillFromWaitlist } from './waitlist';
 
 const STANDING: Record<BookingStatus, string> = {
@@ -70,6 +73,13 @@ export function cancelBooking(ctx: Context, caller: Caller, bookingId: string): 
   });
 }
 
+async function lockForStaff(tx: Db, caller: Caller, bookingId: string): Promise<Booking> {
+  const { restaurantId } = found(await findBooking(tx, bookingId), 'booking');
+  requireStaffOf(caller, restaurantId);
+  await lockSeats(tx, restaurantId);
+  return found(await lockBooking(tx, bookingId), 'booking');
+}
+
 export function markBooking(
   ctx: Context,
   caller: Caller,
@@ -77,15 +87,37 @@ export function markBooking(
   status: StaffStatus,
 ): Promise<PartnerBooking> {
   return ctx.db.transaction(async (tx) => {
-    const { restaurantId } = found(await findBooking(tx, bookingId), 'booking');
-    requireStaffOf(caller, restaurantId);
-    await lockSeats(tx, restaurantId);
-    const booking = found(await lockBooking(tx, bookingId), 'booking');
+    const booking = await lockForStaff(tx, caller, bookingId);
     const now = ctx.clock.now();
     if (!staffChoices(booking, now).includes(status)) throw refusalOf(booking, status);
     await move(tx, bookingId, status, now);
     return getPartnerBooking(tx, bookingId);
   });
+}
+
+export function cancelGuestBooking(
+  ctx: Context,
+  caller: Caller,
+  bookingId: string,
+): Promise<PartnerBooking> {
+  return ctx.db.transaction(async (tx) => {
+    const { userId, status } = await lockForStaff(tx, caller, bookingId);
+    if (!staffCanCancel(await getPartnerBooking(tx, bookingId)))
+      throw conflict('wrong_status', userId ? 'Only the diner can cancel this' : STANDING[status]);
+    await move(tx, bookingId, 'cancelled', ctx.clock.now());
+    return getPartnerBooking(tx, bookingId);
+  });
+}
+
+/** The seats of a closed slot go to nobody, so the waitlist isn't asked. */
+export async function cancelForClosure(
+  tx: Db,
+  bookingIds: string[],
+  reason: ClosureReason,
+  now: Date,
+): Promise<void> {
+  const cancelled = await cancelClosedBookings(tx, bookingIds, reason, now);
+  await announceBookings(tx, cancelled, CLOSED_FOR[reason]);
 }
 
 /** Paying the bill ends a visit. */

@@ -1,7 +1,10 @@
-import { DAY_MS, later } from '@aaiye/rules/time';
+import { FORGET_GUESTS_AFTER_DAYS } from '@aaiye/rules/privacy';
+import { addDays, DAY_MS, dayOf, later } from '@aaiye/rules/time';
 
 import { type Context } from '../core/context';
+import { deleteClosuresBefore } from '../queries/closures';
 import { deleteAnswersBefore } from '../queries/idempotency';
+import { forgetGuestsBefore } from '../queries/partner-bookings';
 import { deleteLapsedTallies } from '../queries/rate-limits';
 import { deleteLapsedCodes } from '../queries/sign-in-codes';
 import { deleteUploadsBefore } from '../queries/uploads';
@@ -14,6 +17,8 @@ export async function forgetLapsedRecords({ db, clock }: Context): Promise<numbe
   return (
     (await deleteLapsedCodes(db, now)) +
     (await deleteLapsedTallies(db, now)) +
+    (await deleteClosuresBefore(db, addDays(dayOf(now), -1))) +
+    (await forgetGuestsBefore(db, later(now, -FORGET_GUESTS_AFTER_DAYS * DAY_MS))) +
     (await deleteUploadsBefore(db, later(now, -UPLOAD_LIFE_MS))) +
     (await deleteAnswersBefore(db, later(now, -IDEMPOTENCY_KEY_LIFE_MS)))
   );

@@ -12,6 +12,8 @@ import { z } from 'zod';
 
 import { type Caller, requireStaffOf } from '../core/caller';
 import { type Context } from '../core/context';
+import { type Db } from '../core/database';
+import { found } from '../core/errors';
 import { paginate, wholeList } from '../core/paging';
 import { listBookingsOnDate, listDayTotals } from '../queries/partner-bookings';
 import { listPartnerRestaurants } from '../queries/restaurants';
@@ -21,6 +23,16 @@ export async function listWorkplaces(
   caller: Caller,
 ): Promise<Page<PartnerRestaurant>> {
   return wholeList(await listPartnerRestaurants(ctx.db, caller.restaurantIds));
+}
+
+export async function getWorkplace(
+  db: Db,
+  caller: Caller,
+  restaurantId: string,
+): Promise<PartnerRestaurant> {
+  requireStaffOf(caller, restaurantId);
+  const [restaurant] = await listPartnerRestaurants(db, [restaurantId]);
+  return found(restaurant, 'restaurant');
 }
 
 export async function listPartnerDays(

@@ -22,7 +22,7 @@ import {
   takeLapsedWaits,
 } from '../queries/waitlist';
 import { announceLapsedWaits, FROM_WAITLIST } from './booking-pushes';
-import { admitRequest, alreadyBooked, placeBooking } from './bookings';
+import { admitRequest, alreadyBooked, getSitting, placeBooking } from './bookings';
 import { onceFor } from './idempotency';
 
 const explainBreach = onBreach({
@@ -76,6 +76,8 @@ export function joinWaitlist(
 
     await lockSchedule(tx, wanted.restaurantId);
     await lockSeats(tx, wanted.restaurantId);
+    // Staff may have closed the slot while the lock was awaited.
+    await getSitting(tx, request, now);
     if (await hasTableAt(tx, wanted)) throw alreadyBooked();
     const entry = await insertWait(tx, wanted, now);
     // Seats may have come free since the diner saw the slot full.

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { isOpenAt } from './hours';
-import { bookableDates, findSitting, sittingsOn } from './slots';
-import { instantAt, timeAt, timeOf } from './time';
+import { bookableDates, findSitting, runningSitting, sittingsOn } from './slots';
+import { HOUR_MS, instantAt, timeAt, timeOf } from './time';
 
 const ist = (dayAndTime) => new Date(`${dayAndTime.replace(' ', 'T')}+05:30`);
 const FRIDAY = '2027-03-12';
@@ -49,13 +49,14 @@ test('bookable dates run from yesterday to the 30th day ahead', () => {
   expect([dates[0], dates.at(-1), dates.length]).toEqual(['2027-03-10', '2027-04-10', 32]);
 });
 
+const times = fc.nat(11).map((step) => timeAt(step * 120));
+const timetables = fc.record({
+  hours: fc.array(fc.record({ day: fc.nat(6), open: times, close: times })),
+  slots: fc.uniqueArray(times),
+});
+const nows = fc.nat(7 * 1440).map((minutes) => instantAt(FRIDAY, minutes));
+
 test('every sitting is to come and within hours, and no moment is on sale twice', () => {
-  const times = fc.nat(11).map((step) => timeAt(step * 120));
-  const timetables = fc.record({
-    hours: fc.array(fc.record({ day: fc.nat(6), open: times, close: times })),
-    slots: fc.uniqueArray(times),
-  });
-  const nows = fc.nat(7 * 1440).map((minutes) => instantAt(FRIDAY, minutes));
   fc.assert(
     fc.property(timetables, nows, (timetable, now) => {
       const sittings = bookableDates(now).flatMap((date) => sittingsOn(timetable, date, now));
@@ -67,6 +68,46 @@ test('every sitting is to come and within hours, and no moment is on sale twice'
       expect(new Set(sittings.map(({ startsAt }) => startsAt.getTime())).size).toBe(
         sittings.length,
       );
+    }),
+  );
+});
+
+test('a closure takes away its own sittings and no others', () => {
+  fc.assert(
+    fc.property(timetables, fc.option(times), (timetable, slot) => {
+      const now = ist('2027-03-10 12:00');
+      const closed = { ...timetable, closures: [{ date: FRIDAY, slot }] };
+      const spared = sittingsOn(timetable, FRIDAY, now).filter(
+        (each) => slot && each.slot !== slot,
+      );
+      expect(sittingsOn(closed, FRIDAY, now)).toEqual(spared);
+      expect(sittingsOn(closed, '2027-03-13', now)).toEqual(
+        sittingsOn(timetable, '2027-03-13', now),
+      );
+    }),
+  );
+});
+
+test.each([
+  [`${FRIDAY} 18:00`, FRIDAY, '18:00'],
+  [`${FRIDAY} 19:59`, FRIDAY, '18:00'],
+  [`${FRIDAY} 20:10`, FRIDAY, '20:00'],
+  ['2027-03-13 01:40', FRIDAY, '01:30'],
+  ['2027-03-13 11:40', '2027-03-13', '11:30'],
+])('a walk-in at %s is counted on %s at %s', (now, date, slot) => {
+  expect(runningSitting({ ...fridayNights, slots: ['18:00'] }, ist(now))).toMatchObject({
+    date,
+    slot,
+  });
+});
+
+test('a walk-in always has a sitting that began in the last two hours', () => {
+  fc.assert(
+    fc.property(timetables, nows, (timetable, now) => {
+      const { slot, startsAt } = runningSitting(timetable, now);
+      expect(timeOf(startsAt)).toBe(slot);
+      expect(now - startsAt).toBeGreaterThanOrEqual(0);
+      expect(now - startsAt).toBeLessThan(2 * HOUR_MS);
     }),
   );
 });

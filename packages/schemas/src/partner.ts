@@ -1,4 +1,4 @@
-import { STAFF_STATUSES } from '@aaiye/rules/booking';
+import { BOOKING_SOURCES, STAFF_STATUSES } from '@aaiye/rules/booking';
 import { z } from 'zod';
 
 import { bookingFields } from './booking';
@@ -13,7 +13,15 @@ export const partnerRestaurant = schedule
 export type PartnerRestaurant = z.infer<typeof partnerRestaurant>;
 
 export const partnerBooking = bookingFields
-  .extend({ guest: z.object({ name: z.string(), phone: z.string() }) })
+  .extend({
+    source: z.enum(BOOKING_SOURCES),
+    guest: z.object({
+      name: z.string(),
+      phone: z.string(),
+      visits: z.int().describe('Earlier bookings at this restaurant at which they were seated'),
+      noShows: z.int().describe('Earlier bookings at this restaurant that they missed'),
+    }),
+  })
   .meta({ id: 'PartnerBooking' });
 export type PartnerBooking = z.infer<typeof partnerBooking>;
 

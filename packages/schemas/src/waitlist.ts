@@ -5,18 +5,19 @@ import { endpoint } from './endpoint';
 import { byId, id, nothing } from './fields';
 import { pageOf } from './page';
 
-export const waitFields = booking.pick({
-  id: true,
-  userId: true,
-  restaurantId: true,
-  date: true,
-  slot: true,
-  startsAt: true,
-  partySize: true,
-  offer: true,
-  note: true,
-  createdAt: true,
-});
+export const waitFields = booking
+  .pick({
+    id: true,
+    restaurantId: true,
+    date: true,
+    slot: true,
+    startsAt: true,
+    partySize: true,
+    offer: true,
+    note: true,
+    createdAt: true,
+  })
+  .extend({ userId: id });
 
 export const waitlistEntry = waitFields
   .extend({
