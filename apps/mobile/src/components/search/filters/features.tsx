@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { type ReactNode } from 'react';
 
 import { useFeatures } from '@/api/features';
+import { DIETS } from '@/components/menu/diets';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/stack';
 
@@ -9,6 +10,7 @@ import { type ControlProps, type Filter } from './filter';
 
 const FEATURES = [
   { key: 'openNow', icon: 'time-outline' },
+  ...DIETS,
   { key: 'paysInApp', icon: 'phone-portrait-outline' },
   { key: 'buffet', icon: 'restaurant-outline' },
   { key: 'supersaver', icon: 'wallet-outline' },
