@@ -15,6 +15,9 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+// The preset's mock lacks Android's own haptics.
+jest.mock('expo-haptics');
+
 // With nothing measured, the real sheet would never open.
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

@@ -30,6 +30,7 @@ export function makePhone({ position, secret, pushesDenied = false, tappedPush }
     },
     saveFile: async (file) => void (phone.savedFile = file),
     share: async (text) => void (phone.sharedText = text),
+    addToCalendar: async (event) => void (phone.calendarEvent = event),
     paymentCollector: { collect: async () => 'paid' },
     tokenStore: {
       read: async () => phone.secret,

@@ -8,6 +8,8 @@ import { ACCOUNT, queryClient } from '@/api/query-client';
 import { useServices } from '@/services';
 import { useIsSignedIn } from '@/store/session';
 
+import { closeTopSheet } from './open-sheets';
+
 /**
  * Registers the signed-in person's device, and says whether they refused notifications. It asks
  * again when the app returns to the front, as it does after a visit to the phone's settings.
@@ -37,5 +39,12 @@ export function usePushes(): void {
     () => push.onReceive(() => queryClient.invalidateQueries({ queryKey: [ACCOUNT] })),
     [push],
   );
-  useEffect(() => push.onOpen((path) => router.navigate(path as Href)), [push]);
+  useEffect(
+    () =>
+      push.onOpen((path) => {
+        closeTopSheet();
+        router.navigate(path as Href);
+      }),
+    [push],
+  );
 }

@@ -6,7 +6,9 @@ import { QueryScreen } from '@/components/ui/query-screen';
 import { goBack } from '@/lib/navigation';
 
 export default function NameRoute(): ReactNode {
-  const me = useMe();
-  if (!me.data) return <QueryScreen query={me}>{() => null}</QueryScreen>;
-  return <NameStep name={me.data.name} onSaved={goBack} />;
+  return (
+    <QueryScreen query={useMe()}>
+      {({ name }) => <NameStep name={name} onSaved={goBack} />}
+    </QueryScreen>
+  );
 }

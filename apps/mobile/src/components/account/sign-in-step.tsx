@@ -2,7 +2,7 @@ import { type ReactNode } from 'react';
 
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { ActionBar, Body, Header, Screen } from '@/components/ui/screen';
+import { ActionBar, Body, Header } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { sizes } from '@/theme';
@@ -15,9 +15,10 @@ interface Props {
   children: ReactNode;
 }
 
+/** Steps share one Screen, since a new one wouldn't know that the keyboard is already up. */
 export function SignInStep({ title, hint, action, onBack, children }: Props): ReactNode {
   return (
-    <Screen>
+    <>
       <Header onBack={onBack} />
       <Body>
         <Column gap="sm">
@@ -32,6 +33,6 @@ export function SignInStep({ title, hint, action, onBack, children }: Props): Re
       <ActionBar>
         <Button needsNetwork {...action} />
       </ActionBar>
-    </Screen>
+    </>
   );
 }

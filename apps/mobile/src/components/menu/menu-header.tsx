@@ -1,18 +1,17 @@
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { BackButton } from '@/components/ui/back-button';
 import { NightHeader } from '@/components/ui/night-header';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { goBack } from '@/lib/navigation';
 
 export function MenuHeader({ name, children }: { name: string; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <NightHeader>
       <Row gap="md">
-        <IconButton look="night" icon="chevron-back" label={t('common.back')} onPress={goBack} />
+        <BackButton look="night" />
         <Column grow>
           <Text type="heading" role="heading" color="onNight">
             {t('menu.title')}

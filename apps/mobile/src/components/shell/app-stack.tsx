@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { useKeptBookings } from '@/api/bookings';
 import { useKeptTickets } from '@/api/tickets';
+import { useLinksCloseSheets } from '@/lib/open-sheets';
 import { usePushes } from '@/lib/use-pushes';
 import { useColors, useIsDark } from '@/theme';
 
@@ -14,6 +15,7 @@ export function AppStack(): ReactNode {
   const colors = useColors();
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   usePushes();
+  useLinksCloseSheets();
   useKeptBookings();
   useKeptTickets();
   useEffect(() => hide(), []);

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { itemsOf, type PagedResult } from '@/api/paging';
 import { useIsOffline } from '@/store/network';
@@ -57,6 +58,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   ref,
 }: Props<Item>): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   const items = itemsOf(query.data);
   // The query also refreshes by itself, which must not show the spinner.
   const [isPulled, setIsPulled] = useState(false);
@@ -87,6 +89,7 @@ export function PagedList<Item extends { id: string }>({
           <ListEnd query={query} />
         </View>
       }
+      contentContainerStyle={{ paddingBottom: bottom }}
       // By default a new first row would arrive out of sight, above the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,20 +1,25 @@
-import { type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '@/lib/navigation';
 import { space, themedStyles } from '@/theme';
 
-import { IconButton } from './icon-button';
+import { BackButton } from './back-button';
 import { Column, Row } from './stack';
 import { Text } from './text';
+import { useFieldInView } from './use-field-in-view';
 
 /** The frame of every screen: a Header, then a Body or a list, then perhaps an ActionBar. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   // Android draws edge to edge, so it no longer makes room for the keyboard by itself either.
   return (
-    <KeyboardAvoidingView behavior="padding" style={useStyles().screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The room that a screen leaves for the home bar can go behind the keyboard.
+      keyboardVerticalOffset={-bottom}
+      style={useStyles().screen}
+    >
       {children}
     </KeyboardAvoidingView>
   );
@@ -30,18 +35,11 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-export function Header({
-  title,
-  subtitle,
-  isRoot,
-  onBack = goBack,
-  children,
-}: HeaderProps): ReactNode {
-  const { t } = useTranslation();
+export function Header({ title, subtitle, isRoot, onBack, children }: HeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <Row gap="md" pad="lg" style={{ paddingTop: top + space.md, paddingBottom: space.md }}>
-      {!isRoot && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+      {!isRoot && <BackButton onPress={onBack} />}
       <Column grow>
         {title && (
           <Text type={isRoot ? 'title' : 'heading'} role="heading" numberOfLines={2}>
@@ -59,13 +57,16 @@ export function Header({
   );
 }
 
-export function Body({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+export function Body({ children }: { children: ReactNode }): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
+  const fieldInView = useFieldInView(paddingBottom);
   return (
     <ScrollView
-      ref={ref}
+      {...fieldInView}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useStyles().body, { paddingBottom: bottom + space.xl }]}
+      // A number pad on iOS has no key that puts it away.
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={[useStyles().body, { paddingBottom }]}
     >
       {children}
     </ScrollView>

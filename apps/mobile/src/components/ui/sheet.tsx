@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOpenSheet } from '@/lib/open-sheets';
 import { radii, space, themedStyles } from '@/theme';
 
 import { IconButton } from './icon-button';
@@ -22,6 +23,7 @@ export function Sheet({ isOpen, title, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  useOpenSheet(isOpen, onClose);
   return (
     <Modal
       visible={isOpen}

@@ -1,6 +1,7 @@
-import { type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/lib/use-announcement';
 import { space } from '@/theme';
 
 import { IconButton } from './icon-button';
@@ -18,13 +19,20 @@ interface Props {
 
 export function Stepper({ label, value, min = 1, max, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const [steppedTo, setSteppedTo] = useState<number>();
+  useAnnouncement(steppedTo?.toString());
+  const stepTo = (next: number): void => {
+    setSteppedTo(next);
+    onChange(next);
+  };
+
   return (
     <Row gap="xs" role="group" aria-label={label}>
       <IconButton
         icon="remove"
         label={t('common.fewer', { label })}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => stepTo(value - 1)}
       />
       <Text type="heading" centered aria-live="polite" style={{ minWidth: space.xxl }}>
         {value}
@@ -33,7 +41,7 @@ export function Stepper({ label, value, min = 1, max, onChange }: Props): ReactN
         icon="add"
         label={t('common.more', { label })}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => stepTo(value + 1)}
       />
     </Row>
   );

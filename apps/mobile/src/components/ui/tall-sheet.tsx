@@ -9,6 +9,7 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOpenSheet } from '@/lib/open-sheets';
 import { radii, sizes, space, themedStyles } from '@/theme';
 
 import { IconButton } from './icon-button';
@@ -50,6 +51,7 @@ export function TallSheet({ title, onClosed, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const close = (): void => sheet.current?.close();
+  useOpenSheet(true, onClosed);
 
   return (
     // The modal covers the tab bar, holds a screen reader's focus and hears Android's back button.

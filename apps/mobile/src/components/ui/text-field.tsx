@@ -36,6 +36,8 @@ export function TextField({ label, prefix, hint, error, onBlur, ...input }: Prop
           placeholderTextColor={colors.inkSoft}
           selectionColor={colors.action}
           maxFontSizeMultiplier={2}
+          // iOS then scrolls the form to follow the cursor as a long text grows.
+          scrollEnabled={!input.multiline}
           {...input}
           style={[styles.input, input.multiline && styles.tall, input.style]}
           onFocus={() => setIsFocused(true)}

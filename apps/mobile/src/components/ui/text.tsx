@@ -9,6 +9,7 @@ interface Props extends TextProps {
   centered?: boolean;
   /** Takes the room left in a row. */
   grow?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -23,6 +24,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // React Native hands `aria-live` to TalkBack from a View, but not from a Text.
+      accessibilityLiveRegion={rest['aria-live']}
       style={[
         typeScale[type],
         { color: colors[color], flexShrink: 1 },

@@ -1,6 +1,12 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -11,6 +17,12 @@ import Animated, {
 import { motion } from '@/theme';
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
+
+// On Android a selection runs the vibrator itself, so a tap takes the system's own feedback.
+const tick = (): Promise<void> =>
+  Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : selectionAsync();
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -33,7 +45,7 @@ export function Touchable({ onPress, style, role = 'button', ...rest }: Props): 
       onPressIn={() => depth.set(withSpring(1, motion.spring))}
       onPressOut={() => depth.set(withSpring(0, motion.spring))}
       onPress={() => {
-        void selectionAsync();
+        void tick();
         onPress();
       }}
       {...rest}
