@@ -3,6 +3,7 @@ import '@/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Calendar from 'expo-calendar/legacy';
 import { useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
@@ -26,6 +27,10 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+}));
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-camera', () => ({ CameraView: 'Camera', useCameraPermissions: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
@@ -92,6 +97,7 @@ describe('pushes', () => {
   };
   const REFUSED = { status: 'denied', granted: false, canAskAgain: Platform.OS === 'android' };
   const pushService = () => builtWith({ pushProjectId: 'aaiye' }).push;
+  beforeEach(() => void Notifications.getPermissionsAsync.mockResolvedValue(UNASKED));
 
   test('make the Android channel before asking for permission', async () => {
     const steps = [];
@@ -107,6 +113,12 @@ describe('pushes', () => {
     expect(steps).toEqual(
       Platform.select({ ios: ['ask'], android: ['default: Bookings and payments', 'ask'] }),
     );
+  });
+
+  test('ask nothing once they are allowed', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
+    expect(await pushService().register()).toBe('token of aaiye');
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   test('get no token, and ask nothing, without a project id', async () => {
@@ -143,6 +155,24 @@ describe('pushes', () => {
     onTap(tapOn({}));
     onTap(tapOn({ path: '/partner' }));
     expect(opened).toEqual(['/bookings', '/partner']);
+  });
+});
+
+describe('the calendar', () => {
+  const [start, end] = [new Date('2027-03-12T14:30Z'), new Date('2027-03-12T16:30Z')];
+  const words = { title: 'Table for 2 at Kokum House', location: 'Bandra West', notes: '' };
+
+  test.each([
+    ['16.7', Platform.select({ ios: 1, android: 0 })],
+    ['17.0', 0],
+  ])('opens its own form on version %s, after %i questions', async (version, questions) => {
+    const system = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+    await builtWith().addToCalendar({ ...words, start, end });
+    system.mockRestore();
+    expect(Calendar.requestCalendarPermissionsAsync).toHaveBeenCalledTimes(questions);
+    expect(Calendar.createEventInCalendarAsync.mock.calls).toEqual([
+      [{ ...words, startDate: start, endDate: end }],
+    ]);
   });
 });
 

@@ -9,6 +9,7 @@ import { deviceShare } from '@/services/device/share';
 import { deviceTokenStore } from '@/services/device/token-store';
 
 import { serverUrl } from './server-url';
+import { calendarFile } from './stand-ins/calendar-file';
 import { downloadInBrowser } from './stand-ins/download';
 import { NotificationShade } from './stand-ins/notification-shade';
 import { PaymentSheet, standInCollector } from './stand-ins/payment-sheet';
@@ -20,11 +21,14 @@ import { StoreSheet } from './stand-ins/store-sheet';
 import { standInSubscriptions } from './stand-ins/subscriptions';
 import { windowTokenStore } from './stand-ins/token-store';
 
+const saveFile = Platform.OS === 'web' ? downloadInBrowser : deviceSaveFile();
+
 const services: Services = {
   serverUrl,
   tokenStore: Platform.OS === 'web' ? windowTokenStore : deviceTokenStore,
   push: standInPush,
-  saveFile: Platform.OS === 'web' ? downloadInBrowser : deviceSaveFile(),
+  saveFile,
+  addToCalendar: (event) => saveFile(calendarFile(event)),
   share: Platform.OS === 'web' ? shareByCopying : deviceShare,
   paymentCollector: standInCollector,
   subscriptions: standInSubscriptions,

@@ -1,5 +1,6 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import { type AddToCalendar } from './calendar';
 import { type SaveFile } from './files';
 import { type MapProps } from './map';
 import { type PaymentCollector } from './payment-collector';
@@ -16,6 +17,7 @@ export interface Services {
   push: PushService;
   saveFile: SaveFile;
   share: ShareText;
+  addToCalendar: AddToCalendar;
   /** Without one, the app doesn't offer to take payment. */
   paymentCollector?: PaymentCollector;
   /** Without one, the app doesn't offer the membership for sale. */

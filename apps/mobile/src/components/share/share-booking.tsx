@@ -9,14 +9,14 @@ import { Row } from '@/components/ui/stack';
 import { useServices } from '@/services';
 import { useNow } from '@/store/clock';
 
-import { calendarFile } from './calendar-file';
+import { calendarEvent } from './calendar-event';
 import { useHandOff } from './use-hand-off';
 import { bookingText } from './words';
 
 /** Sends a visit that is still to come to the calendar, or to the rest of the party. */
 export function ShareBooking({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
-  const { saveFile, share } = useServices();
+  const { addToCalendar, share } = useServices();
   const { mutate: handOff, error } = useHandOff();
   if (!dinerCanCancel(booking, useNow())) return null;
   return (
@@ -28,7 +28,7 @@ export function ShareBooking({ booking }: { booking: Booking }): ReactNode {
           look="link"
           icon="calendar-outline"
           label={t('share.calendar')}
-          onPress={() => handOff(() => saveFile(calendarFile(booking)))}
+          onPress={() => handOff(() => addToCalendar(calendarEvent(booking)))}
         />
         <Button
           compact

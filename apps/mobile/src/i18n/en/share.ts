@@ -8,5 +8,4 @@ export const share = {
   pending: 'Waiting for the restaurant to confirm',
   map: 'Map: {{link}}',
   inApp: 'Open in {{brand.name}}: {{link}}',
-  fileName: 'table-{{day}}.ics',
 };

@@ -1,4 +1,5 @@
 import { type Services } from '..';
+import { addToDeviceCalendar } from './calendar';
 import { deviceSaveFile } from './files';
 import { DeviceMap, hasDeviceMap } from './map';
 import { devicePush } from './push';
@@ -18,6 +19,7 @@ export function deviceServices(): Services {
     push: devicePush(process.env.EXPO_PUBLIC_PUSH_PROJECT_ID),
     saveFile: deviceSaveFile(),
     share: deviceShare,
+    addToCalendar: addToDeviceCalendar,
     MapView: hasDeviceMap() ? DeviceMap : null,
     Scanner: DeviceScanner,
   };

@@ -30,7 +30,9 @@ export function devicePush(projectId: string | undefined): PushService {
           importance: Notifications.AndroidImportance.HIGH,
         });
       }
-      const { granted } = await Notifications.requestPermissionsAsync();
+      // Asking can pause an Android app even once it is allowed, and each return registers again.
+      const held = await Notifications.getPermissionsAsync();
+      const { granted } = held.granted ? held : await Notifications.requestPermissionsAsync();
       await AsyncStorage.setItem(HAS_ASKED, 'yes');
       return granted ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
     },
