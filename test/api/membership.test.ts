@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { ok } from '../support/client';
 import { atStore, newMember, purchase } from '../support/memberships';
+import { addOffer } from '../support/offers';
 import { openBill, payBill, refund } from '../support/payments';
 import { useWorld } from '../support/use-world';
 import { book, ist, TODAY, TOMORROW } from '../support/world';
@@ -77,6 +78,7 @@ test('the overview counts real places, and savings on bills that stayed paid', a
     buffetCount: 1,
     cities: [{ cityId: world.city.id, partnerCount: 2, buffetCount: 1 }],
     saved: 0,
+    missed: { amount: 0, bills: 0 },
   });
 });
 
@@ -107,4 +109,21 @@ test('the stand-in store still knows its members after a restart', async () => {
   const { store } = createStandIns();
   await restockStore(world.db, store);
   expect((await store.lookUp(membership.externalSubscriptionId)).status).toBe('active');
+});
+
+test('a diner is told what more it would have saved, on their own paid bills at partners', async () => {
+  const diner = await world.signIn();
+  await payBill(world, diner, partner, { billAmount: 999_99 });
+  for (const percent of [15, 40]) {
+    const place = await world.addRestaurant({ paysInApp: true, memberPartner: true });
+    await addOffer(world, place, { percent });
+    await payBill(world, diner, place);
+  }
+  await payBill(world, diner, await world.addRestaurant({ paysInApp: true }));
+  await ok(refund(world.admin, await payBill(world, diner, partner)));
+  await ok(openBill(diner, partner));
+  await payBill(world, await world.signIn(), partner);
+
+  const { missed } = await ok(diner.get('/membership/overview'));
+  expect(missed).toEqual({ amount: 249_99 + 200_00, bills: 2 });
 });

@@ -1,12 +1,13 @@
 import { insertFields } from '@aaiye/backend/queries/fields';
 import { metresBetween } from '@aaiye/rules/geo';
 import { isOpenAt } from '@aaiye/rules/hours';
-import { addDays, dayOf, weekdayOf } from '@aaiye/rules/time';
+import { addDays, dayOf, HOUR_MS, later, weekdayOf } from '@aaiye/rules/time';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { allItems, badFields, idsOf } from '../support/answers';
+import { slotsOn } from '../support/bookings';
 import { ok } from '../support/client';
 import { useWorld } from '../support/use-world';
 import { ist, TODAY } from '../support/world';
@@ -19,6 +20,7 @@ const sometimes = (arbitrary) =>
   fc.oneof({ arbitrary: fc.constant(undefined), weight: 5 }, { arbitrary, weight: 1 });
 const dayFrom = (min, max) => between(min, max).map((count) => addDays(TODAY, count));
 const time = oneOf('00:00', '01:30', '02:00', '11:00', '18:00', '23:59');
+const SLOTS = ['00:00', '00:30', '01:30', '02:00', '10:59', '11:00', '18:00', '23:00', '23:59'];
 // A coarse grid, so that many places tie on distance.
 const near = (degrees) => between(-2, 2).map((step) => degrees + step / 47);
 
@@ -28,7 +30,15 @@ const festival = await world.db.one(sql`
 
 const offer = fc
   .record({
-    kind: oneOf(['percentBill', 20], ['percentFood', 50], ['buffet', 10], ['buffet'], ['freeDish']),
+    kind: oneOf(
+      ['percentBill', 20],
+      ['percentBill', 5],
+      ['percentFood', 50],
+      ['buffet', 10],
+      ['buffet'],
+      ['freeDish'],
+    ),
+    requiresInAppPay: fc.boolean(),
     validFrom: dayFrom(-20, 0),
     validTo: dayFrom(0, 20),
     days: fc.oneof(fc.constant([]), fc.subarray([0, 1, 2, 3, 4, 5, 6])),
@@ -50,9 +60,14 @@ const places = fc.sample(
       ratingAvg: oneOf(0, 3.5, 13 / 3, 5),
       ratingCount: between(1, 3),
       hours: fc.array(fc.record({ day: between(0, 6), open: time, close: time })),
+      slots: fc.subarray(SLOTS),
+      capacityPerSlot: oneOf(0, 4, 6, 6),
       paysInApp: fc.boolean(),
       supersaver: fc.boolean(),
       memberPartner: fc.boolean(),
+      pureVeg: oneOf(true, true, false),
+      jain: oneOf(true, true, false),
+      halal: oneOf(true, true, false),
       fiveStarBuffet: sometimes(oneOf(true)),
       archived: sometimes(fc.boolean()),
       cityId: oneOf(cityId, cityId, cityId, (await world.addCity()).id),
@@ -71,7 +86,17 @@ for (const { offers, hours, ...fields } of places) {
   }
 }
 
-const FLAGS = ['paysInApp', 'supersaver', 'memberPartner', 'fiveStarBuffet', 'openNow', 'buffet'];
+const FLAGS = [
+  'pureVeg',
+  'jain',
+  'halal',
+  'paysInApp',
+  'supersaver',
+  'memberPartner',
+  'fiveStarBuffet',
+  'openNow',
+  'buffet',
+];
 const filters = fc.record({
   ...Object.fromEntries(FLAGS.map((flag) => [flag, sometimes(oneOf(true, true, false))])),
   q: oneOf(undefined, undefined, undefined, 'lantern', 'la', 'kettle amber'),
@@ -84,8 +109,15 @@ const filters = fc.record({
   limit: oneOf(3, 7, 100),
 });
 
-function cardOf(place, from, now) {
-  const day = dayOf(now);
+/** The best percent off the whole bill, when paid in the app and when not. */
+function billPercentsOf(offers) {
+  const onBill = offers.filter(({ type }) => type === 'percentBill');
+  return [onBill, onBill.filter(({ requiresInAppPay }) => !requiresInAppPay)].map((usable) =>
+    Math.max(0, ...usable.map(({ percent }) => percent)),
+  );
+}
+
+function cardOf(place, from, now, day = dayOf(now)) {
   const offers = place.offers.filter(
     ({ archived, validFrom, validTo, days, festivalId }) =>
       !archived &&
@@ -98,6 +130,7 @@ function cardOf(place, from, now) {
     ...place,
     hasOffer: offers.length > 0,
     percent: Math.max(0, ...offers.map(({ percent = 0 }) => percent)),
+    billPercents: billPercentsOf(offers),
     buffet: place.fiveStarBuffet || offers.some(({ type }) => type === 'buffet'),
     openNow: isOpenAt(place.hours, now),
     metres: metresBetween(from, place),
@@ -133,10 +166,18 @@ function plainSearch(query, now) {
   };
   const order = orders[sort ?? (lat ? 'distance' : 'rating')];
   return places
-    .map((place) => cardOf(place, lat ? query : world.city, now))
+    .map((place) => cardOf(place, lat ? query : world.city, now, query.date))
     .filter((card) => passes(card, query))
     .sort((a, b) => (sort ? 0 : rankOf(a) - rankOf(b)) || order(a, b));
 }
+
+const dealsFound = (cards) =>
+  cards.map(({ id, offer }) => ({
+    id,
+    hasOffer: offer !== null,
+    percent: offer?.percent ?? 0,
+    billPercents: billPercentsOf(offer ? [offer, ...(offer.billOffers ?? [])] : []),
+  }));
 
 test('any mix of filters, sort and paging gives just what a plain filter over all rows gives', async () => {
   const position = oneOf({}, { lat: 19.0512, lng: 72.8931 }, { lat: 19.1, lng: 72.85 });
@@ -148,14 +189,67 @@ test('any mix of filters, sort and paging gives just what a plain filter over al
       world.standIns.clock.set(now);
       const found = await allItems(world.guest, '/restaurants', query);
 
-      expect(found.map(({ id, offer }) => [id, offer !== null, offer?.percent ?? 0])).toEqual(
-        plainSearch(query, now).map(({ id, hasOffer, percent }) => [id, hasOffer, percent]),
-      );
+      expect(plainSearch(query, now)).toMatchObject(dealsFound(found));
       if (found.length > query.limit) pagedRuns += 1;
     }),
     { numRuns: 200, unbiased: true },
   );
   expect(pagedRuns).toBeGreaterThan(40);
+});
+
+/** Takes seats in about a third of all slots, and closes some dates and slots. */
+async function fillAndCloseSlots() {
+  const everySlot = sql`restaurants r, unnest(slots) as slot, generate_series(-1, 32) as step,
+    lateral (select ${TODAY}::date + step as day, abs(hashtext(r.id || slot || step) % 60) as lot) d`;
+  await world.db.run(sql`
+    insert into slot_loads
+    select r.id, (day + slot::time) at time zone interval '+05:30', 1 + lot % 6, 6
+    from ${everySlot} where lot < 20`);
+  await world.db.run(sql`
+    insert into closures (restaurant_id, date, slot)
+    select distinct r.id, day, case when lot > 50 then slot end from ${everySlot} where lot > 48`);
+  onTestFinished(() => world.db.run(sql`delete from closures`));
+}
+
+async function freeBySlotsRoute(place, { date, time: wanted, partySize }) {
+  const at = ist(`${addDays(date, wanted < '05:00' ? 1 : 0)} ${wanted}`);
+  const days = [-1, 0, 1].map((step) => slotsOn(world.guest, place, addDays(date, step)));
+  return (await Promise.all(days))
+    .flat()
+    .filter(
+      (slot) => slot.seatsLeft >= partySize && Math.abs(new Date(slot.startsAt) - at) <= HOUR_MS,
+    )
+    .sort((a, b) => a.startsAt.localeCompare(b.startsAt));
+}
+
+test('a search for a table gives just the places and times that the slots route has free', async () => {
+  await fillAndCloseSlots();
+  const tables = fc.record({
+    // Today, Saturday as the week turns, and either side of the horizon.
+    date: oneOf(-1, 0, 0, 0, 3, 3, 29, 30, 30, 31).map((count) => addDays(TODAY, count)),
+    time: oneOf('00:00', '00:30', '01:00', '03:00', '10:00', '12:00', '18:30', '23:00', '23:30'),
+    partySize: oneOf(1, 4, 5, 6),
+  });
+  const instant = fc
+    .tuple(oneOf(...SLOTS), oneOf(-30_000, 0))
+    .map(([slot, ms]) => later(ist(`${TODAY} ${slot}`), ms));
+  const wide = filters.map(({ q, sort, limit, distanceKm }) => ({ q, sort, limit, distanceKm }));
+  let slotsFound = 0;
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(filters, wide), tables, instant, async (chosen, table, now) => {
+      const query = JSON.parse(JSON.stringify({ cityId, ...chosen, ...table, openNow: false }));
+      world.standIns.clock.set(now);
+      const found = await allItems(world.guest, '/restaurants', query);
+
+      const cards = plainSearch(query, now);
+      const free = await Promise.all(cards.map((card) => freeBySlotsRoute(card, table)));
+      expect(cards.filter((_, index) => free[index].length)).toMatchObject(dealsFound(found));
+      expect(found.map(({ freeSlots }) => freeSlots)).toEqual(free.filter(({ length }) => length));
+      slotsFound += free.flat().length;
+    }),
+    { numRuns: 40, unbiased: true },
+  );
+  expect(slotsFound).toBeGreaterThan(25);
 });
 
 test.each([
@@ -179,6 +273,8 @@ test.each([
   ['cursor', { cursor: 'next', q: '%' }],
   ['lat', { lat: 91, lng: 72 }],
   ['lng', { lat: 19 }],
+  ['time', { date: TODAY, partySize: 2 }],
+  ['partySize', { date: TODAY, time: '20:00', partySize: 21 }],
   ['minCost', { minCost: 900, maxCost: 800 }],
 ])('a bad %s is refused by name: %o', async (field, query) => {
   expect(await badFields(search(query))).toEqual([field]);

@@ -1,3 +1,4 @@
+import { type Bill } from '@aaiye/rules/bill';
 import { type Membership, membership, type MembershipOverview } from '@aaiye/schemas/membership';
 import sql from 'sql-template-tag';
 
@@ -48,10 +49,20 @@ export function claimDueMemberships(db: Db, now: Date, retryAt: Date): Promise<M
     returning ${columns}`);
 }
 
+export function listBillsAtPartners(
+  db: Db,
+  userId: string,
+): Promise<Pick<Bill, 'billAmount' | 'discount'>[]> {
+  return db.rows(sql`
+    select bill_amount as "billAmount", discount
+    from payments p join restaurants r on r.id = p.restaurant_id
+    where p.user_id = ${userId} and p.status = 'paid' and r.member_partner`);
+}
+
 export function tallyBenefits(
   db: Db,
   userId: string | null,
-): Promise<Omit<MembershipOverview, 'membership'>> {
+): Promise<Omit<MembershipOverview, 'membership' | 'missed'>> {
   return db.one(sql`
     with places as (
       select city_id as "cityId", count(*) filter (where member_partner) as "partnerCount",

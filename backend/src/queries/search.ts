@@ -1,12 +1,15 @@
+import { type Reach } from '@aaiye/rules/free-table';
 import { type Position } from '@aaiye/rules/geo';
 import { type Day } from '@aaiye/rules/time';
-import { type RestaurantCard, restaurantCard } from '@aaiye/schemas/restaurant';
+import { restaurantCard } from '@aaiye/schemas/restaurant';
+import { type SearchResult } from '@aaiye/schemas/search';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 import { type Window } from '../core/paging';
 import { selectFields } from './fields';
 import { bestOffer, chordOf, chordTo, inBox, runsOn, unseen } from './search-filters';
+import { freeSlotsColumn, hasFreeSlot } from './search-tables';
 
 const plainFields = restaurantCard
   .omit({ distanceM: true, offer: true, cuisines: true, photos: true })
@@ -23,30 +26,38 @@ export const offerColumn = (today: Day): Sql => sql`${bestOffer('offer', today)}
 
 export interface Search {
   cityId: string;
-  today: Day;
+  /** The day whose offers count. */
+  day: Day;
   /** Each on `restaurants r`. */
   conditions: Sql[];
   area?: { centre: Position; km: number };
+  /** If given, only places with a free slot in it are kept. */
+  reach?: Reach;
   /** If given, lower ranks come first, and the sort orders each rank. */
   rank?: Sql;
   /** Set when one plan suits any values. Most filters need their own: a cuisine may be rare. */
   reusesPlan?: boolean;
 }
 
-export type Result = RestaurantCard & { rank?: number; chord?: number };
+export type Result = SearchResult & { rank?: number; chord?: number };
 export type SortKey = [...values: number[], id: string];
 
 /** `table` is the one whose index is walked. It checks the box, so far rows are never fetched. */
 function where(search: Search, table: 'r' | 'b', isNext: Sql | undefined): Sql {
-  const { cityId, conditions, area, rank, reusesPlan } = search;
+  const { cityId, conditions, area, reach, rank, reusesPlan } = search;
   const all = [
     sql`${raw(table)}.city_id = ${reusesPlan ? unseen(cityId, 'uuid') : cityId} and r.listed`,
     area && !rank && inBox(table, area),
     area && sql`${chordTo(area.centre)} <= ${chordOf(area.km)}`,
     isNext,
     ...conditions,
+    reach && hasFreeSlot(reach),
   ];
   return join(all.filter(Boolean), ' and ');
+}
+
+function columnsOf({ reach }: Search): Sql {
+  return reach ? sql`${cardColumns}, ${freeSlotsColumn(reach)}` : cardColumns;
 }
 
 function run(db: Db, search: Search, query: Sql): Promise<Result[]> {
@@ -78,7 +89,7 @@ export function listByDistance(
       where ${where({ ...search, area: undefined }, 'r', isNext)}
       order by chord ${first(limit)} with ties`;
   const query = sql`
-    select ${cardColumns}, ${offerColumn(search.today)}, rank, chord from (${nearest}) r
+    select ${columnsOf(search)}, ${offerColumn(search.day)}, rank, chord from (${nearest}) r
     ${area ? sql`where chord <= ${chordOf(area.km)}` : empty}
     order by rank, chord, id ${first(limit)} only`;
   return run(db, search, query);
@@ -93,7 +104,7 @@ export function listByRating(
   const key = sql`${rank ? sql`-(${rank}),` : empty} r.rating_avg, r.rating_count, r.id`;
   const order = sql`order by rank, rating_avg desc, rating_count desc, id desc`;
   const query = sql`
-    select ${cardColumns}, ${offerColumn(search.today)}, rank from (
+    select ${columnsOf(search)}, ${offerColumn(search.day)}, rank from (
       select r.*, ${rank ?? sql`0`} as rank from restaurants r
       where ${where(search, 'r', after && sql`(${key}) < (${join(after)})`)}
       ${order} ${first(limit)} only
@@ -101,7 +112,7 @@ export function listByRating(
   return run(db, search, query);
 }
 
-/** Only those with a percent off today: the largest first, then the best rated. */
+/** Only those with a percent off that day: the largest first, then the best rated. */
 export function listDiscounted(
   db: Db,
   search: Search,
@@ -109,9 +120,9 @@ export function listDiscounted(
 ): Promise<Result[]> {
   const key = sql`b.percent, b.rating_avg, b.rating_count, b.restaurant_id`;
   const query = sql`
-    select ${cardColumns}, b.offer
+    select ${columnsOf(search)}, b.offer
     from best_offers b join restaurants r on r.id = b.restaurant_id
-    where b.percent is not null and ${runsOn(search.today, search.reusesPlan)}
+    where b.percent is not null and ${runsOn(search.day, search.reusesPlan)}
       and ${where(search, 'b', after && sql`(${key}) < (${join(after)})`)}
     order by b.percent desc, b.rating_avg desc, b.rating_count desc, b.restaurant_id desc
     ${first(limit)} only`;
@@ -130,7 +141,7 @@ export async function listByDiscount(
 
   const conditions = [
     ...search.conditions,
-    sql`${bestOffer('percent > 0', search.today)} is not true`,
+    sql`${bestOffer('percent > 0', search.day)} is not true`,
   ];
   const window = {
     after: isPastDiscounts ? (after.slice(1) as SortKey) : undefined,

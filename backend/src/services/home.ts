@@ -16,7 +16,7 @@ export async function getHome(ctx: Context, whereabouts: Whereabouts): Promise<H
   const now = ctx.clock.now();
   const today = dayOf(now);
   async function largestDiscounts(...conditions: Search['conditions']): Promise<RestaurantCard[]> {
-    const search = { cityId, today, conditions, reusesPlan: true };
+    const search = { cityId, day: today, conditions, reusesPlan: true };
     return cardsOf(await listDiscounted(ctx.db, search, { limit: SHELF_SIZE }), whereabouts);
   }
 

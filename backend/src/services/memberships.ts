@@ -1,3 +1,4 @@
+import { missedOn } from '@aaiye/rules/price';
 import { addDays, DAY_MS, instantAt, later, MINUTE_MS } from '@aaiye/rules/time';
 import { text } from '@aaiye/schemas/fields';
 import { type Membership, type MembershipOverview } from '@aaiye/schemas/membership';
@@ -9,6 +10,7 @@ import {
   claimDueMemberships,
   findBySubscription,
   findMembership,
+  listBillsAtPartners,
   saveMembership,
   tallyBenefits,
 } from '../queries/memberships';
@@ -45,7 +47,10 @@ export async function getMembership(ctx: Context, userId: string): Promise<Membe
 
 export async function getOverview({ db }: Context, userId?: string): Promise<MembershipOverview> {
   const membership = userId ? await findMembership(db, userId) : undefined;
-  return { membership: membership ?? null, ...(await tallyBenefits(db, userId ?? null)) };
+  const bills = userId ? await listBillsAtPartners(db, userId) : [];
+  const amounts = bills.map(missedOn).filter((amount) => amount > 0);
+  const missed = { amount: amounts.reduce((sum, each) => sum + each, 0), bills: amounts.length };
+  return { membership: membership ?? null, missed, ...(await tallyBenefits(db, userId ?? null)) };
 }
 
 export async function claimMembership(

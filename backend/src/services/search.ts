@@ -1,8 +1,13 @@
+import { reachOf } from '@aaiye/rules/free-table';
 import { metresBetween, type Position } from '@aaiye/rules/geo';
 import { dayOf } from '@aaiye/rules/time';
 import { type Page } from '@aaiye/schemas/page';
-import { type RestaurantCard } from '@aaiye/schemas/restaurant';
-import { type Cuisine, type SearchQuery, type Whereabouts } from '@aaiye/schemas/search';
+import {
+  type Cuisine,
+  type SearchQuery,
+  type SearchResult,
+  type Whereabouts,
+} from '@aaiye/schemas/search';
 
 import { type Context } from '../core/context';
 import { paginate, wholeList, type Window } from '../core/paging';
@@ -54,7 +59,7 @@ async function listResults(
   query: SearchQuery,
   window: Window<SortKey>,
 ): Promise<Result[]> {
-  const { cityId, q, sort = usualSortOf(query), distanceKm: km } = query;
+  const { cityId, q, sort = usualSortOf(query), distanceKm: km, date, time, partySize } = query;
   const isMeasured = km || sort === 'distance';
   const centre = isMeasured ? (positionOf(query) ?? (await findCity(db, cityId))) : undefined;
   if (isMeasured && !centre) return [];
@@ -64,10 +69,14 @@ async function listResults(
       : (sort === 'rating' ? listByRating : listByDiscount)(db, search, window);
 
   const now = clock.now();
-  const conditions = conditionsOf(query, now);
+  const day = date ?? dayOf(now);
+  const conditions = conditionsOf(query, now, day);
   const area = centre && km ? { centre, km } : undefined;
-  const search = { cityId, today: dayOf(now), conditions, area };
-  if (!q) return list({ ...search, reusesPlan: !conditions.length && !area && !query.limit });
+  const reach = date && time && partySize ? reachOf({ date, time, partySize }, now) : undefined;
+  if (reach?.stretches.length === 0) return [];
+  const search = { cityId, day, conditions, area, reach };
+  const isPlain = !conditions.length && !area && !reach && !query.limit;
+  if (!q) return list({ ...search, reusesPlan: isPlain });
 
   const match = textMatchOf(await listTerms(db, cityId, q));
   if (query.sort) return list(narrowed(search, match.required));
@@ -78,7 +87,7 @@ async function listResults(
 }
 
 /** Changes the results in place, to save copying every card. */
-export function cardsOf(results: Result[], whereabouts: Whereabouts): RestaurantCard[] {
+export function cardsOf(results: Result[], whereabouts: Whereabouts): SearchResult[] {
   const position = positionOf(whereabouts);
   for (const result of results) {
     result.rank = result.chord = undefined;
@@ -90,7 +99,7 @@ export function cardsOf(results: Result[], whereabouts: Whereabouts): Restaurant
 export async function searchRestaurants(
   ctx: Context,
   query: SearchQuery,
-): Promise<Page<RestaurantCard>> {
+): Promise<Page<SearchResult>> {
   const { q, sort } = query;
   const { cursor, keyOf } = sort ? SORTED[sort] : (q ? RANKED : SORTED)[usualSortOf(query)];
   const page = await paginate(query, cursor, {

@@ -21,6 +21,9 @@ const overview = z.object({
   ...places.shape,
   cities: z.array(places.extend({ cityId: id })).describe('The same counts, in each city with any'),
   saved: z.int().describe('Paise that the membership has taken off paid bills'),
+  missed: z
+    .object({ amount: z.int(), bills: z.int() })
+    .describe('Paise more that it would have taken off your bills at partners, and off how many'),
 });
 export type MembershipOverview = z.infer<typeof overview>;
 

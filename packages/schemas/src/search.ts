@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
+import { partySize } from './booking';
 import { endpoint } from './endpoint';
-import { id, latitude, longitude, queryNumber, text, wholeNumber } from './fields';
+import { day, id, latitude, longitude, queryNumber, text, time, wholeNumber } from './fields';
 import { pageOf, pageQuery } from './page';
 import { restaurantCard } from './restaurant';
+import { slot } from './slot';
 
 export const MAX_QUERY_LENGTH = 100;
 export const SORTS = ['distance', 'rating', 'discount'] as const;
@@ -41,14 +43,29 @@ export const searchFilters = z
     openNow: only,
     buffet: only,
     fiveStarBuffet: only,
+    pureVeg: only,
+    jain: only,
+    halal: only,
   })
   .partial();
 export type SearchFilters = z.infer<typeof searchFilters>;
+
+const wantedTable = z
+  .object({
+    date: day.describe(
+      'With `time` and `partySize`, keeps places with room within an hour of then',
+    ),
+    time: time.describe('Before 05:00, it is in the night that follows `date`'),
+    partySize: queryNumber(partySize),
+  })
+  .partial();
+const TABLE_FIELDS = wantedTable.keyof().options;
 
 export const searchQuery = whereabouts
   .safeExtend({
     ...pageQuery.shape,
     ...searchFilters.shape,
+    ...wantedTable.shape,
     q: text(0, MAX_QUERY_LENGTH).optional().describe('Words of a name, cuisine or locality'),
     sort: z
       .enum(SORTS)
@@ -60,8 +77,21 @@ export const searchQuery = whereabouts
   .refine(({ minCost = 0, maxCost = Infinity }) => minCost <= maxCost, {
     path: ['minCost'],
     error: 'Use a minCost no higher than maxCost',
+  })
+  .superRefine((query, ctx) => {
+    const missing = TABLE_FIELDS.filter((field) => query[field] === undefined);
+    if (missing.length === TABLE_FIELDS.length) return;
+    const message = 'Give date, time and partySize together';
+    for (const field of missing) ctx.addIssue({ code: 'custom', path: [field], message });
   });
 export type SearchQuery = z.infer<typeof searchQuery>;
+
+const searchResult = restaurantCard
+  .extend({
+    freeSlots: z.array(slot).optional().describe('Given in a search for a table, earliest first'),
+  })
+  .meta({ id: 'SearchResult' });
+export type SearchResult = z.infer<typeof searchResult>;
 
 const cuisine = z.object({ name: z.string(), restaurants: z.int() });
 export type Cuisine = z.infer<typeof cuisine>;
@@ -73,7 +103,7 @@ export const searchApi = {
     summary: "A city's restaurants. Without a position, distance is from the city centre",
     access: 'public',
     query: searchQuery,
-    response: pageOf(restaurantCard),
+    response: pageOf(searchResult),
   }),
   cuisines: endpoint({
     method: 'get',

@@ -23,6 +23,7 @@ export function serveMembership(fields = {}) {
     partnerCount: 1240,
     buffetCount: 1,
     saved: 0,
+    missed: { amount: 0, bills: 0 },
     ...fields,
   });
 }
