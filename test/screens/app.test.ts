@@ -7,6 +7,7 @@ import './topics/city';
 import './topics/desk';
 import './topics/door';
 import './topics/events';
+import './topics/handset';
 import './topics/home';
 import './topics/membership';
 import './topics/menus';

@@ -1,12 +1,11 @@
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackButton } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { NightHeader } from '@/components/ui/night-header';
 import { Segments } from '@/components/ui/segments';
 import { Column, Row } from '@/components/ui/stack';
-import { goBack } from '@/lib/navigation';
 
 import { DoorLink } from './door/door-link';
 import { openSchedule } from './open-schedule';
@@ -28,7 +27,7 @@ export function DeskHeader({ restaurant, workplaces, view, onViewChange }: Props
     <>
       <NightHeader>
         <Row gap="md">
-          <IconButton look="night" icon="chevron-back" label={t('common.back')} onPress={goBack} />
+          <BackButton look="night" />
           <RestaurantSwitcher restaurant={restaurant} workplaces={workplaces} />
           <Button
             compact
