@@ -64,6 +64,19 @@ test("staff hear of their own restaurant's new and cancelled bookings, and of no
   expect(await titles(neighbour)).toEqual([]);
 });
 
+test("staff are told whose booking it is, but never a deleted account's name", async () => {
+  const restaurant = await world.addRestaurant();
+  const staff = await world.staffOf(restaurant);
+  const names = async () => (await staff.pushes()).map(({ body }) => body.split(' · ')[0]);
+  const leaver = await world.signIn(undefined, 'Noor Ali');
+  await ok(book(await world.signIn(), restaurant));
+  await ok(book(leaver, restaurant));
+  expect(await names()).toEqual(['Asha Rao', 'Noor Ali']);
+
+  await ok(leaver.post('/me/deletion'));
+  expect((await names()).at(-1)).toBe('Former user');
+});
+
 test.each([
   ['is down', outage],
   ['asks for a retry', () => sender().mockImplementation(async (all) => all.map(() => 'retry'))],

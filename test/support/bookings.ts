@@ -14,6 +14,8 @@ export const FRIDAY_NIGHTS = {
 
 export const cancel = (diner, { id }) => diner.post(`/bookings/${id}/cancel`);
 
+export const change = (diner, { id }, fields) => diner.patch(`/bookings/${id}`, fields);
+
 export const mark = (staff, { id }, status) =>
   staff.post(`/partner/bookings/${id}/status`, { status });
 

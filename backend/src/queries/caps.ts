@@ -2,15 +2,16 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 
+/** Gives nothing if the account was deleted while its lock was awaited. */
 export async function lockAndCountComingBookings(
   db: Db,
   userId: string,
   now: Date,
-): Promise<number> {
-  const { count } = await db.one<{ count: number }>(
+): Promise<number | undefined> {
+  const { count } = await db.one<{ count: number | null }>(
     sql`select lock_and_count_coming_bookings(${userId}, ${now}) as count`,
   );
-  return count;
+  return count ?? undefined;
 }
 
 /** The seats of a buyer's paid and open orders for an event. */

@@ -1,4 +1,4 @@
-import { dinerCanCancel } from '@aaiye/rules/booking';
+import { changesTerms, dinerCanCancel } from '@aaiye/rules/booking';
 import { type Booking, type BookingChange } from '@aaiye/schemas/booking';
 import { type OfferSummary } from '@aaiye/schemas/offer';
 
@@ -12,8 +12,6 @@ import { lockOwnBooking } from './booking-status';
 import { explainBreach, getSitting } from './bookings';
 import { getChosenOffer } from './offers';
 import { fillFromWaitlist } from './waitlist';
-
-const TERMS = ['date', 'slot', 'partySize', 'offerId'] as const;
 
 /** On the same date an offer stays as it was promised. On another it has to run that day. */
 async function offerFor(tx: Db, old: Booking, wanted: Booking): Promise<OfferSummary | null> {
@@ -44,7 +42,7 @@ export function changeBooking(
 
     const wanted = { ...old, ...change };
     const note = wanted.note || null;
-    if (TERMS.every((term) => wanted[term] === old[term])) return changeNote(tx, old, note, now);
+    if (!changesTerms(old, wanted)) return changeNote(tx, old, note, now);
 
     // A party may always shrink, even in a slot that is no longer offered.
     const takesSeats =

@@ -7,8 +7,10 @@ import { serveMembership } from './membership';
 import { serveOffers } from './offers';
 import { serveRestaurants } from './restaurants';
 import { serveReviews } from './reviews';
+import { serveSaved } from './saved';
 import { serveCuisines } from './search';
 import { serveSlots } from './slots';
+import { serveWaitlist } from './waitlist';
 import { serveWallet } from './wallet';
 
 /** The answers that every test starts with. */
@@ -23,6 +25,8 @@ export function serveSamples() {
   serveOffers();
   serveRestaurants();
   serveReviews();
+  serveSaved();
   serveSlots();
+  serveWaitlist();
   serveWallet();
 }

@@ -1,4 +1,9 @@
-import { type Booking, bookingApi, type BookingRequest } from '@aaiye/schemas/booking';
+import {
+  type Booking,
+  bookingApi,
+  type BookingChange,
+  type BookingRequest,
+} from '@aaiye/schemas/booking';
 import {
   useInfiniteQuery,
   useMutation,
@@ -62,6 +67,14 @@ async function refreshAfterChange(
 export function useBookTable(): Mutation<BookingRequest, Booking> {
   return useMutation({
     mutationFn: (body) => call(bookingApi.create, { body }),
+    onSettled: refreshAfterChange,
+  });
+}
+
+export function useChangeBooking(): Mutation<BookingChange & { id: string }, Booking> {
+  return useMutation({
+    mutationFn: ({ id, ...body }) => call(bookingApi.change, { params: { id }, body }),
+    onMutate: forgetUnansweredWrites,
     onSettled: refreshAfterChange,
   });
 }

@@ -1,8 +1,15 @@
-import { DEFAULT_PARTY_SIZE, MAX_NOTE_LENGTH, MAX_PARTY_SIZE } from '@aaiye/rules/booking';
-import { bookableDates, sittingsOn } from '@aaiye/rules/slots';
+import {
+  changesTerms,
+  DEFAULT_PARTY_SIZE,
+  MAX_NOTE_LENGTH,
+  MAX_PARTY_SIZE,
+} from '@aaiye/rules/booking';
+import { bookableDates, isClosedOn, sittingsOn } from '@aaiye/rules/slots';
 import { dayOf } from '@aaiye/rules/time';
-import { type BookingRequest, bookingRequest } from '@aaiye/schemas/booking';
-import { type Restaurant } from '@aaiye/schemas/restaurant';
+import { isWaitlistOpen } from '@aaiye/rules/waitlist';
+import { type Booking, type BookingRequest, bookingRequest } from '@aaiye/schemas/booking';
+import { type RestaurantDetail } from '@aaiye/schemas/restaurant';
+import { type Slot } from '@aaiye/schemas/slot';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
@@ -10,7 +17,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useNeedsSignIn } from '@/api/account';
-import { useBookTable } from '@/api/bookings';
 import { useOffers } from '@/api/offers';
 import { useSlots } from '@/api/slots';
 import { offerHeadline } from '@/components/offer/offer-headline';
@@ -29,21 +35,32 @@ import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
 import { sizes } from '@/theme';
 
+import { ChangeHint } from './change-hint';
 import { DateRail } from './date-rail';
+import { withOwnSeats } from './own-seats';
 import { SlotFullNotice } from './slot-full-notice';
 import { SlotGrid } from './slot-grid';
+import { useTableRequest } from './use-table-request';
+
+const ACTIONS = {
+  book: { send: 'booking.form.submit', signIn: 'booking.form.signInFirst' },
+  wait: { send: 'waitlist.join', signIn: 'waitlist.signInFirst' },
+  change: { send: 'booking.change.submit', signIn: 'booking.form.signInFirst' },
+} as const;
 
 interface Props {
-  restaurant: Restaurant;
+  restaurant: RestaurantDetail;
   /** What the diner has already chosen on the way here. */
   preset: Partial<BookingRequest>;
+  /** The booking to change, in place of making one. */
+  changing?: Booking;
 }
 
-export function BookingForm({ restaurant, preset }: Props): ReactNode {
+export function BookingForm({ restaurant, preset, changing }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const needsSignIn = useNeedsSignIn();
-  const book = useBookTable();
+  const book = useTableRequest(changing);
 
   const today = dayOf(now);
   const hasSittings = (date: string): boolean => sittingsOn(restaurant, date, now).length > 0;
@@ -70,13 +87,20 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
   }, [isDateGone, firstDate, setValues]);
 
   const slots = useSlots(restaurant.id, date);
-  // After a request that got no answer, the missing seats may be the diner's own.
-  const isUnanswered = book.isError && !book.error.status;
-  const chosen = slots.data?.find(
-    (each) => each.slot === slot && (each.seatsLeft >= partySize || isUnanswered),
+  const own = changing?.date === date ? changing : undefined;
+  const daySlots = slots.data && own ? withOwnSeats(slots.data, own) : (slots.data ?? []);
+  const hasRoom = ({ seatsLeft }: Slot): boolean => seatsLeft >= partySize;
+  const canWaitFor = ({ startsAt }: Slot): boolean =>
+    !changing && partySize <= restaurant.capacityPerSlot && isWaitlistOpen(startsAt, now);
+  const canChoose = (each: Slot): boolean => hasRoom(each) || canWaitFor(each);
+  const chosen = daySlots.find(
+    (each) => each.slot === slot && (canChoose(each) || book.isUnanswered),
   );
+  const waits = Boolean(chosen && !hasRoom(chosen) && !book.isUnanswered);
+
   const offers = useOffers(restaurant.id, date);
-  const offer = offers.data?.find(({ id }) => id === offerId);
+  const offer =
+    own && own.offerId === offerId ? own.offer : offers.data?.find(({ id }) => id === offerId);
   // The choice stays in the form, so that it comes back with a date on which the offer runs.
   const isOfferDropped = Boolean(offerId && offers.data && !offer);
 
@@ -86,17 +110,23 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
     setValues(values);
   };
   const submit = handleSubmit((request) =>
-    book.mutate(isOfferDropped ? { ...request, offerId: null } : request, {
-      onSuccess: ({ id }) => router.replace(`/booking/${id}`),
+    book.send(isOfferDropped ? { ...request, offerId: null } : request, {
+      waits,
       onError: ({ code }) => code === 'offer_unavailable' && offers.refetch(),
     }),
   );
   const guests = t('common.guests', { count: partySize });
   const table = chosen ? dotted(sittingLabel(chosen, now), guests) : t('booking.form.chooseTime');
+  const hasNewTerms = changing && changesTerms(changing, { date, slot, partySize, offerId });
+  const isUnchanged = changing && !hasNewTerms && (note || null) === changing.note;
+  const action = waits ? ACTIONS.wait : ACTIONS[changing ? 'change' : 'book'];
 
   return (
     <>
-      <Header title={t('booking.form.title')} subtitle={restaurant.name} />
+      <Header
+        title={t(changing ? 'booking.change.title' : 'booking.form.title')}
+        subtitle={restaurant.name}
+      />
       <Body>
         <Section
           title={guests}
@@ -110,22 +140,30 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
           }
         />
         <Section minor title={t('booking.form.date')}>
-          <DateRail dates={dates} value={date} onChange={(day) => choose({ date: day })} />
+          <DateRail
+            dates={dates}
+            isClosed={(day) => isClosedOn(restaurant, day)}
+            value={date}
+            onChange={(day) => choose({ date: day })}
+          />
         </Section>
         <QueryView query={slots} skeleton={<RowsSkeleton height={sizes.target} />}>
-          {(daySlots) =>
+          {() =>
             daySlots.length > 0 ? (
               <SlotGrid
                 slots={daySlots}
                 partySize={partySize}
+                canChoose={canChoose}
                 value={chosen?.slot}
                 onChange={(time) => choose({ slot: time })}
               />
             ) : (
               <Notice
                 icon="moon"
-                title={t('booking.form.noSlots')}
-                message={t('booking.form.noSlotsHint')}
+                title={t(isClosedOn(restaurant, date) ? 'closed.date' : 'booking.form.noSlots')}
+                message={t(
+                  isClosedOn(restaurant, date) ? 'closed.dateHint' : 'booking.form.noSlotsHint',
+                )}
               />
             )
           }
@@ -142,10 +180,10 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
         />
       </Body>
       <ActionBar>
-        {book.error?.code === 'slot_full' && book.variables ? (
+        {book.error?.code === 'slot_full' ? (
           <SlotFullNotice
-            slots={slots.data ?? []}
-            refused={book.variables}
+            slots={daySlots}
+            refused={{ slot, partySize }}
             onChoose={(time) => choose({ slot: time })}
           />
         ) : (
@@ -162,10 +200,16 @@ export function BookingForm({ restaurant, preset }: Props): ReactNode {
         <Text type="strong" color={chosen ? 'ink' : 'inkSoft'} centered aria-live="polite">
           {dotted(table, offer && offerHeadline(offer))}
         </Text>
+        {waits && (
+          <Text type="small" color="inkSoft" centered>
+            {t('waitlist.offer')}
+          </Text>
+        )}
+        {hasNewTerms && <ChangeHint booking={changing} isRefused={Boolean(book.error?.status)} />}
         <Button
-          label={t(needsSignIn ? 'booking.form.signInFirst' : 'booking.form.submit')}
+          label={t(needsSignIn ? action.signIn : action.send)}
           needsNetwork
-          disabled={!chosen}
+          disabled={!chosen || isUnchanged}
           busy={book.isPending}
           onPress={needsSignIn ? () => router.push('/sign-in') : submit}
         />

@@ -11,6 +11,7 @@ import { MemberBuffet } from '@/components/membership/member-buffet';
 import { KeptOffer } from '@/components/offer/kept-offer';
 import { RestaurantRow } from '@/components/restaurant/restaurant-row';
 import { OwnReview } from '@/components/review/own-review';
+import { ShareBooking } from '@/components/share/share-booking';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
@@ -22,6 +23,7 @@ import { afterMidnightNote, sittingLabel } from '@/lib/dates';
 import { openDirections } from '@/lib/directions';
 import { useNow } from '@/store/clock';
 
+import { BookAgain } from './book-again';
 import { CancelBooking } from './cancel-booking';
 import { PushesOffBanner } from './pushes-off-banner';
 import { STATUS_LOOKS } from './status-badge';
@@ -80,6 +82,7 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
               </>
             )}
           </Card>
+          <ShareBooking booking={booking} />
           <RestaurantRow
             restaurant={restaurant}
             onPress={() => router.push(`/restaurant/${restaurantId}`)}
@@ -101,20 +104,19 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
               label={t('restaurant.directions')}
               onPress={() => openDirections(restaurant)}
             />
+            <Button
+              compact
+              grow
+              needsNetwork
+              look="quiet"
+              label={t('booking.change.action')}
+              onPress={() => router.push(`/booking/change?id=${booking.id}`)}
+            />
             <CancelBooking booking={booking} />
           </Row>
         </ActionBar>
       )}
-      {(status === 'cancelled' || status === 'rejected') && (
-        <ActionBar>
-          <Button
-            label={t('booking.findAnotherTime')}
-            onPress={() =>
-              router.replace(`/restaurant/${restaurantId}/book?partySize=${partySize}`)
-            }
-          />
-        </ActionBar>
-      )}
+      <BookAgain booking={booking} />
     </>
   );
 }

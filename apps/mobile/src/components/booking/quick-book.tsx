@@ -1,14 +1,18 @@
 import { MAX_PARTY_SIZE } from '@aaiye/rules/booking';
 import { formatTime } from '@aaiye/rules/format';
+import { isWaitlistOpen } from '@aaiye/rules/waitlist';
+import { bookingRequest } from '@aaiye/schemas/booking';
 import { type Slot } from '@aaiye/schemas/slot';
 import { router } from 'expo-router';
-import { type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNeedsSignIn } from '@/api/account';
 import { useBookings, useBookTable } from '@/api/bookings';
 import { itemsOf } from '@/api/paging';
 import { useNextFreeSlots } from '@/api/slots';
+import { useJoinWaitlist } from '@/api/waitlist';
+import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -22,6 +26,7 @@ import { useIsOffline } from '@/store/network';
 import { sizes } from '@/theme';
 
 import { HeldTable } from './held-table';
+import { showWait } from './show-wait';
 
 interface Props {
   restaurantId: string;
@@ -37,11 +42,16 @@ export function QuickBook({ restaurantId, partySize, onPartySizeChange }: Props)
   const needsSignIn = useNeedsSignIn();
   const freeSlots = useNextFreeSlots(restaurantId, partySize);
   const book = useBookTable();
+  const join = useJoinWaitlist();
+  const [tried, setTried] = useState<Slot & { partySize: number }>();
   const earlier = itemsOf(useBookings('upcoming').data).find(
     (booking) => booking.restaurantId === restaurantId,
   );
 
-  const take = ({ date, slot }: Slot): void => {
+  const take = (chosen: Slot): void => {
+    const { date, slot } = chosen;
+    setTried({ ...chosen, partySize });
+    join.reset();
     // A guest gets the form, filled in, which is still there after they sign in.
     if (needsSignIn)
       router.push(
@@ -93,7 +103,22 @@ export function QuickBook({ restaurantId, partySize, onPartySizeChange }: Props)
           icon="alert-circle"
           title={t('booking.full.title')}
           message={t('booking.full.otherTimes')}
-        />
+        >
+          {tried && isWaitlistOpen(tried.startsAt, now) && (
+            <Button
+              compact
+              needsNetwork
+              label={t('waitlist.join')}
+              busy={join.isPending}
+              onPress={() =>
+                join.mutate(bookingRequest.parse({ ...tried, restaurantId }), {
+                  onSuccess: showWait,
+                })
+              }
+            />
+          )}
+          <ErrorNotice error={join.error} />
+        </Notice>
       ) : (
         <ErrorNotice error={book.error} />
       )}

@@ -11,7 +11,9 @@ import { Notice } from '@/components/ui/notice';
 
 const OFFERED = 3;
 
-function nearestFree(slots: Slot[], refused: BookingRequest): Slot[] {
+type Wanted = Pick<BookingRequest, 'slot' | 'partySize'>;
+
+function nearestFree(slots: Slot[], refused: Wanted): Slot[] {
   const wanted = Date.parse(slots.find(({ slot }) => slot === refused.slot)?.startsAt ?? '');
   const gap = ({ startsAt }: Slot): number => Math.abs(Date.parse(startsAt) - wanted);
   return slots
@@ -23,7 +25,7 @@ function nearestFree(slots: Slot[], refused: BookingRequest): Slot[] {
 
 interface Props {
   slots: Slot[];
-  refused: BookingRequest;
+  refused: Wanted;
   onChoose: (slot: Time) => void;
 }
 

@@ -32,12 +32,13 @@ function scarcityOf({ seatsLeft }: Slot, partySize: number): string | undefined 
 interface Props {
   slots: Slot[];
   partySize: number;
+  canChoose: (slot: Slot) => boolean;
   value: Time | undefined;
   onChange: (slot: Time) => void;
 }
 
-/** A day's slots, meal by meal. Those too full for the party are shown but can't be chosen. */
-export function SlotGrid({ slots, partySize, value, onChange }: Props): ReactNode {
+/** A day's slots, meal by meal. Those short of seats say so. */
+export function SlotGrid({ slots, partySize, canChoose, value, onChange }: Props): ReactNode {
   return (
     <Column gap="lg" role="radiogroup" aria-label={t('booking.form.time')}>
       {[...new Set(slots.map(headingOf))].map((heading) => (
@@ -51,7 +52,8 @@ export function SlotGrid({ slots, partySize, value, onChange }: Props): ReactNod
                   label={formatTime(slot.slot)}
                   detail={scarcityOf(slot, partySize)}
                   selected={slot.slot === value}
-                  disabled={slot.seatsLeft < partySize}
+                  look={slot.seatsLeft < partySize ? 'faint' : 'plain'}
+                  disabled={!canChoose(slot)}
                   onPress={() => onChange(slot.slot)}
                 />
               ))}

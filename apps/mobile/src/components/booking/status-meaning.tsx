@@ -17,11 +17,13 @@ export function StatusMeaning({
 }): ReactNode {
   const { t } = useTranslation();
   const isOver = useNow() >= later(booking.startsAt, VISIT_MS);
+  const meaning =
+    booking.status === 'confirmed' && isOver
+      ? t('booking.timePassed')
+      : t(`booking.meaning.${booking.status}`, { minutes: AUTO_CONFIRM_MS / MINUTE_MS });
   return (
     <Text color="inkSoft" centered={centered}>
-      {booking.status === 'confirmed' && isOver
-        ? t('booking.timePassed')
-        : t(`booking.meaning.${booking.status}`, { minutes: AUTO_CONFIRM_MS / MINUTE_MS })}
+      {booking.closureReason ? t(`closed.because.${booking.closureReason}`) : meaning}
     </Text>
   );
 }

@@ -9,6 +9,7 @@ import { Touchable } from './touchable';
 
 const INKS = {
   plain: 'ink',
+  faint: 'inkSoft',
   tinted: 'action',
   night: 'onNight',
   selected: 'onAction',
@@ -21,7 +22,7 @@ interface Props {
   detail?: string;
   icon?: IconName;
   onPress: () => void;
-  look?: 'plain' | 'tinted' | 'night';
+  look?: 'plain' | 'faint' | 'tinted' | 'night';
   /** Given for a chip that is a choice. It is then one of a group, unless it is `multiple`. */
   selected?: boolean;
   multiple?: boolean;
@@ -74,6 +75,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: 'transparent',
   },
   plain: { backgroundColor: colors.panel, borderColor: colors.line },
+  faint: { borderColor: colors.outline, borderStyle: 'dashed' },
   tinted: { backgroundColor: colors.actionWash, borderColor: colors.action },
   night: { backgroundColor: colors.nightRaised },
   selected: { backgroundColor: colors.action },

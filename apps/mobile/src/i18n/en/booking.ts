@@ -59,6 +59,14 @@ export const booking = {
   title: 'Your booking',
   yourNote: 'Your note',
   findAnotherTime: 'Find another time',
+  again: 'Book again',
+  change: {
+    action: 'Change',
+    title: 'Change booking',
+    submit: 'Save changes',
+    confirmAgain: 'The restaurant will have to confirm it again.',
+    kept: 'You still have your table: {{table}}.',
+  },
   pushesOff: 'Notifications are off',
   pushesOffHint: "We can't tell you when a booking changes unless the app is open.",
   cancel: {

@@ -1,0 +1,24 @@
+import { type Booking, bookingRequest } from '@aaiye/schemas/booking';
+import { type ReactNode } from 'react';
+
+import { useBooking } from '@/api/bookings';
+import { useRestaurant } from '@/api/restaurants';
+import { QueryScreen } from '@/components/ui/query-screen';
+
+import { BookingForm } from './booking-form';
+
+function FilledForm({ booking }: { booking: Booking }): ReactNode {
+  const preset = bookingRequest.parse(booking);
+  return (
+    <QueryScreen query={useRestaurant(booking.restaurantId)}>
+      {(restaurant) => <BookingForm restaurant={restaurant} preset={preset} changing={booking} />}
+    </QueryScreen>
+  );
+}
+
+export function ChangeBooking({ id }: { id: string }): ReactNode {
+  const booking = useBooking(id);
+  // Not nested, or the screen's insets would be applied twice.
+  if (booking.data) return <FilledForm booking={booking.data} />;
+  return <QueryScreen query={booking}>{() => null}</QueryScreen>;
+}
