@@ -2,6 +2,9 @@ import { featuresApi } from '@aaiye/schemas/features';
 import { searchApi } from '@aaiye/schemas/search';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { meera } from '../samples/accounts';
+import { aMembership, serveMembership } from '../samples/membership';
+import { anOffer } from '../samples/offers';
 import { cardOf, kokum, serveRestaurants, tapri } from '../samples/restaurants';
 import { serveCuisines } from '../samples/search';
 import { launch } from '../support/launch';
@@ -51,6 +54,28 @@ describe('Search', () => {
     await settle();
     expectShown('Nukkad Tapri');
     expect(screen.getAllByText('Kokum House')).toHaveLength(1);
+  });
+
+  test('prices a card by the membership only while it lasts', async () => {
+    serveMembership({ membership: aMembership({ benefitsUntil: '2027-03-12' }) });
+    serveRestaurants([{ ...kokum, paysInApp: true, memberPartner: true }]);
+    await launch('/search', { user: meera });
+    expectShown('₹900 for you, usually ₹1,200');
+
+    await tap('Find a free table');
+    await tap('Tomorrow, 13 Mar', 'radio');
+    await tap('Show free tables');
+    expect(queries().at(-1)).toMatchObject({ date: '2027-03-13', time: '20:00', partySize: 2 });
+    expectShown(/^₹1,200 for two/);
+  });
+
+  test('promises no offer that needs payment in the app while that is off', async () => {
+    server.on(featuresApi.get, { payments: false, membership: true });
+    const atTable = anOffer({ type: 'percentBill', percent: 10, requiresInAppPay: false });
+    const offer = anOffer({ type: 'percentBill', percent: 40, billOffers: [atTable] });
+    serveRestaurants([{ ...kokum, paysInApp: true, offer }]);
+    await launch('/search');
+    expectShown('₹1,080 for you, usually ₹1,200', '10% off the bill');
   });
 
   test('keeps the filters within what the server takes', async () => {

@@ -1,4 +1,4 @@
-import { dayOf } from '@aaiye/rules/time';
+import { type Day, dayOf } from '@aaiye/rules/time';
 import { membershipApi, type MembershipOverview } from '@aaiye/schemas/membership';
 import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
@@ -19,10 +19,10 @@ export function useMembership(): UseQueryResult<MembershipOverview> {
 }
 
 /** Judged by the date, so that a copy saved on the phone runs out by itself. */
-export function useIsMember(): boolean {
+export function useIsMember(on?: Day): boolean {
   const today = dayOf(useNow());
   const until = useMembership().data?.membership?.benefitsUntil;
-  return Boolean(until && until >= today);
+  return Boolean(until && until >= (on ?? today));
 }
 
 export function usePlanOffer(): UseQueryResult<PlanOffer> {

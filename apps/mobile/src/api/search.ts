@@ -1,6 +1,10 @@
 import { type Page } from '@aaiye/schemas/page';
-import { type RestaurantCard } from '@aaiye/schemas/restaurant';
-import { type Cuisine, searchApi, type SearchQuery } from '@aaiye/schemas/search';
+import {
+  type Cuisine,
+  searchApi,
+  type SearchQuery,
+  type SearchResult,
+} from '@aaiye/schemas/search';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -14,9 +18,10 @@ import { useIsOffline } from '@/store/network';
 import { call } from './client';
 import { byCursor, type PagedResult } from './paging';
 import { positioned } from './positioned';
-import { keptOffline } from './query-client';
+import { keptOffline, useLive } from './query-client';
+import { SEATS_REFRESH_MS, SLOTS } from './slots';
 
-type Pages = InfiniteData<Page<RestaurantCard>>;
+type Pages = InfiniteData<Page<SearchResult>>;
 
 /** A restaurant whose rating or offer drops between two pages comes in both. */
 function withoutRepeats(data: Pages): Pages {
@@ -29,12 +34,15 @@ function withoutRepeats(data: Pages): Pages {
 }
 
 /** When the query changes, its request is cancelled and its results stay until the next come. */
-export function useRestaurants(query: SearchQuery): PagedResult<RestaurantCard> {
+export function useRestaurants(query: SearchQuery): PagedResult<SearchResult> {
   const isOffline = useIsOffline();
   const queryKey = ['restaurants', query];
+  // Saving typed searches would write at every pause in the typing, and outlast a sign-out.
+  const places = query.q ? { queryKey } : positioned<Page<SearchResult>>(queryKey);
+  // Free times are never saved, and are refreshed whenever other slots are.
+  const tables = { queryKey: [SLOTS, query], ...useLive(SEATS_REFRESH_MS) };
   return useInfiniteQuery({
-    // Saving typed searches would write at every pause in the typing, and outlast a sign-out.
-    ...(query.q ? { queryKey } : positioned<Page<RestaurantCard>>(queryKey)),
+    ...(query.date ? tables : places),
     queryFn: ({ pageParam: cursor, signal }) =>
       call(searchApi.restaurants, { query: { ...query, cursor } }, signal),
     ...byCursor,

@@ -6,7 +6,7 @@ import { call } from './client';
 import { useLive } from './query-client';
 
 export const SLOTS = 'slots';
-const SEATS_REFRESH_MS = 30_000;
+export const SEATS_REFRESH_MS = 30_000;
 
 export function useSlots(id: string, date: Day): UseQueryResult<Slot[]> {
   return useQuery({

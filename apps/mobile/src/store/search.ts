@@ -1,3 +1,4 @@
+import { type WantedTable } from '@aaiye/rules/free-table';
 import { type SearchFilters, type SearchQuery } from '@aaiye/schemas/search';
 import { router } from 'expo-router';
 import { create } from 'zustand';
@@ -21,10 +22,11 @@ interface Search extends Preset {
   /** What is searched for. It follows `typed` at each pause. */
   q: string;
   filters: SearchFilters;
+  table: WantedTable | undefined;
   isOnMap: boolean;
 }
 
-const BLANK: Search = { typed: '', q: '', filters: {}, isOnMap: false };
+const BLANK: Search = { typed: '', q: '', filters: {}, table: undefined, isOnMap: false };
 
 export const useSearchStore = create<Search>(() => BLANK);
 
@@ -46,6 +48,10 @@ export function searchFor(typed: string): void {
 
 export function setFilters(filters: SearchFilters): void {
   useSearchStore.setState({ filters });
+}
+
+export function setTable(table: WantedTable | undefined): void {
+  useSearchStore.setState({ table });
 }
 
 /** Replaces the current search, and opens its tab. */
@@ -72,9 +78,17 @@ export function useSearchQuery(): SearchQuery {
   const q = useSearchStore((search) => search.q);
   const filters = useSearchStore((search) => search.filters);
   const sort = useSearchStore((search) => search.sort);
+  const table = useSearchStore((search) => search.table);
 
   // Rows show a distance from the centre only to someone who asked about distance.
   const isAboutDistance = sort === 'distance' || filters.distanceKm !== undefined;
   const centre = isAboutDistance ? { lat: city.lat, lng: city.lng } : undefined;
-  return { cityId: city.id, ...(position ?? centre), ...filters, q: q || undefined, sort };
+  return {
+    cityId: city.id,
+    ...(position ?? centre),
+    ...filters,
+    ...table,
+    q: q || undefined,
+    sort,
+  };
 }

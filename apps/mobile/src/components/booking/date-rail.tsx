@@ -1,15 +1,13 @@
 import { formatDay } from '@aaiye/rules/format';
 import { type Day } from '@aaiye/rules/time';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { Rail } from '@/components/ui/rail';
+import { ChoiceRail } from '@/components/ui/choice-rail';
 import { dayLabel } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
-import { sizes } from '@/theme';
 
 interface Props {
   dates: Day[];
@@ -17,44 +15,30 @@ interface Props {
   onChange: (date: Day) => void;
   /** What awaits on a date. Its chip is tinted, and a screen reader says the words. */
   alertOf?: (date: Day) => string | undefined;
+  isClosed?: (date: Day) => boolean;
 }
 
 /** A row of dates that keeps the chosen one in view. */
-export function DateRail({ dates, value, onChange, alertOf }: Props): ReactNode {
+export function DateRail({ dates, value, onChange, alertOf, isClosed }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const rail = useRef<ScrollView>(null);
-  const offsets = useRef(new Map<Day, number>());
-
-  const reveal = (x: number = 0): void =>
-    rail.current?.scrollTo({ x: Math.max(0, x - 3 * sizes.target) });
-  useEffect(() => {
-    reveal(offsets.current.get(value));
-  }, [value]);
 
   return (
-    <Rail ref={rail} role="radiogroup" aria-label={t('booking.form.date')}>
-      {dates.map((date) => (
-        <View
-          key={date}
-          onLayout={({ nativeEvent: { layout } }) => {
-            offsets.current.set(date, layout.x);
-            if (date === value) reveal(layout.x);
-          }}
-        >
-          <Chip
-            label={dayLabel(date, now, 'EEE')}
-            detail={formatDay(date, 'd MMM')}
-            look={alertOf?.(date) ? 'tinted' : 'plain'}
-            spokenLabel={dotted(
-              `${dayLabel(date, now, 'EEE')}, ${formatDay(date, 'd MMM')}`,
-              alertOf?.(date),
-            )}
-            selected={date === value}
-            onPress={() => onChange(date)}
-          />
-        </View>
-      ))}
-    </Rail>
+    <ChoiceRail label={t('booking.form.date')} choices={dates} value={value}>
+      {(date) => (
+        <Chip
+          label={dayLabel(date, now, 'EEE')}
+          detail={dotted(formatDay(date, 'd MMM'), isClosed?.(date) && t('closed.label'))}
+          look={alertOf?.(date) ? 'tinted' : 'plain'}
+          spokenLabel={dotted(
+            `${dayLabel(date, now, 'EEE')}, ${formatDay(date, 'd MMM')}`,
+            isClosed?.(date) && t('closed.label'),
+            alertOf?.(date),
+          )}
+          selected={date === value}
+          onPress={() => onChange(date)}
+        />
+      )}
+    </ChoiceRail>
   );
 }

@@ -5,7 +5,9 @@ import { type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfferBadge } from '@/components/restaurant/offer-badge';
+import { OwnPriceLine } from '@/components/restaurant/own-price-line';
 import { RestaurantPhoto } from '@/components/restaurant/restaurant-photo';
+import { useDeal } from '@/components/restaurant/use-deal';
 import { Rail } from '@/components/ui/rail';
 import { Section } from '@/components/ui/section';
 import { Tile } from '@/components/ui/tile';
@@ -13,14 +15,16 @@ import { dotted } from '@/lib/text';
 
 function RestaurantTile({ restaurant }: { restaurant: RestaurantCard }): ReactNode {
   const { t } = useTranslation();
-  const { id, name, offer, costForTwo, locality } = restaurant;
+  const { id, name, costForTwo, locality } = restaurant;
+  const { offer, price } = useDeal(restaurant);
   return (
     <Tile
       title={name}
       detail={dotted(
-        costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
+        !price && costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
         locality,
       )}
+      footer={price && <OwnPriceLine price={price} usual={costForTwo} />}
       onPress={() => router.push(`/restaurant/${id}`)}
     >
       <RestaurantPhoto restaurant={restaurant} size="card" small />

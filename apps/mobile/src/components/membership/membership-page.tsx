@@ -21,7 +21,7 @@ export function MembershipPage({ overview }: { overview: MembershipOverview }): 
   const { t } = useTranslation('translation', { keyPrefix: 'membership' });
   const { membership: isOnSale, membershipOff } = useFeatures();
   const isMember = useIsMember();
-  const { membership, saved } = overview;
+  const { membership, saved, missed } = overview;
   const status = membership?.status ?? 'expired';
 
   return (
@@ -53,6 +53,14 @@ export function MembershipPage({ overview }: { overview: MembershipOverview }): 
               />
             )}
           </Column>
+        )}
+        {!isMember && missed.amount > 0 && (
+          <Notice
+            tone="gold"
+            icon="receipt-outline"
+            title={t('missed', { amount: formatPaise(missed.amount) })}
+            message={t('missedHint', { count: missed.bills })}
+          />
         )}
         <Benefits overview={overview} />
         {isOnSale && (status === 'active' || status === 'cancelledPendingEnd') && (

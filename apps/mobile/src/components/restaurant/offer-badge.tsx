@@ -11,7 +11,7 @@ export function OfferBadge({
   offer,
   inset,
 }: {
-  offer: OfferSummary | null;
+  offer: OfferSummary | undefined;
   inset: SpaceName;
 }): ReactNode {
   if (!offer) return null;

@@ -13,17 +13,20 @@ import { dotted } from '@/lib/text';
 import { PHOTO_ASPECT } from '@/theme';
 
 import { OfferBadge } from './offer-badge';
+import { OwnPriceLine } from './own-price-line';
 import { RatingBadge } from './rating-badge';
 import { RestaurantPhoto } from './restaurant-photo';
+import { useDeal } from './use-deal';
 
 export function RestaurantCard({ restaurant }: { restaurant: CardData }): ReactNode {
   const { t } = useTranslation();
   const { id, name, cuisines, locality, distanceM, costForTwo } = restaurant;
+  const { offer, price } = useDeal(restaurant);
   return (
     <Card flush onPress={() => router.push(`/restaurant/${id}`)}>
       <View>
         <RestaurantPhoto restaurant={restaurant} size="card" />
-        <OfferBadge offer={restaurant.offer} inset="md" />
+        <OfferBadge offer={offer} inset="md" />
       </View>
       <Column gap="xs" pad="lg">
         <Row gap="md" align="flex-start">
@@ -41,7 +44,8 @@ export function RestaurantCard({ restaurant }: { restaurant: CardData }): ReactN
           <Text type="small" color="inkSoft" numberOfLines={1}>
             {dotted(distanceM !== undefined && formatDistance(distanceM), locality)}
           </Text>
-          {costForTwo > 0 && (
+          {price && <OwnPriceLine price={price} usual={costForTwo} />}
+          {!price && costForTwo > 0 && (
             <Text type="smallStrong">
               {t('restaurant.forTwo', { price: formatRupees(costForTwo) })}
             </Text>

@@ -1,4 +1,5 @@
 import { formatDistance, formatRupees } from '@aaiye/rules/format';
+import { type Day } from '@aaiye/rules/time';
 import { type RestaurantCard } from '@aaiye/schemas/restaurant';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,21 +13,26 @@ import { Touchable } from '@/components/ui/touchable';
 import { dotted } from '@/lib/text';
 import { sizes } from '@/theme';
 
+import { OwnPriceLine } from './own-price-line';
 import { RatingBadge } from './rating-badge';
 import { RestaurantPhoto } from './restaurant-photo';
+import { useDeal } from './use-deal';
 
 interface Props {
   restaurant: RestaurantCard;
+  /** The day that it was listed for, if not today. */
+  day?: Day;
   onPress: () => void;
 }
 
 /** A restaurant in a long list, dense enough that several fit above the keyboard. */
-export function RestaurantResult({ restaurant, onPress }: Props): ReactNode {
+export function RestaurantResult({ restaurant, day, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { name, cuisines, locality, distanceM, costForTwo, offer } = restaurant;
+  const { name, cuisines, locality, distanceM, costForTwo } = restaurant;
+  const { offer, price } = useDeal(restaurant, day);
   const lines = [
     dotted(
-      costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
+      !price && costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
       cuisines.join(', '),
     ),
     dotted(distanceM !== undefined && formatDistance(distanceM), locality),
@@ -47,6 +53,7 @@ export function RestaurantResult({ restaurant, onPress }: Props): ReactNode {
               {line}
             </Text>
           ))}
+          {price && <OwnPriceLine price={price} usual={costForTwo} />}
           {offer && (
             <Row gap="xs">
               <Icon name="pricetag" size="sm" color="good" />

@@ -1,30 +1,38 @@
-import { type RestaurantCard } from '@aaiye/schemas/restaurant';
-import { type SearchQuery } from '@aaiye/schemas/search';
+import { type SearchQuery, type SearchResult } from '@aaiye/schemas/search';
 import { type FlashListRef } from '@shopify/flash-list';
 import { hashKey } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { type PagedResult } from '@/api/paging';
+import { useNeedsSignIn } from '@/api/account';
+import { itemsOf, type PagedResult } from '@/api/paging';
 import {
   RestaurantResult,
   RestaurantResultsSkeleton,
 } from '@/components/restaurant/restaurant-result';
 import { PagedList } from '@/components/ui/paged-list';
+import { Rail } from '@/components/ui/rail';
 import { Column } from '@/components/ui/stack';
-import { openResult } from '@/store/search';
+import { Text } from '@/components/ui/text';
+import { openResult, useSearchStore } from '@/store/search';
 import { space } from '@/theme';
 
 import { CentreNote } from './centre-note';
 import { NoResults } from './no-results';
 import { RecentSearches } from './recent-searches';
+import { FreeTimes, type TakeTable } from './table/free-times';
 
 interface Props {
   query: SearchQuery;
-  results: PagedResult<RestaurantCard>;
+  results: PagedResult<SearchResult>;
+  onTake: TakeTable;
 }
 
-export function ResultList({ query, results }: Props): ReactNode {
-  const list = useRef<FlashListRef<RestaurantCard>>(null);
+export function ResultList({ query, results, onTake }: Props): ReactNode {
+  const { t } = useTranslation();
+  const table = useSearchStore((search) => search.table);
+  const booksAtOnce = !useNeedsSignIn() && table && itemsOf(results.data).length > 0;
+  const list = useRef<FlashListRef<SearchResult>>(null);
   const search = hashKey([query]);
   // Scrolled rather than made anew, since mounting every row again would hold up the typing.
   useEffect(() => {
@@ -39,10 +47,26 @@ export function ResultList({ query, results }: Props): ReactNode {
         <Column style={{ marginBottom: -space.sm }}>
           {!query.q && <RecentSearches />}
           <CentreNote />
+          {booksAtOnce && (
+            <Text type="smallStrong" style={{ paddingVertical: space.xs }}>
+              {t('booking.quick.hint')}
+            </Text>
+          )}
         </Column>
       }
       renderItem={(restaurant) => (
-        <RestaurantResult restaurant={restaurant} onPress={() => openResult(restaurant.id)} />
+        <Column gap="sm" style={table && { paddingBottom: space.md }}>
+          <RestaurantResult
+            restaurant={restaurant}
+            day={table?.date}
+            onPress={() => openResult(restaurant.id)}
+          />
+          {table && restaurant.freeSlots && (
+            <Rail key={restaurant.id}>
+              <FreeTimes restaurant={restaurant} table={table} most={5} onTake={onTake} />
+            </Rail>
+          )}
+        </Column>
       )}
       skeleton={<RestaurantResultsSkeleton />}
       empty={

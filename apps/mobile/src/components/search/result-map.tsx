@@ -1,4 +1,4 @@
-import { type RestaurantCard } from '@aaiye/schemas/restaurant';
+import { type SearchResult } from '@aaiye/schemas/search';
 import { type ComponentType, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,23 +10,29 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { type MapProps } from '@/services/map';
-import { openResult } from '@/store/search';
+import { openResult, useSearchStore } from '@/store/search';
 import { sizes, space } from '@/theme';
+
+import { FreeTimes, type TakeTable } from './table/free-times';
 
 /** Any more would be a slow map that nobody can read. */
 const MAX_PINS = 100;
+/** About the room that a free time's chip takes. */
+const TIME_WIDTH = 2.5 * sizes.target;
 
 interface Props {
   MapView: ComponentType<MapProps>;
-  results: PagedResult<RestaurantCard>;
+  results: PagedResult<SearchResult>;
+  onTake: TakeTable;
 }
 
 /** The first results as pins, over a row of cards. A pin brings its card, and a card its pin. */
-export function ResultMap({ MapView, results }: Props): ReactNode {
+export function ResultMap({ MapView, results, onTake }: Props): ReactNode {
   const { t } = useTranslation();
+  const table = useSearchStore((search) => search.table);
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth);
-  const cards = useRef<FlatList<RestaurantCard>>(null);
+  const cards = useRef<FlatList<SearchResult>>(null);
   const [cardInView, setCardInView] = useState(0);
 
   const loaded = itemsOf(results.data);
@@ -36,6 +42,7 @@ export function ResultMap({ MapView, results }: Props): ReactNode {
   const count = { place: selected + 1, total: pins.length };
   // The next card peeps in, to show that there is one.
   const stride = width - space.xxl;
+  const timesAcross = Math.max(1, Math.floor(stride / (TIME_WIDTH * fontScale)));
 
   function select(id: string): void {
     const index = pins.findIndex((pin) => pin.id === id);
@@ -49,7 +56,7 @@ export function ResultMap({ MapView, results }: Props): ReactNode {
         pins={pins}
         selectedId={pins[selected]?.id}
         onSelect={select}
-        coveredBelow={sizes.emblem * fontScale + space.xxxl}
+        coveredBelow={(sizes.emblem + (table ? sizes.control : 0)) * fontScale + space.xxxl}
       />
       <Row gap="sm" pad="md" align="flex-start" justify="space-between" wrap style={styles.top}>
         <Badge solid label={t(hasMore ? 'search.map.placeOfFirst' : 'search.map.place', count)} />
@@ -71,7 +78,16 @@ export function ResultMap({ MapView, results }: Props): ReactNode {
         renderItem={({ item }) => (
           <View style={[styles.slide, { width: stride }]}>
             <Card flush style={styles.card}>
-              <RestaurantResult restaurant={item} onPress={() => openResult(item.id)} />
+              <RestaurantResult
+                restaurant={item}
+                day={table?.date}
+                onPress={() => openResult(item.id)}
+              />
+              {table && item.freeSlots && (
+                <Row gap="sm" wrap>
+                  <FreeTimes restaurant={item} table={table} most={timesAcross} onTake={onTake} />
+                </Row>
+              )}
             </Card>
           </View>
         )}
@@ -99,5 +115,5 @@ const styles = StyleSheet.create({
   cards: { flexGrow: 0 },
   slides: { paddingHorizontal: space.lg },
   slide: { justifyContent: 'flex-end', paddingHorizontal: space.xs, paddingBottom: space.md },
-  card: { padding: space.md },
+  card: { padding: space.md, gap: space.sm },
 });

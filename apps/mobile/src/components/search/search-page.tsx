@@ -15,6 +15,9 @@ import { FilterBar } from './filter-bar';
 import { ResultList } from './result-list';
 import { ResultMap } from './result-map';
 import { SearchField } from './search-field';
+import { Refusal } from './table/refusal';
+import { TableControl } from './table/table-control';
+import { useTakeTable } from './table/use-take-table';
 
 export function SearchPage(): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +27,9 @@ export function SearchPage(): ReactNode {
   const query = useSearchQuery();
   const results = useRestaurants(query);
   const first = results.data?.pages[0]?.items[0];
+  const { take, refusal } = useTakeTable(query);
+  // Until the new results come, the times on screen are for the last search's day and party.
+  const onTake = results.isPlaceholderData ? undefined : take;
 
   return (
     <>
@@ -38,6 +44,7 @@ export function SearchPage(): ReactNode {
             />
           )}
         </Row>
+        <TableControl />
         <FilterBar query={query} />
       </Column>
       {/* With nothing to pin, the list tells why: loading, failed or empty. */}
@@ -46,11 +53,12 @@ export function SearchPage(): ReactNode {
           <Column style={styles.note}>
             <CentreNote />
           </Column>
-          <ResultMap key={first.id} MapView={MapView} results={results} />
+          <ResultMap key={first.id} MapView={MapView} results={results} onTake={onTake} />
         </>
       ) : (
-        <ResultList query={query} results={results} />
+        <ResultList query={query} results={results} onTake={onTake} />
       )}
+      {refusal && <Refusal error={refusal} />}
     </>
   );
 }

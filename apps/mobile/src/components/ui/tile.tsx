@@ -9,13 +9,15 @@ import { Touchable } from './touchable';
 interface Props {
   title: string;
   detail: string;
+  /** A line under the detail. */
+  footer?: ReactNode;
   onPress: () => void;
   /** Its picture, and whatever sits on that. */
   children: ReactNode;
 }
 
 /** A small card in a Rail. */
-export function Tile({ title, detail, onPress, children }: Props): ReactNode {
+export function Tile({ title, detail, footer, onPress, children }: Props): ReactNode {
   return (
     <Touchable role="link" onPress={onPress} style={styles.tile}>
       <View style={styles.picture}>{children}</View>
@@ -25,6 +27,7 @@ export function Tile({ title, detail, onPress, children }: Props): ReactNode {
       <Text type="small" color="inkSoft" numberOfLines={1}>
         {detail}
       </Text>
+      {footer}
     </Touchable>
   );
 }

@@ -13,6 +13,9 @@ export const membership = {
   },
   saved: '{{amount}} saved so far',
   savedHint: 'By your membership, on bills paid in the app',
+  missed: 'You would have saved {{amount}} more',
+  missedHint_one: 'As a member, on a bill that you paid at a partner',
+  missedHint_other: 'As a member, on {{count}} bills that you paid at partners',
   status: {
     active: { title: 'Active', hint: 'Renews by itself after {{date}}' },
     cancelledPendingEnd: {

@@ -1,6 +1,8 @@
 export const restaurant = {
   new: 'New',
   forTwo: '{{price}} for two',
+  forYou: '{{price}} for you',
+  usually: ', usually {{price}}',
   reviews_one: '{{count}} review',
   reviews_other: '{{count}} reviews',
   openUntil: 'Open until {{when}}',

@@ -1,0 +1,42 @@
+import { formatTime } from '@aaiye/rules/format';
+import { NIGHT_ENDS, wantedAt, type WantedTable } from '@aaiye/rules/free-table';
+import { bookableDates } from '@aaiye/rules/slots';
+import { type Day, dayOf, later, MINUTE_MS, minutesOf, type Time, timeAt } from '@aaiye/rules/time';
+import { t } from 'i18next';
+
+import { dayLabel } from '@/lib/dates';
+
+const EVENING: Time = '18:00';
+/** From 7 am to 2 am. */
+const HALF_HOURS = Array.from({ length: 39 }, (_, step) => timeAt(7 * 60 + step * 30));
+
+export function timesOn(date: Day, now: Date): Time[] {
+  return HALF_HOURS.filter((time) => wantedAt({ date, time }) > now);
+}
+
+export function datesFrom(now: Date): Day[] {
+  return bookableDates(now).filter((date) => date >= dayOf(now) || timesOn(date, now).length > 0);
+}
+
+/** The table itself or, if its time has gone, the first that hasn't. */
+export function stillToCome(table: WantedTable, now: Date): WantedTable {
+  const date = datesFrom(now).includes(table.date) ? table.date : dayOf(now);
+  const times = timesOn(date, now);
+  return {
+    ...table,
+    date,
+    time: times.find((time) => time === table.time) ?? times[0] ?? table.time,
+  };
+}
+
+/** "Tonight, 8 pm, 4 people" */
+export function tableLabel(table: WantedTable, now: Date): string {
+  const { date, time, partySize } = table;
+  const thisNight = dayOf(later(now, -minutesOf(NIGHT_ENDS) * MINUTE_MS));
+  const isTonight = date === thisNight && (time >= EVENING || time < NIGHT_ENDS);
+  return t('search.table.wanted', {
+    day: isTonight ? t('search.table.tonight') : dayLabel(dayOf(wantedAt(table)), now),
+    time: formatTime(time).replace(':00', ''),
+    count: partySize,
+  });
+}

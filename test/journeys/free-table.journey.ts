@@ -1,0 +1,82 @@
+import { ok } from '../support/client';
+import { newMember } from '../support/memberships';
+import { addOffer } from '../support/offers';
+import { payBill } from '../support/payments';
+import { book, TODAY, TOMORROW } from '../support/world';
+import { expect, test } from './support/fixtures';
+import { shown, tap } from './support/steps';
+
+test('a search for a table shows free times, survives a full slot and books in a tap', async ({
+  world,
+  openApp,
+}) => {
+  const degchi = await world.addRestaurant({ name: 'Degchi' });
+  await world.addRestaurant({ name: 'Tiffin Room', slots: ['13:00'] });
+  await world.addRestaurant({ name: 'The Nook', capacityPerSlot: 3 });
+  const offer = await addOffer(world, degchi);
+  const diner = await world.signIn();
+  const phone = await openApp({ as: diner, path: '/search' });
+  await tap(phone, 'Find a free table');
+  await tap(phone, 'More: People');
+  await tap(phone, 'More: People');
+  await tap(phone, 'Show free tables');
+  await expect(phone.getByLabel('Tonight, 8 pm, 4 people. Change')).toBeVisible();
+  await expect(phone.getByRole('link')).toHaveText([/Degchi.*₹960 for you, usually ₹1,200/]);
+  const times = phone.getByRole('button', { name: /^Book Degchi/ });
+  await expect(times).toHaveText(['7:30 pm', '8:00 pm', '8:30 pm']);
+
+  await ok(book(await world.signIn(), degchi, { date: TODAY, partySize: 7 }));
+  await tap(phone, 'Book Degchi, Today, 8:00 pm');
+  await expect(shown(phone, 'Slot full')).toBeVisible();
+  await expect(times).toHaveText(['7:30 pm', '8:30 pm']);
+
+  await tap(phone, 'Show map');
+  await tap(phone, 'Book Degchi, Today, 8:30 pm');
+  await expect(shown(phone, 'Your booking')).toBeVisible();
+  expect((await ok(diner.get('/bookings'))).items).toMatchObject([
+    { date: TODAY, slot: '20:30', partySize: 4, offerId: offer.id },
+  ]);
+});
+
+test("a guest sees the chosen day's price, and a time opens the form filled in", async ({
+  world,
+  openApp,
+}) => {
+  const degchi = await world.addRestaurant({ name: 'Degchi' });
+  await addOffer(world, degchi, { validFrom: TOMORROW });
+  await addOffer(world, degchi, { type: 'percentDrinks', percent: 50 });
+  const phone = await openApp({ path: '/search' });
+  await expect(phone.getByRole('link')).toHaveText([/₹1,200 for two.*50% off drinks/]);
+  await tap(phone, 'Find a free table');
+  await tap(phone, 'Tomorrow, 11 Mar', 'radio');
+  await tap(phone, '5:00 pm', 'radio');
+  await tap(phone, 'Show free tables');
+  await expect(shown(phone, 'No free tables within an hour of that')).toBeVisible();
+
+  await tap(phone, 'Tomorrow, 5 pm, 2 people. Change');
+  await tap(phone, '9:30 pm', 'radio');
+  await tap(phone, 'Show free tables');
+  await expect(phone.getByRole('link')).toHaveText([/₹960 for you, usually ₹1,200/]);
+  await tap(phone, 'Book Degchi, Tomorrow, 8:30 pm');
+  await expect(shown(phone, 'Tomorrow, 8:30 pm · 2 guests · 20% off the bill')).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Sign in to book' })).toBeEnabled();
+});
+
+test('a member sees their price on Home, and another diner what they would have saved', async ({
+  world,
+  openApp,
+}) => {
+  const partner = await world.addRestaurant({
+    costForTwo: 2000,
+    paysInApp: true,
+    memberPartner: true,
+  });
+  await addOffer(world, partner, { percent: 10 });
+  const members = await openApp({ as: await newMember(world) });
+  await expect(shown(members, '₹1,500 for you, usually ₹2,000').first()).toBeVisible();
+
+  const diner = await world.signIn();
+  await payBill(world, diner, partner);
+  const phone = await openApp({ as: diner, path: '/membership' });
+  await expect(shown(phone, 'You would have saved ₹300 more')).toBeVisible();
+});
