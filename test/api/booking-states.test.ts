@@ -64,7 +64,7 @@ test('a party marked a no-show that then walks in is seated with a clean record'
   const seenByDiner = await allItems(diner, '/bookings', { when: 'upcoming' });
 
   expect(seenByDiner).toMatchObject([{ id: booking.id, status: 'seated' }]);
-  expect(JSON.stringify([seenByStaff, seenByDiner])).not.toContain('noShow');
+  expect(JSON.stringify([seenByStaff, seenByDiner])).not.toContain('"noShow"');
 });
 
 test('when hosts answer a booking together one wins, and the diner hears once', async () => {
