@@ -1,5 +1,12 @@
 import { type Reach, type Stretch } from '@aaiye/rules/free-table';
-import { addDays, type Day, instantAt, MINUTES_PER_DAY, weekdayOf } from '@aaiye/rules/time';
+import {
+  addDays,
+  type Day,
+  instantAt,
+  MINUTES_PER_DAY,
+  minutesOf,
+  weekdayOf,
+} from '@aaiye/rules/time';
 import sql, { join, type Sql } from 'sql-template-tag';
 
 import { openIn } from './search-filters';
@@ -17,12 +24,14 @@ function coversSlot(day: Day): Sql {
 /** An open slot is the day's own, or else the night before's, if that date hasn't had it already. */
 function sittingsIn({ day, from, to }: Stretch): Sql {
   const eve = addDays(day, -1);
-  const minute = sql`${weekdayOf(day) * MINUTES_PER_DAY}
-    + left(slot, 2)::integer * 60 + right(slot, 2)::integer`;
+  const midnight = sql`${weekdayOf(day) * MINUTES_PER_DAY}::integer`;
+  // The first test spares most places the reading of their hours.
+  const isOwn = sql`not ${openIn(midnight)} or ${coversSlot(day)}`;
+  const minute = sql`${midnight} + left(slot, 2)::integer * 60 + right(slot, 2)::integer`;
   // Without the offset, each column would be worked out again wherever it is used.
   return sql`(
     select slot, ${instantAt(day)}::timestamptz + slot::interval as starts_at,
-      case when ${coversSlot(day)} then ${day}::date when not ${coversSlot(eve)} then ${eve} end as date
+      case when ${isOwn} then ${day}::date when not ${coversSlot(eve)} then ${eve} end as date
     from (select unnest(r.slots) as slot) as offered
     where slot collate "C" between ${from} and ${to} and ${openIn(minute)}
     offset 0
@@ -43,8 +52,18 @@ function freeSittings({ stretches, lastDate, partySize }: Reach): Sql {
   ) as sittings where seats_left >= ${partySize}`;
 }
 
+/** A quick first sieve, for the hours at which most places are shut. */
+function opensDuring(stretches: Stretch[]): Sql {
+  const ranges = stretches.flatMap(({ day, from, to }) =>
+    [weekdayOf(day), weekdayOf(day) + 7]
+      .map((weekday) => weekday * MINUTES_PER_DAY)
+      .map((midnight) => `[${midnight + minutesOf(from)},${midnight + minutesOf(to)}]`),
+  );
+  return sql`r.open_minutes && ${`{${ranges.join()}}`}::int4multirange`;
+}
+
 export function hasFreeSlot(reach: Reach): Sql {
-  return sql`exists (select from ${freeSittings(reach)})`;
+  return sql`${opensDuring(reach.stretches)} and exists (select from ${freeSittings(reach)})`;
 }
 
 export function freeSlotsColumn(reach: Reach): Sql {

@@ -31,7 +31,7 @@ export interface Stretch {
 
 /** Where to look for a wanted table's slots. */
 export interface Reach {
-  /** Two when midnight falls within it, and none once it has passed. */
+  /** Two when midnight falls within it, and none if it has passed or is too far ahead. */
   stretches: Stretch[];
   lastDate: Day;
   partySize: number;
@@ -56,9 +56,10 @@ export function reachOf(table: WantedTable, now: Date): Reach {
   const wanted = wantedAt(table);
   const nextMinute = (Math.floor(now.getTime() / MINUTE_MS) + 1) * MINUTE_MS;
   const first = new Date(Math.max(wanted.getTime() - HOUR_MS, nextMinute));
-  return {
-    stretches: stretchesBetween(first, later(wanted, HOUR_MS)),
-    lastDate: addDays(dayOf(now), BOOKING_HORIZON_DAYS),
-    partySize: table.partySize,
-  };
+  const lastDate = addDays(dayOf(now), BOOKING_HORIZON_DAYS);
+  // The last date's night runs into the day after it.
+  const stretches = stretchesBetween(first, later(wanted, HOUR_MS)).filter(
+    ({ day }) => day <= addDays(lastDate, 1),
+  );
+  return { stretches, lastDate, partySize: table.partySize };
 }

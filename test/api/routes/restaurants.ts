@@ -2,8 +2,9 @@ import sharp from 'sharp';
 
 import { FRIDAY_NIGHTS } from '../../support/bookings';
 import { ok } from '../../support/client';
-import { cityId, event,offer, restaurant } from '../../support/route-table/records';
-import { ADMIN,ANYONE } from '../../support/route-table/rules';
+import { cityId, event, offer, restaurant } from '../../support/route-table/records';
+import { ADMIN, ANYONE } from '../../support/route-table/rules';
+import { TOMORROW } from '../../support/world';
 
 const here = { cityId, lat: 19.06, lng: 72.86 };
 const amber = { ...here, ...FRIDAY_NIGHTS, name: 'Amber', cuisines: ['Goan'] };
@@ -22,7 +23,11 @@ async function photo(get, world) {
 
 export const rows = {
   'get /home': { rule: ANYONE, given: [offer, event], query: here },
-  'get /restaurants': { rule: ANYONE, given: [offer, neighbour], query: { ...here, q: 'kitchen' } },
+  'get /restaurants': {
+    rule: ANYONE,
+    given: [offer, neighbour],
+    query: { ...here, q: 'kitchen', date: TOMORROW, time: '20:00', partySize: 2 },
+  },
   'get /cuisines': { rule: ANYONE, given: restaurant, query: { cityId } },
   'get /restaurants/:id': { rule: ANYONE, params: restaurant },
   'get /photos/:id': { rule: ANYONE, params: photo },

@@ -10,18 +10,20 @@ import { useIsSignedIn } from '@/store/session';
 import { call } from './client';
 import { ACCOUNT, keptOffline, type Mutation, queryClient } from './query-client';
 
-export function useMembership(): UseQueryResult<MembershipOverview> {
+export function useMembership(enabled: boolean = true): UseQueryResult<MembershipOverview> {
   return useQuery({
     queryKey: [ACCOUNT, 'membership', useIsSignedIn()],
     queryFn: () => call(membershipApi.overview, {}),
     ...keptOffline,
+    enabled,
   });
 }
 
 /** Judged by the date, so that a copy saved on the phone runs out by itself. */
 export function useIsMember(on?: Day): boolean {
   const today = dayOf(useNow());
-  const until = useMembership().data?.membership?.benefitsUntil;
+  const isSignedIn = useIsSignedIn();
+  const until = useMembership(isSignedIn).data?.membership?.benefitsUntil;
   return Boolean(until && until >= (on ?? today));
 }
 
