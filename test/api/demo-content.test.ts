@@ -1,4 +1,5 @@
 import { addBookings } from '@aaiye/dev-server/demo/bookings';
+import { addDeskWork } from '@aaiye/dev-server/demo/desk';
 import { FLAGSHIP_NAME, SISTER_NAME } from '@aaiye/dev-server/demo/flagship';
 import { addDemoContent } from '@aaiye/dev-server/demo/index';
 import { addPeople } from '@aaiye/dev-server/demo/people';
@@ -208,7 +209,9 @@ test.each(
     standIns,
     async content(ctx) {
       const added = await addRestaurants(ctx);
-      await addBookings(ctx, added, await addPeople(ctx, added));
+      const people = await addPeople(ctx, added);
+      await addBookings(ctx, added, people);
+      await addDeskWork(ctx, added, people);
     },
   });
   onTestFinished(other.stop);

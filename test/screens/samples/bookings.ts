@@ -21,6 +21,7 @@ export const aBooking = ({ date = TODAY, slot = '20:00', ...fields } = {}) => ({
   memberBuffet: false,
   note: null,
   status: 'pending',
+  closureReason: null,
   statusChangedAt: NOW,
   createdAt: NOW,
   updatedAt: NOW,

@@ -16,7 +16,7 @@ import { ACCOUNT, type Mutation, queryClient, useLive } from './query-client';
 const WORKPLACES = [ACCOUNT, 'workplaces'];
 const WORKPLACES_REFRESH_MS = 30_000;
 
-const deskKey = (restaurantId: string): string[] => [ACCOUNT, 'partner', restaurantId];
+export const deskKey = (restaurantId: string): string[] => [ACCOUNT, 'partner', restaurantId];
 const dayKey = (restaurantId: string, date: Day): string[] => [...deskKey(restaurantId), date];
 
 export function useWorkplaces(): UseQueryResult<PartnerRestaurant[]> {

@@ -22,7 +22,17 @@ export function useRestaurantOrItsCard(id: string): UseQueryResult<RestaurantDet
   const fromCard = (): RestaurantDetail | undefined => {
     const card = findListedCard(id);
     const food = { pureVeg: false, jain: false, halal: false, dishCount: 0 };
-    return card && { ...card, ...food, hours: [], slots: [], capacityPerSlot: 0, offers: [], closures: [] };
+    return (
+      card && {
+        ...card,
+        ...food,
+        hours: [],
+        slots: [],
+        capacityPerSlot: 0,
+        offers: [],
+        closures: [],
+      }
+    );
   };
   return useQuery({ ...restaurantQuery(id), placeholderData: fromCard });
 }

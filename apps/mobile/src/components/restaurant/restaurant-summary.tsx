@@ -1,5 +1,5 @@
 import { formatRupees } from '@aaiye/rules/format';
-import { type Restaurant } from '@aaiye/schemas/restaurant';
+import { type RestaurantDetail } from '@aaiye/schemas/restaurant';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ import { dotted } from '@/lib/text';
 import { OpeningBadge } from './opening-badge';
 import { RatingBadge } from './rating-badge';
 
-export function RestaurantSummary({ restaurant }: { restaurant: Restaurant }): ReactNode {
+export function RestaurantSummary({ restaurant }: { restaurant: RestaurantDetail }): ReactNode {
   const { t } = useTranslation();
   const { name, cuisines, locality, costForTwo, ratingCount, hours } = restaurant;
   return (
@@ -32,7 +32,7 @@ export function RestaurantSummary({ restaurant }: { restaurant: Restaurant }): R
         <RatingBadge restaurant={restaurant} />
         {ratingCount > 0 && <Badge label={t('restaurant.reviews', { count: ratingCount })} />}
 
-        <OpeningBadge hours={hours} />
+        <OpeningBadge hours={hours} closures={restaurant.closures} />
       </Row>
     </Column>
   );

@@ -61,6 +61,6 @@ const useStyles = themedStyles((colors) => ({
     flex: 1,
     minHeight: sizes.target,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xxs,
   },
 }));

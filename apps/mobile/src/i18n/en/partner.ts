@@ -8,7 +8,7 @@ export const partner = {
   switchFrom: '{{name}}. Switch restaurant',
   yourRestaurants: 'Your restaurants',
   slots: 'Slots',
-  views: { bookings: 'Bookings', payments: 'Payments' },
+  views: { bookings: 'Bookings', covers: 'Covers', payments: 'Payments' },
   payments: {
     count_one: '{{count}} payment',
     count_other: '{{count}} payments',

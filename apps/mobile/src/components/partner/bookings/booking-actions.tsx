@@ -8,9 +8,9 @@ import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/stack';
-import { sittingLabel } from '@/lib/dates';
-import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
+
+import { guestName, partyLabel } from '../guest-name';
 
 const LOOKS = {
   confirmed: 'primary',
@@ -25,7 +25,7 @@ export function BookingActions({ booking }: { booking: PartnerBooking }): ReactN
   const now = useNow();
   const mark = useMarkBooking(booking);
   const [isAsking, setIsAsking] = useState(false);
-  const { guest, partySize, status } = booking;
+  const { status } = booking;
   const choices = staffChoices(booking, now);
 
   const labelOf = (choice: StaffStatus): string =>
@@ -44,7 +44,7 @@ export function BookingActions({ booking }: { booking: PartnerBooking }): ReactN
               compact={status === 'noShow'}
               look={LOOKS[choice]}
               label={labelOf(choice)}
-              spokenLabel={`${labelOf(choice)} ${guest.name}`}
+              spokenLabel={`${labelOf(choice)} ${guestName(booking)}`}
               busy={mark.isPending && mark.variables === choice}
               needsNetwork
               disabled={mark.isPending && mark.variables !== choice}
@@ -56,13 +56,7 @@ export function BookingActions({ booking }: { booking: PartnerBooking }): ReactN
       <ConfirmSheet
         isOpen={isAsking}
         title={t('partner.reject.title')}
-        message={t('partner.reject.message', {
-          booking: dotted(
-            guest.name,
-            sittingLabel(booking, now),
-            t('common.guests', { count: partySize }),
-          ),
-        })}
+        message={t('partner.reject.message', { booking: partyLabel(booking, now) })}
         confirmLabel={t('partner.reject.confirm')}
         keepLabel={t('partner.reject.keep')}
         onConfirm={() => {

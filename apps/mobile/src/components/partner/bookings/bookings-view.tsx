@@ -16,6 +16,7 @@ import { Column } from '@/components/ui/stack';
 import { useNow } from '@/store/clock';
 import { space } from '@/theme';
 
+import { StaleNotice } from '../stale-notice';
 import { DayTotals } from './day-totals';
 import { type DeskRow, deskRowsOf } from './desk-rows';
 import { NoBookings } from './no-bookings';
@@ -73,18 +74,17 @@ export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Pro
             />
           </Notice>
         )}
-        {bookings && (query.isError || query.isPaused) && (
-          <Notice tone="caution" icon="cloud-offline-outline" title={t('partner.day.stale')} />
-        )}
+        <StaleNotice query={query} />
       </Column>
       <Divider />
       <SlotList
         key={`${restaurant.id} ${date}`}
         ref={list}
         rows={rows}
+        capacity={restaurant.capacityPerSlot}
         placeholder={
           <QueryView query={query} skeleton={<RowsSkeleton />}>
-            {() => <NoBookings restaurant={restaurant} />}
+            {() => <NoBookings restaurant={restaurant} date={date} />}
           </QueryView>
         }
       />

@@ -2,7 +2,6 @@ import { AUTO_CONFIRM_MS, staffChoices } from '@aaiye/rules/booking';
 import { formatTime } from '@aaiye/rules/format';
 import { dayOf, later, timeOf } from '@aaiye/rules/time';
 import { type PartnerBooking } from '@aaiye/schemas/partner';
-import { openURL } from 'expo-linking';
 import { t } from 'i18next';
 import { type ReactNode } from 'react';
 
@@ -11,14 +10,18 @@ import { MemberBuffet } from '@/components/membership/member-buffet';
 import { KeptOffer } from '@/components/offer/kept-offer';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/store/clock';
 
+import { CallButton } from '../call-button';
+import { guestName } from '../guest-name';
 import { BookingActions } from './booking-actions';
+import { CancelEntry } from './cancel-entry';
+import { GuestHistory } from './guest-history';
 
 function whatComesNext(booking: PartnerBooking, now: Date): string | undefined {
+  if (booking.closureReason) return t(`desk.guest.${booking.source === 'app' ? 'told' : 'tell'}`);
   if (booking.status === 'pending') {
     const time = formatTime(timeOf(later(booking.statusChangedAt, AUTO_CONFIRM_MS)));
     return t('partner.booking.confirmsItself', { time });
@@ -34,22 +37,18 @@ export function GuestCard({ booking }: { booking: PartnerBooking }): ReactNode {
 
   return (
     <Card>
-      <Column gap="md" role="group" aria-label={guest.name}>
+      <Column gap="md" role="group" aria-label={guestName(booking)}>
         <Row gap="md" align="flex-start">
           <Column grow gap="xs">
-            <Text type="lead">{guest.name}</Text>
+            <Text type="lead">{guestName(booking)}</Text>
             <Row gap="sm" wrap>
               <Text type="strong">{t('common.guests', { count: partySize })}</Text>
               <StatusBadge status={status} />
             </Row>
+            <GuestHistory booking={booking} />
           </Column>
-          {Boolean(guest.phone) && (
-            <IconButton
-              icon="call-outline"
-              label={t('partner.booking.call', { name: guest.name })}
-              onPress={() => openURL(`tel:${guest.phone}`)}
-            />
-          )}
+          <CancelEntry key={booking.id} booking={booking} />
+          <CallButton guest={guest} />
         </Row>
         {offer && <KeptOffer offer={offer} reader="staff" />}
         {booking.memberBuffet && <MemberBuffet reader="staff" />}

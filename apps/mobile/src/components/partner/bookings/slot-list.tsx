@@ -14,7 +14,7 @@ import { space } from '@/theme';
 import { type DeskRow } from './desk-rows';
 import { GuestCard } from './guest-card';
 
-function SlotRow({ booking, heading }: DeskRow): ReactNode {
+function SlotRow({ booking, heading, capacity }: DeskRow & { capacity: number }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={[styles.row, heading && styles.firstOfSlot]}>
@@ -26,7 +26,7 @@ function SlotRow({ booking, heading }: DeskRow): ReactNode {
             <Text type="smallStrong" color="inkSoft">
               {dotted(
                 heading.isEarlier && t('partner.day.earlier'),
-                t('common.guests', { count: heading.guests }),
+                t('desk.covers.ofCapacity', { covers: heading.guests, capacity }),
               )}
             </Text>
           }
@@ -39,19 +39,20 @@ function SlotRow({ booking, heading }: DeskRow): ReactNode {
 
 interface Props {
   rows: DeskRow[];
+  capacity: number;
   /** Shown while there are no rows. */
   placeholder: ReactNode;
   ref: Ref<FlashListRef<DeskRow>>;
 }
 
-export function SlotList({ rows, placeholder, ref }: Props): ReactNode {
+export function SlotList({ rows, capacity, placeholder, ref }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <FlashList
       ref={ref}
       data={rows}
       keyExtractor={({ booking }) => booking.id}
-      renderItem={({ item }) => <SlotRow {...item} />}
+      renderItem={({ item }) => <SlotRow {...item} capacity={capacity} />}
       ListEmptyComponent={<View style={styles.row}>{placeholder}</View>}
       contentContainerStyle={{ paddingBottom: bottom + space.xl }}
       // By default a new first row would arrive out of sight, above the top.
