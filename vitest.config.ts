@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // A worker may run two servers, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     projects: [
       {
         test: {
