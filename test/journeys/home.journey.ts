@@ -32,7 +32,8 @@ test('Home comes from one request, and each part leads on', async ({ world, open
       /40% off the bill.*Silver Leaf/,
     ]);
   }
-  expect(calls).toEqual(['/api/v1/home']);
+  // The header asks whether to offer Pay bill, which is none of Home's content.
+  expect(calls.filter((path) => path !== '/api/v1/features')).toEqual(['/api/v1/home']);
 
   await tap(phone, /Winter Feast/, 'link');
   await tap(phone, /Silver Leaf/, 'link');
