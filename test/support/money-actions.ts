@@ -74,6 +74,18 @@ export const MONEY_ACTIONS = {
       await track(scene, diner, payment, paysAtOnce);
     },
   },
+  // Other actions usually reach a payment before a decline does, so this one leaves them no gap.
+  declineNewBill: {
+    weight: 1,
+    input: { who: index, where: index },
+    async run(scene, { who, where }) {
+      const diner = pick(scene.diners, who);
+      const payment = await ok(openBill(diner, pick(scene.restaurants, where), { usePromo: true }));
+      scene.world.standIns.gateway.decide(payment.gatewayOrderId, 'failed');
+      await ok(callBack(diner, payment));
+      await track(scene, diner, payment, false, { isClosed: true });
+    },
+  },
   orderTickets: {
     weight: 6,
     input: {

@@ -4,7 +4,8 @@ import { ACCOUNT, OWNER } from '../../support/route-table/rules';
 import { wait } from '../../support/waitlist';
 import { TOMORROW } from '../../support/world';
 
-const entry = async (get) => ok(wait(await get(diner), await get(restaurant), { partySize: 12 }));
+const entry = async (get) =>
+  ok(wait(await get(diner), await get(restaurant), { slot: '19:30', partySize: 12 }));
 const table = { date: TOMORROW, slot: '20:30', partySize: 3, note: 'A high chair' };
 
 export const rows = {
