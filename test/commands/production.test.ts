@@ -51,42 +51,45 @@ async function readBundle(folder, sourceRoot = '/') {
   };
 }
 
-async function bundleApp(workspace, platforms, env?) {
-  const args = platforms.flatMap((platform) => ['--platform', platform]);
+async function bundleApp(workspace, platform, env?) {
+  const args = ['--platform', platform, '--source-maps'];
   // As in .ci/run, which can then use what Metro caches here. Bytecode keeps strings readable.
   if (process.arch !== 'x64') args.push('--no-bytecode');
-  const folder = await expoExport(workspace, [...args, '--source-maps'], env);
+  const folder = await expoExport(workspace, args, env);
   onTestFinished(() => rm(folder, { recursive: true }));
-  return Promise.all(
-    platforms.map((each) => readBundle(path.join(folder, '_expo/static/js', each))),
-  );
+  return readBundle(path.join(folder, '_expo/static/js', platform));
 }
 
 describe('the app', { timeout: 480_000 }, () => {
-  test('its iOS and Android bundles hold no stand-in, dev route or test login', async () => {
-    // Metro caches the address with the code. A cache of its own keeps this one out of a release.
-    const TMPDIR = path.join(tmpdir(), 'aaiye-checks');
-    await mkdir(TMPDIR, { recursive: true });
-    const env = { TMPDIR, EXPO_PUBLIC_SERVER_URL: 'https://aaiye.example' };
-    for (const bundle of await bundleApp('apps/mobile', ['ios', 'android'], env)) {
+  test.each(['ios', 'android'])(
+    'its %s bundle holds its screens and text, and no stand-in, dev route or test login',
+    async (platform) => {
+      // Metro caches the address with the code. A cache of its own keeps this one out of a release.
+      const TMPDIR = path.join(tmpdir(), 'aaiye-checks');
+      await mkdir(TMPDIR, { recursive: true });
+      const env = { TMPDIR, EXPO_PUBLIC_SERVER_URL: 'https://aaiye.example' };
+      const bundle = await bundleApp('apps/mobile', platform, env);
       expect(bundle.modules).toContain('/apps/mobile/src/app/sign-in.tsx');
       expect(bundle.code).toContain('/auth/verify');
+      // Tree shaking drops what nothing uses, but not what is imported only for its effect.
+      expect(bundle.modules.filter((name) => name.endsWith('/MapHeatmap.tsx'))).toEqual([]);
+      expect(bundle.modules).toContain('/apps/mobile/src/i18n/index.ts');
       expect(holdsMaps(bundle)).toBe(true);
       expect(holdsCamera(bundle)).toBe(true);
       expect(devModulesIn(bundle)).toEqual([]);
       expect(devStringsIn(bundle)).toEqual([]);
-    }
-  });
+    },
+  );
 
   test('a release with a plain address is not built', async () => {
     const env = { EXPO_PUBLIC_SERVER_URL: 'http://aaiye.example' };
-    await expect(bundleApp('apps/mobile', ['android'], env)).rejects.toThrow(
+    await expect(bundleApp('apps/mobile', 'android', env)).rejects.toThrow(
       "Set EXPO_PUBLIC_SERVER_URL to the server's https:// address",
     );
   });
 
   test('the same search finds the stand-ins in the dev bundle, which holds no native map', async () => {
-    const [bundle] = await bundleApp('dev/mobile', ['web']);
+    const bundle = await bundleApp('dev/mobile', 'web');
     expect(devModulesIn(bundle)).toContain('/dev/mobile/src/stand-ins/push.ts');
     expect(devStringsIn(bundle)).toEqual(expect.arrayContaining(['stand-in', '/dev/messages']));
     expect(holdsMaps(bundle)).toBe(false);
