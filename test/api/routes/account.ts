@@ -1,5 +1,5 @@
 import { ok } from '../../support/client';
-import { cityId,diner, newPhone } from '../../support/route-table/records';
+import { cityId, diner, newPhone } from '../../support/route-table/records';
 import { ACCOUNT, ANYONE, onlyTheDiner } from '../../support/route-table/rules';
 
 const email = async (get) => `${(await get(newPhone)).slice(1)}@example.com`;

@@ -1,5 +1,5 @@
 import { FRIDAY_NIGHTS } from '../../support/bookings';
-import { booking,idOf, offer, restaurant, restaurantId } from '../../support/route-table/records';
+import { booking, idOf, offer, restaurant, restaurantId } from '../../support/route-table/records';
 import {
   ACCOUNT,
   ADMIN,

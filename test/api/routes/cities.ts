@@ -1,5 +1,5 @@
-import { city,newPhone } from '../../support/route-table/records';
-import { ADMIN,ANYONE } from '../../support/route-table/rules';
+import { city, newPhone } from '../../support/route-table/records';
+import { ADMIN, ANYONE } from '../../support/route-table/rules';
 
 const name = async (get) => `Town ${(await get(newPhone)).slice(-6)}`;
 const town = { name, lat: 18.52, lng: 73.85 };

@@ -1,5 +1,5 @@
 import { ok } from '../../support/client';
-import { atStore,purchase } from '../../support/memberships';
+import { atStore, purchase } from '../../support/memberships';
 import { diner } from '../../support/route-table/records';
 import { ACCOUNT, ANYONE, GUEST_OR_ACCOUNT, OWNER } from '../../support/route-table/rules';
 

@@ -1,6 +1,6 @@
 import { offerAt, SPRING_FEAST } from '../../support/offers';
-import { cityId, festival, offer,restaurant } from '../../support/route-table/records';
-import { ADMIN,ANYONE } from '../../support/route-table/rules';
+import { cityId, festival, offer, restaurant } from '../../support/route-table/records';
+import { ADMIN, ANYONE } from '../../support/route-table/rules';
 
 const weekendOffer = async (get) => offerAt(await get(restaurant), { days: [0, 6] });
 

@@ -1,5 +1,5 @@
 import { ok } from '../../support/client';
-import { atGateway,openBill } from '../../support/payments';
+import { atGateway, openBill } from '../../support/payments';
 import {
   diner,
   offer,
@@ -8,7 +8,7 @@ import {
   restaurantId,
   ticket,
 } from '../../support/route-table/records';
-import { ACCOUNT, ADMIN, ANYONE, ITS_STAFF,OWNER } from '../../support/route-table/rules';
+import { ACCOUNT, ADMIN, ANYONE, ITS_STAFF, OWNER } from '../../support/route-table/rules';
 
 const bill = { restaurantId, billAmount: 2000_00, usePromo: true };
 
