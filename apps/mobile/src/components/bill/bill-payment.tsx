@@ -23,17 +23,13 @@ export function BillPayment({ payment, choices }: Props): ReactNode {
       pathname: '/restaurant/[id]/pay',
       params: {
         ...choices,
-        id: payment.restaurantId,
+        id: payment.restaurantId ?? '',
         amount: formatPaise(billAmount).replace(/[₹,]/g, ''),
         usePromo: String(promoUsed > 0),
       },
     });
   return (
-    <PaymentPage
-      payment={payment}
-
-      onRetry={retry}
-    >
+    <PaymentPage payment={payment} onRetry={retry}>
       <Totals
         price={{ label: t('bill.total'), amount: billAmount }}
         discount={
