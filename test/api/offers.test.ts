@@ -24,6 +24,25 @@ test('an offer runs daily and needs no payment in the app, unless it says so', a
   expect(changed).toEqual({ ...offer, days: [1, 5], version: 2 });
 });
 
+test("where bills are paid at the table, a booking keeps the offer behind the card's price", async () => {
+  const [atTable, inApp] = [
+    await world.addRestaurant(),
+    await world.addRestaurant({ paysInApp: true }),
+  ];
+  const daily = await addOffer(world, atTable);
+  const best = await addOffer(world, atTable, { percent: 30, validTo: TOMORROW });
+  await addOffer(world, atTable, { percent: 40, requiresInAppPay: true });
+  await addOffer(world, atTable, { percent: 50, type: 'percentDrinks' });
+  await addOffer(world, inApp);
+  const diner = await world.signIn();
+
+  const booking = await ok(book(diner, atTable));
+  expect(booking).toMatchObject({ offerId: best.id, offer: { percent: 30 } });
+  const moved = await ok(diner.patch(`/bookings/${booking.id}`, { date: FRIDAY, offerId: null }));
+  expect(moved).toMatchObject({ offerId: daily.id, offer: { percent: 20 } });
+  expect((await ok(book(diner, inApp))).offer).toBeNull();
+});
+
 test.each([
   ['restaurantId', { restaurantId: randomUUID() }],
   ['festivalId', { festivalId: randomUUID() }],

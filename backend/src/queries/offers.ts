@@ -21,6 +21,20 @@ export function listOffersOn(db: Db, restaurantId: string, date: Day): Promise<O
     order by o.percent desc nulls last, o.type <> 'percentBill', o.id`);
 }
 
+/** The day's best off the whole bill, where no bill is paid in the app to take it off. */
+export function findOfferAtTable(
+  db: Db,
+  restaurantId: string,
+  date: Day,
+  arePaymentsOn: boolean,
+): Promise<OfferSummary | undefined> {
+  return db.maybe(sql`
+    select ${summaryColumns} from offers_on(${date}) o
+    where o.restaurant_id = ${restaurantId} and o.type = 'percentBill' and not o.requires_in_app_pay
+      and not (${arePaymentsOn} and (select pays_in_app from restaurants where id = ${restaurantId}))
+    order by o.percent desc, o.id limit 1`);
+}
+
 export function findOfferOn(
   db: Db,
   restaurantId: string,

@@ -10,14 +10,18 @@ import { updateBooking } from '../queries/bookings';
 import { announceBookings, CHANGED, NOTE_CHANGED } from './booking-pushes';
 import { lockOwnBooking } from './booking-status';
 import { explainBreach, getSitting } from './bookings';
-import { getChosenOffer } from './offers';
+import { offerToKeep } from './offers';
 import { fillFromWaitlist } from './waitlist';
 
 /** On the same date an offer stays as it was promised. On another it has to run that day. */
-async function offerFor(tx: Db, old: Booking, wanted: Booking): Promise<OfferSummary | null> {
-  const { restaurantId, date, offerId } = wanted;
-  if (offerId === old.offerId && date === old.date) return old.offer;
-  return offerId ? getChosenOffer(tx, restaurantId, date, offerId) : null;
+async function offerFor(
+  ctx: Context,
+  tx: Db,
+  old: Booking,
+  wanted: Booking,
+): Promise<OfferSummary | null> {
+  if (wanted.offerId === old.offerId && wanted.date === old.date) return old.offer;
+  return offerToKeep(ctx, tx, wanted);
 }
 
 async function changeNote(tx: Db, old: Booking, note: string | null, now: Date): Promise<Booking> {
@@ -47,11 +51,13 @@ export function changeBooking(
     // A party may always shrink, even in a slot that is no longer offered.
     const takesSeats =
       wanted.date !== old.date || wanted.slot !== old.slot || wanted.partySize > old.partySize;
+    const sitting = takesSeats && (await getSitting(tx, wanted, now));
+    const offer = await offerFor(ctx, tx, old, wanted);
     const fields = {
-      ...(takesSeats && (await getSitting(tx, wanted, now))),
+      ...sitting,
       partySize: wanted.partySize,
-      offerId: wanted.offerId,
-      offer: await offerFor(tx, old, wanted),
+      offerId: offer?.id ?? null,
+      offer,
       note,
       status: 'pending' as const,
       statusChangedAt: now,

@@ -27,7 +27,7 @@ import { findListedRestaurant } from '../queries/restaurants';
 import { announceBookings, type Titles } from './booking-pushes';
 import { requireRoomForBooking } from './caps';
 import { onceFor } from './idempotency';
-import { getChosenOffer } from './offers';
+import { offerToKeep } from './offers';
 
 const SLOT_PROBLEMS: Record<SlotRefusal, Record<string, string>> = {
   not_offered: { slot: "The restaurant doesn't take bookings at that time" },
@@ -65,9 +65,9 @@ export async function admitRequest(
   userId: string,
   request: BookingRequest,
 ): Promise<NewBooking> {
-  const { restaurantId, date, partySize, offerId, note } = request;
+  const { restaurantId, partySize, note } = request;
   const sitting = await getSitting(tx, request, ctx.clock.now());
-  const offer = offerId ? await getChosenOffer(tx, restaurantId, date, offerId) : null;
+  const offer = await offerToKeep(ctx, tx, request);
   await requireRoomForBooking(ctx, tx, userId);
   return { ...sitting, userId, restaurantId, partySize, offer, note: note || null };
 }

@@ -6,6 +6,7 @@ import {
   type OfferRow,
   type OffersQuery,
 } from '@aaiye/schemas/admin/offer';
+import { type BookingRequest } from '@aaiye/schemas/booking';
 import { type Offer, type OfferSummary } from '@aaiye/schemas/offer';
 import { type Page } from '@aaiye/schemas/page';
 
@@ -14,7 +15,13 @@ import { type Db } from '../core/database';
 import { found, invalid, onBreach } from '../core/errors';
 import { wholeList } from '../core/paging';
 import { listOfferTable } from '../queries/offer-table';
-import { findAdminOffer, findOfferOn, insertOffer, updateOffer } from '../queries/offers';
+import {
+  findAdminOffer,
+  findOfferAtTable,
+  findOfferOn,
+  insertOffer,
+  updateOffer,
+} from '../queries/offers';
 import { editRecord } from './edits';
 import { getRestaurant } from './restaurants';
 
@@ -35,7 +42,7 @@ export async function listOffers(
 }
 
 /** The offer that a diner chose, as it stands now, or a 400 if it isn't theirs to choose. */
-export async function getChosenOffer(
+async function getChosenOffer(
   db: Db,
   restaurantId: string,
   date: Day,
@@ -45,6 +52,16 @@ export async function getChosenOffer(
   if (!offer)
     throw invalid({ offerId: "That offer doesn't run here on that date" }, 'offer_unavailable');
   return offer;
+}
+
+/** With none chosen, staff must still be told of a discount that only they can give. */
+export async function offerToKeep(
+  ctx: Context,
+  db: Db,
+  { restaurantId, date, offerId }: Pick<BookingRequest, 'restaurantId' | 'date' | 'offerId'>,
+): Promise<OfferSummary | null> {
+  if (offerId) return getChosenOffer(db, restaurantId, date, offerId);
+  return (await findOfferAtTable(db, restaurantId, date, Boolean(ctx.gateways.payments))) ?? null;
 }
 
 export function addOffer(ctx: Context, fields: NewOffer): Promise<AdminOffer> {
