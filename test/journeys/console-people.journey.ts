@@ -1,6 +1,6 @@
 import { ok } from '../support/client';
 import { payBill } from '../support/payments';
-import { pastDiner, ratingOf, writeReview } from '../support/reviews';
+import { pastDiner, ratingOf, reply, writeReview } from '../support/reviews';
 import { expect, expectAccessible, fill, test } from './support/console';
 import { shown, tap } from './support/steps';
 
@@ -89,4 +89,26 @@ test('a reported review is hidden and brought back', async ({ world, openConsole
   await tap(desk, 'Unhide');
   await expect(shown(desk, 'No hidden reviews')).toBeVisible();
   expect((await ratingOf(world, restaurant)).ratingCount).toBe(1);
+});
+
+test("a restaurant's reply is found and removed, and the review stays", async ({
+  world,
+  openConsole,
+}) => {
+  const handi = await world.addRestaurant({ name: 'Copper Handi' });
+  for (const restaurant of [handi, await world.addRestaurant()])
+    await ok(
+      reply(world.admin, await ok(writeReview(await pastDiner(world, restaurant), restaurant))),
+    );
+  const desk = await openConsole('/reviews');
+  await tap(desk, 'Answered');
+  await expect(desk.getByRole('button', { name: 'Remove reply' })).toHaveCount(2);
+  await desk.getByLabel('Search by restaurant').fill('handi');
+  await expect(desk.getByRole('button', { name: 'Remove reply' })).toHaveCount(1);
+
+  await tap(desk, 'Remove reply');
+  await tap(desk, 'Remove');
+  await expect(shown(desk, 'No answered reviews')).toBeVisible();
+  const { items } = await ok(world.guest.get(`/restaurants/${handi.id}/reviews`));
+  expect(items).toMatchObject([{ reply: null }]);
 });

@@ -5,15 +5,24 @@ import sql from 'sql-template-tag';
 import { type Db } from '../core/database';
 import { insertFields, setFields } from './fields';
 import { newestFirst, reviewColumns, type ReviewWindow } from './reviews';
+import { matching } from './tables';
+
+const restaurantName = sql`(select name from restaurants where id = v.restaurant_id)`;
 
 const adminColumns = sql`${reviewColumns},
-  (select name from restaurants where id = v.restaurant_id) as "restaurantName",
+  ${restaurantName} as "restaurantName",
   (
     select coalesce(json_agg(tally order by count desc, reason), '[]') from (
       select reason, count(*) from review_reports
       where review_id = v.id and decided_at is null group by reason
     ) tally
   ) as reports`;
+
+const HAS_STATUS = {
+  reported: sql`id in (select review_id from review_reports where decided_at is null)`,
+  hidden: sql`hidden`,
+  answered: sql`shown and id in (select review_id from review_replies)`,
+};
 
 export async function insertReport(
   db: Db,
@@ -30,13 +39,13 @@ export async function closeReports(db: Db, reviewId: string, now: Date): Promise
 
 export function listFlaggedReviews(
   db: Db,
-  status: AdminReviewsQuery['status'],
+  { status = 'reported', q }: AdminReviewsQuery,
   window: ReviewWindow,
 ): Promise<AdminReview[]> {
-  const isReported = sql`id in (select review_id from review_reports where decided_at is null)`;
-  return db.rows(sql`
+  return db.rowsUnprepared(sql`
     select ${adminColumns} from reviews v
-    where not deleted and ${status === 'hidden' ? sql`hidden` : isReported} ${newestFirst(window)}`);
+    where not deleted and ${HAS_STATUS[status]} and ${matching({ searchIn: restaurantName }, q)}
+    ${newestFirst(window)}`);
 }
 
 /** With `hidden` left out, the review stays as it is. */

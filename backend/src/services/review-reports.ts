@@ -42,7 +42,7 @@ export function listReviewsForAdmin(
   ctx: Context,
   query: AdminReviewsQuery,
 ): Promise<Page<AdminReview>> {
-  return paginateReviews(query, (window) => listFlaggedReviews(ctx.db, query.status, window));
+  return paginateReviews(query, (window) => listFlaggedReviews(ctx.db, query, window));
 }
 
 export function decideOnReview(

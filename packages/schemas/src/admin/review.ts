@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { endpoint } from '../endpoint';
 import { byId } from '../fields';
-import { pageOf, pageQuery } from '../page';
+import { pageOf } from '../page';
 import { reportReason, review } from '../review';
+import { tableQuery } from './record';
 
 const adminReview = review
   .extend({
@@ -15,8 +16,11 @@ const adminReview = review
   .meta({ id: 'AdminReview' });
 export type AdminReview = z.infer<typeof adminReview>;
 
-const adminReviewsQuery = pageQuery.extend({
-  status: z.enum(['reported', 'hidden']).optional().describe('`reported` when left out'),
+const adminReviewsQuery = tableQuery.omit({ descending: true }).extend({
+  status: z
+    .enum(['reported', 'hidden', 'answered'])
+    .optional()
+    .describe('`reported` when left out'),
 });
 export type AdminReviewsQuery = z.infer<typeof adminReviewsQuery>;
 
@@ -27,7 +31,7 @@ export const adminReviewApi = {
   list: endpoint({
     method: 'get',
     path: '/admin/reviews',
-    summary: 'Reported or hidden reviews, newest first',
+    summary: 'Reported, hidden or answered reviews, newest first',
     access: 'admin',
     query: adminReviewsQuery,
     response: pageOf(adminReview),

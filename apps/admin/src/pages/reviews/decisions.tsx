@@ -13,7 +13,7 @@ const DECISIONS = {
 } as const;
 
 export function Decisions({
-  review: { id, hidden, authorName },
+  review: { id, hidden, authorName, reports },
 }: {
   review: AdminReview;
 }): ReactNode {
@@ -23,7 +23,8 @@ export function Decisions({
       () => toast.success(`${DECISIONS[decision].done} by ${authorName}`),
       (error: Error) => toast.error(error.message),
     );
-  const choices: ReviewDecision[] = hidden ? ['unhide'] : ['dismiss', 'hide'];
+  const whileShown: ReviewDecision[] = reports.length ? ['dismiss', 'hide'] : ['hide'];
+  const choices: ReviewDecision[] = hidden ? ['unhide'] : whileShown;
   return (
     <div className="flex justify-end gap-2 max-lg:flex-col">
       {choices.map((decision) => {

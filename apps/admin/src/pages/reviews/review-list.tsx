@@ -6,6 +6,7 @@ import { Link } from 'react-router';
 
 import { useRows } from '@/api/queries';
 import { type Column, DataTable } from '@/components/table/data-table';
+import { Toolbar } from '@/components/table/toolbar';
 import { useList } from '@/components/table/use-list';
 import { ViewSwitch } from '@/components/table/view-switch';
 import { Badge } from '@/components/ui/notice';
@@ -14,6 +15,7 @@ import { EmptyState } from '@/components/ui/states';
 import { formatMoment } from '@/lib/dates';
 
 import { Decisions } from './decisions';
+import { RestaurantReply } from './restaurant-reply';
 
 const REASONS: Record<ReportReason, string> = {
   spam: 'Spam or advertising',
@@ -21,6 +23,12 @@ const REASONS: Record<ReportReason, string> = {
   fake: 'Fake or paid for',
   private: 'Shares private details',
   irrelevant: 'Not about this restaurant',
+};
+
+const EMPTY_HINTS = {
+  reported: 'When a diner reports one, it waits here for your decision.',
+  hidden: 'Those that you hide can be brought back from here.',
+  answered: "A restaurant's reply can be read and removed here.",
 };
 
 function Review({ review }: { review: AdminReview }): ReactNode {
@@ -46,12 +54,7 @@ function Review({ review }: { review: AdminReview }): ReactNode {
         <span className="text-ink-soft text-sm">{formatMoment(review.createdAt)}</span>
       </div>
       <p className="whitespace-pre-line">{review.text}</p>
-      {review.reply && (
-        <p className="rounded-field bg-well px-3 py-2 text-sm whitespace-pre-line">
-          <span className="font-semibold">The restaurant replied: </span>
-          {review.reply.text}
-        </p>
-      )}
+      <RestaurantReply review={review} />
       <div className="flex flex-wrap gap-1 empty:hidden">
         {review.reports.map(({ reason, count }) => (
           <Badge key={reason} tone="caution">
@@ -71,8 +74,8 @@ const COLUMNS: Column<AdminReview>[] = [
 
 export default function ReviewList(): ReactNode {
   const list = useList(adminReviewApi.list.query);
-  const { status = 'reported' } = list.query;
-  const rows = useRows(adminReviewApi.list, { query: { status } });
+  const { status = 'reported', q } = list.query;
+  const rows = useRows(adminReviewApi.list, { query: { status, q } });
   return (
     <Page
       title="Reviews"
@@ -80,10 +83,11 @@ export default function ReviewList(): ReactNode {
     >
       <ViewSwitch
         label="Which reviews"
-        views={{ reported: 'Reported', hidden: 'Hidden' }}
+        views={{ reported: 'Reported', hidden: 'Hidden', answered: 'Answered' }}
         current={status}
         onChoose={(view) => list.set({ status: view })}
       />
+      <Toolbar list={list} label="Search by restaurant" />
       <DataTable
         label="Reviews"
         columns={COLUMNS}
@@ -92,11 +96,7 @@ export default function ReviewList(): ReactNode {
           <EmptyState
             icon={Flag}
             title={`No ${status} reviews`}
-            hint={
-              status === 'hidden'
-                ? 'Those that you hide can be brought back from here.'
-                : 'When a diner reports one, it waits here for your decision.'
-            }
+            hint={q ? 'Try another name.' : EMPTY_HINTS[status]}
           />
         }
       />
