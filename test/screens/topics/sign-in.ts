@@ -62,6 +62,18 @@ describe('signing in', () => {
     expect(phone.secret).toContain(TOKEN);
   });
 
+  test('offers the code by e-mail when the text could not be sent', async () => {
+    server.on(authApi.requestCode, ({ body }) =>
+      body.channel === 'mail' ? {} : refusal(503, 'code_not_sent', "We couldn't send your code"),
+    );
+    const phone = await launch('/sign-in');
+    await requestCode();
+    await tap('Send it to my e-mail');
+    expectShown(/has a verified e-mail, six digits are on their way/);
+    await fill(CODE, '004217');
+    expect(phone.secret).toContain(TOKEN);
+  });
+
   test('offers a new code after half a minute', async () => {
     await launch('/sign-in');
     await requestCode();

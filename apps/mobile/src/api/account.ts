@@ -31,8 +31,8 @@ export function useRequestCode(): Mutation<CodeRequest> {
 
 export function useVerifyCode(): Mutation<CodeAttempt, User> {
   return useMutation({
-    mutationFn: async (body) => {
-      const { accessToken, user } = await call(authApi.verify, { body });
+    mutationFn: async ({ phone, code }) => {
+      const { accessToken, user } = await call(authApi.verify, { body: { phone, code } });
       useSessionStore.setState({ session: { token: accessToken, userId: user.id } });
       queryClient.setQueryData(ME, user);
       return user;

@@ -1,3 +1,4 @@
+import { type CodeRequest } from '@aaiye/schemas/auth';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useMe } from '@/api/account';
@@ -9,18 +10,23 @@ import { goBack } from '@/lib/navigation';
 
 function Steps(): ReactNode {
   const { data: me } = useMe();
-  const [{ phone, isSent }, setRequest] = useState({ phone: '', isSent: false });
+  const [request, setRequest] = useState<CodeRequest>({ phone: '' });
+  const [isSent, setIsSent] = useState(false);
   const isDone = Boolean(me?.name);
 
   useEffect(() => {
     if (isDone) goBack();
   }, [isDone]);
 
+  const onSent = (sent: CodeRequest): void => {
+    setRequest(sent);
+    setIsSent(true);
+  };
+
   if (isDone) return null;
   if (me) return <NameStep />;
-  if (isSent)
-    return <PhoneCodeStep phone={phone} onBack={() => setRequest({ phone, isSent: false })} />;
-  return <PhoneStep phone={phone} onSent={(to) => setRequest({ phone: to, isSent: true })} />;
+  if (isSent) return <PhoneCodeStep request={request} onBack={() => setIsSent(false)} />;
+  return <PhoneStep phone={request.phone} onSent={onSent} />;
 }
 
 /** Opens over whatever the guest was doing, and closes back onto it as they left it. */

@@ -15,6 +15,8 @@ const RESEND_AFTER_SECONDS = 30;
 
 interface Props<Request> {
   sentTo: string;
+  /** Said in place of where the code was sent, when that isn't certain. */
+  hint?: string;
   /** What the code was asked for with. */
   request: Request;
   /** Asks for it by mail instead. */
@@ -26,7 +28,7 @@ interface Props<Request> {
 }
 
 export function CodeStep<Request>(props: Props<Request>): ReactNode {
-  const { sentTo, request, mailRequest, resend, verify, onVerified, onBack } = props;
+  const { sentTo, hint, request, mailRequest, resend, verify, onVerified, onBack } = props;
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [isMailed, setIsMailed] = useState(false);
@@ -59,7 +61,7 @@ export function CodeStep<Request>(props: Props<Request>): ReactNode {
   return (
     <SignInStep
       title={t('signIn.codeTitle')}
-      hint={t('signIn.codeHint', { sentTo })}
+      hint={hint ?? t('signIn.codeHint', { sentTo })}
       onBack={onBack}
       action={{
         label: t('signIn.verify'),

@@ -1,4 +1,4 @@
-import { codeRequest } from '@aaiye/schemas/auth';
+import { type CodeRequest, codeRequest } from '@aaiye/schemas/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequestCode } from '@/api/account';
 import { PrivacyLink } from '@/components/privacy/privacy-rows';
+import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/text-field';
 
 import { SignInStep } from './sign-in-step';
@@ -15,7 +16,7 @@ const INDIA = '+91';
 interface Props {
   /** The number given before, when the person has come back to correct it. */
   phone: string;
-  onSent: (phone: string) => void;
+  onSent: (request: CodeRequest) => void;
 }
 
 export function PhoneStep({ phone: earlier, onSent }: Props): ReactNode {
@@ -25,9 +26,13 @@ export function PhoneStep({ phone: earlier, onSent }: Props): ReactNode {
     resolver: zodResolver(codeRequest),
     defaultValues: { phone: earlier.replace(INDIA, '') },
   });
-  const submit = handleSubmit(({ phone }) => {
-    if (!requestCode.isPending) requestCode.mutate({ phone }, { onSuccess: () => onSent(phone) });
-  });
+  const send = (request: CodeRequest): void => {
+    if (!requestCode.isPending) requestCode.mutate(request, { onSuccess: () => onSent(request) });
+  };
+  const submit = handleSubmit(({ phone }) => send({ phone }));
+  const submitForMail = handleSubmit(({ phone }) => send({ phone, channel: 'mail' }));
+  // A refusal, such as for too many codes, would meet the e-mail as well.
+  const isTextUnsent = requestCode.isError && !requestCode.error.status;
 
   return (
     <SignInStep
@@ -46,6 +51,16 @@ export function PhoneStep({ phone: earlier, onSent }: Props): ReactNode {
         autoFocus
         onSubmitEditing={() => submit()}
       />
+      {isTextUnsent && (
+        <Button
+          compact
+          needsNetwork
+          look="tinted"
+          icon="mail-outline"
+          label={t('signIn.byMail')}
+          onPress={submitForMail}
+        />
+      )}
       <PrivacyLink />
     </SignInStep>
   );

@@ -6,6 +6,8 @@ export const signIn = {
   sendCode: 'Send code',
   codeTitle: 'Enter your code',
   codeHint: 'We sent six digits to {{sentTo}}.',
+  mailOnlyHint:
+    'If the account for {{sentTo}} has a verified e-mail, six digits are on their way there.',
   codeLabel: 'One-time code',
   verify: 'Verify',
   resend: 'Send a new code',
