@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { featuresApi } from '@aaiye/schemas/features';
 import { paymentApi } from '@aaiye/schemas/payment';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { meera } from '../samples/accounts';
 import { aBooking, serveBookings } from '../samples/bookings';
@@ -48,6 +49,25 @@ describe('paying a bill', () => {
     );
     await tap('Cancel payment');
     expectShown(/It was cancelled/, '₹200 promo credit is back in your wallet');
+  });
+
+  test.each([
+    ['declined', 'Payment failed'],
+    ['cancelled', 'Payment not made'],
+    ['abandoned', 'Payment not made'],
+  ])('one that was %s is titled "%s"', async (failure, title) => {
+    await openPayment({ status: 'failed', failure });
+    expectShown(title);
+  });
+
+  test.each([
+    [{ status: 'paid' }, /^Paid ₹1,800/],
+    [{ status: 'failed', failure: 'declined' }, /^Payment failed\. /],
+  ])('VoiceOver says how it ended: %j', async (fields, words) => {
+    await openPayment(fields);
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(
+      Platform.select({ ios: [expect.stringMatching(words)], android: [] }),
+    );
   });
 
   test('money that came late is said to be going back, with no receipt', async () => {

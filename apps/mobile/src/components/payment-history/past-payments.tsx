@@ -36,7 +36,7 @@ function PastPayment({ payment }: { payment: Payment }): ReactNode {
         <Text type="rounded">{formatPaise(payment.payable)}</Text>
       </Row>
       <Row gap="sm" justify="space-between" wrap>
-        <PaymentStatusBadge status={payment.status} />
+        <PaymentStatusBadge payment={payment} />
         {saved > 0 && (
           <Text type="smallStrong" color="good">
             {t('paymentHistory.saved', { amount: formatPaise(saved) })}

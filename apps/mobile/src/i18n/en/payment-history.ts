@@ -5,6 +5,12 @@ export const paymentHistory = {
   none: 'No payments yet',
   noneHint: 'Pay a bill in the app and its receipt is kept here.',
   find: 'Find a restaurant',
-  status: { created: 'In progress', paid: 'Paid', failed: 'Failed', refunded: 'Refunded' },
+  status: {
+    created: 'In progress',
+    paid: 'Paid',
+    failed: 'Failed',
+    left: 'Not paid',
+    refunded: 'Refunded',
+  },
   saved: 'You saved {{amount}}',
 };

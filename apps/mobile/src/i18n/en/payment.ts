@@ -5,7 +5,13 @@ export const payment = {
   payAmount: 'Pay {{amount}}',
   cancel: 'Cancel payment',
   done: 'Done',
-  status: { created: 'Not paid yet', paid: 'Paid', failed: 'Payment failed', refunded: 'Refunded' },
+  status: {
+    created: 'Not paid yet',
+    paid: 'Paid',
+    failed: 'Payment failed',
+    left: 'Payment not made',
+    refunded: 'Refunded',
+  },
   timeLeft_one: 'About a minute left to pay. If you already have, this will change by itself.',
   timeLeft_other: '{{count}} minutes left to pay. If you already have, this will change by itself.',
   failure: {

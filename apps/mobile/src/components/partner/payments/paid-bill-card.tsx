@@ -29,7 +29,7 @@ export function PaidBillCard({ payment }: { payment: PartnerPayment }): ReactNod
             <Text type="title" color={isRefunded ? 'inkSoft' : 'ink'}>
               {formatShortCode(payment.receiptCode)}
             </Text>
-            <PaymentStatusBadge status={payment.status} />
+            <PaymentStatusBadge payment={payment} />
           </Row>
           <Text>{dotted(payment.guestName, formatTime(timeOf(new Date(payment.paidAt))))}</Text>
         </Column>
