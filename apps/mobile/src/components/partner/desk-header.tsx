@@ -2,13 +2,11 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackButton } from '@/components/ui/back-button';
-import { Button } from '@/components/ui/button';
 import { NightHeader } from '@/components/ui/night-header';
 import { Segments } from '@/components/ui/segments';
 import { Column, Row } from '@/components/ui/stack';
 
-import { DoorLink } from './door/door-link';
-import { openSchedule } from './open-schedule';
+import { DeskLinks } from './desk-links';
 import { RestaurantSwitcher, type SwitcherProps } from './restaurant-switcher';
 import { ReviewsLink } from './reviews/reviews-link';
 
@@ -29,15 +27,8 @@ export function DeskHeader({ restaurant, workplaces, view, onViewChange }: Props
         <Row gap="md">
           <BackButton look="night" />
           <RestaurantSwitcher restaurant={restaurant} workplaces={workplaces} />
-          <Button
-            compact
-            look="night"
-            icon="time-outline"
-            label={t('partner.slots')}
-            onPress={() => openSchedule(restaurant.id)}
-          />
+          <DeskLinks restaurantId={restaurant.id} />
         </Row>
-        <DoorLink />
       </NightHeader>
       <Row gap="sm" pad="lg" style={{ paddingBottom: 0 }}>
         <Column grow>
