@@ -22,6 +22,7 @@ test('a search for a table shows free times, survives a full slot and books in a
   await tap(phone, 'Show free tables');
   await expect(phone.getByLabel('Tonight, 8 pm, 4 people. Change')).toBeVisible();
   await expect(phone.getByRole('link')).toHaveText([/Degchi.*₹960 for you, usually ₹1,200/]);
+  await expect(shown(phone, /Prices are for two/)).toBeVisible();
   const times = phone.getByRole('button', { name: /^Book Degchi/ });
   await expect(times).toHaveText(['7:30 pm', '8:00 pm', '8:30 pm']);
 
@@ -56,10 +57,39 @@ test("a guest sees the chosen day's price, and a time opens the form filled in",
   await tap(phone, 'Tomorrow, 5 pm, 2 people. Change');
   await tap(phone, '9:30 pm', 'radio');
   await tap(phone, 'Show free tables');
-  await expect(phone.getByRole('link')).toHaveText([/₹960 for you, usually ₹1,200/]);
+  await expect(phone.getByRole('link')).toHaveText([
+    /₹960 for you, usually ₹1,200.*or 50% off drinks/,
+  ]);
   await tap(phone, 'Book Degchi, Tomorrow, 8:30 pm');
   await expect(shown(phone, 'Tomorrow, 8:30 pm · 2 guests · 20% off the bill')).toBeVisible();
   await expect(phone.getByRole('button', { name: 'Sign in to book' })).toBeEnabled();
+});
+
+test("on a small phone, a card's price lasts through two taps to the host's desk", async ({
+  world,
+  openApp,
+}) => {
+  const degchi = await world.addRestaurant({ name: 'Degchi' });
+  await addOffer(world, degchi);
+  await addOffer(world, degchi, { type: 'percentDrinks', percent: 50 });
+  const phone = await openApp({ as: await world.signIn(), viewport: { width: 320, height: 640 } });
+  const isCut = (text) => text.scrollWidth > text.clientWidth;
+  await expect(phone.getByRole('button', { name: 'Pay bill' })).toBeVisible();
+  expect(await shown(phone, 'Find a place').evaluate(isCut)).toBe(false);
+  await phone
+    .getByRole('link', { name: /Degchi/ })
+    .first()
+    .click();
+  const time = phone.getByRole('button', { name: 'Book Today, 1:00 pm' });
+  await expect(time).toBeInViewport({ ratio: 1 });
+  await expect(shown(phone, '₹960 for you, usually ₹1,200')).toBeVisible();
+  await time.click();
+  await tap(phone, 'View booking');
+  await expect(shown(phone, 'Your booking')).toBeVisible();
+  await expect(shown(phone, 'Degchi').first()).toBeInViewport();
+
+  const desk = await openApp({ as: await world.staffOf(degchi), path: '/partner' });
+  await expect(desk.getByRole('group', { name: 'Asha Rao' })).toContainText('20% off the bill');
 });
 
 test('a member sees their price on Home, and another diner what they would have saved', async ({

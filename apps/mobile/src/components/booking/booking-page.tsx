@@ -37,7 +37,7 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
 
   return (
     <>
-      <Header title={t('booking.title')} />
+      <Header title={t('booking.title')} subtitle={restaurant.name} />
       <Body>
         <PushesOffBanner />
         <Column align="center" gap="sm" pad="sm" role="status" aria-live="polite">

@@ -30,6 +30,8 @@ export function RestaurantResult({ restaurant, day, onPress }: Props): ReactNode
   const { t } = useTranslation();
   const { name, cuisines, locality, distanceM, costForTwo } = restaurant;
   const { offer, price } = useDeal(restaurant, day);
+  // Discounts don't stack, so one that didn't give the price mustn't read as coming on top of it.
+  const isInstead = price && offer?.percent && offer.id !== price.offerId;
   const lines = [
     dotted(
       !price && costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
@@ -58,7 +60,9 @@ export function RestaurantResult({ restaurant, day, onPress }: Props): ReactNode
             <Row gap="xs">
               <Icon name="pricetag" size="sm" color="good" />
               <Text type="smallStrong" color="good">
-                {offerHeadline(offer)}
+                {isInstead
+                  ? t('offer.instead', { offer: offerHeadline(offer) })
+                  : offerHeadline(offer)}
               </Text>
             </Row>
           )}

@@ -9,24 +9,32 @@ import { Text } from '@/components/ui/text';
 import { dotted } from '@/lib/text';
 
 import { OpeningBadge } from './opening-badge';
+import { OwnPriceLine } from './own-price-line';
 import { RatingBadge } from './rating-badge';
+import { useOwnPrice } from './use-deal';
 
 export function RestaurantSummary({ restaurant }: { restaurant: RestaurantDetail }): ReactNode {
   const { t } = useTranslation();
   const { name, cuisines, locality, costForTwo, ratingCount, hours } = restaurant;
+  const price = useOwnPrice(restaurant, restaurant.offers);
+  const about = dotted(cuisines.join(', '), price && locality);
   return (
     <Column gap="md">
       <Column gap="xxs">
         <Text type="title" role="heading">
           {name}
         </Text>
-        {cuisines.length > 0 && <Text color="inkSoft">{cuisines.join(', ')}</Text>}
-        <Text color="inkSoft">
-          {dotted(
-            costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
-            locality,
-          )}
-        </Text>
+        {about !== '' && <Text color="inkSoft">{about}</Text>}
+        {price ? (
+          <OwnPriceLine price={price} usual={costForTwo} />
+        ) : (
+          <Text color="inkSoft">
+            {dotted(
+              costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
+              locality,
+            )}
+          </Text>
+        )}
       </Column>
       <Row gap="sm" wrap>
         <RatingBadge restaurant={restaurant} />

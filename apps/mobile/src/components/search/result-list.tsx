@@ -14,6 +14,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Rail } from '@/components/ui/rail';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { dotted } from '@/lib/text';
 import { openResult, useSearchStore } from '@/store/search';
 import { space } from '@/theme';
 
@@ -31,7 +32,11 @@ interface Props {
 export function ResultList({ query, results, onTake }: Props): ReactNode {
   const { t } = useTranslation();
   const table = useSearchStore((search) => search.table);
-  const booksAtOnce = !useNeedsSignIn() && table && itemsOf(results.data).length > 0;
+  const needsSignIn = useNeedsSignIn();
+  const hint = dotted(
+    table && !needsSignIn && t('booking.quick.hint'),
+    table && table.partySize !== 2 && t('search.table.pricesForTwo'),
+  );
   const list = useRef<FlashListRef<SearchResult>>(null);
   const search = hashKey([query]);
   // Scrolled rather than made anew, since mounting every row again would hold up the typing.
@@ -47,9 +52,9 @@ export function ResultList({ query, results, onTake }: Props): ReactNode {
         <Column style={{ marginBottom: -space.sm }}>
           {!query.q && <RecentSearches />}
           <CentreNote />
-          {booksAtOnce && (
+          {hint !== '' && itemsOf(results.data).length > 0 && (
             <Text type="smallStrong" style={{ paddingVertical: space.xs }}>
-              {t('booking.quick.hint')}
+              {hint}
             </Text>
           )}
         </Column>

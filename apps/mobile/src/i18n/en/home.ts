@@ -2,7 +2,7 @@ export const home = {
   changeCity: '{{city}}. Change city',
   diningIn: 'Dining in',
   partner: 'Partner',
-  search: 'Restaurant, cuisine or area',
+  search: 'Find a place',
   trending: 'Trending cuisines',
   festivalUntil: 'On until {{day}}',
   seeDeals: 'See the deals',

@@ -6,6 +6,7 @@ export const offer = {
     buffet: '{{percent}}% off the buffet',
     freeDish: 'Free dish',
   },
+  instead: 'or {{offer}}',
   buffetDeal: 'Buffet deal',
   today: "Today's offers",
   noStacking: "Discounts don't stack. A bill gets the largest that applies.",

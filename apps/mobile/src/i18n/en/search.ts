@@ -23,6 +23,7 @@ export const search = {
     clear: 'Search at any time',
     people: 'People',
     submit: 'Show free tables',
+    pricesForTwo: 'Prices are for two',
     bookAt: 'Book {{name}}, {{when}}',
     empty: 'No free tables within an hour of that',
     emptyHint: 'Try another time or day, or search more widely.',
