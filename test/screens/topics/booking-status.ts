@@ -1,6 +1,7 @@
 import { bookingApi } from '@aaiye/schemas/booking';
 import { meApi } from '@aaiye/schemas/user';
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { meera } from '../samples/accounts';
 import { aBooking, serveBookings } from '../samples/bookings';
@@ -23,6 +24,19 @@ describe("a booking's status", () => {
     booking.status = 'confirmed';
     await pass(5000);
     expectShown('Confirmed');
+  });
+
+  test('is said by VoiceOver, once for each change', async () => {
+    const booking = aBooking();
+    await open(booking);
+    booking.status = 'confirmed';
+    await pass(15_000);
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(
+      Platform.select({
+        ios: [expect.stringMatching(/^Pending\. /), expect.stringMatching(/^Confirmed\. /)],
+        android: [],
+      }),
+    );
   });
 
   test('changes at once when a push arrives', async () => {

@@ -88,7 +88,7 @@ export function BillForm({ restaurant, terms, preset }: Props): ReactNode {
       </Body>
       <ActionBar>
         {open.error?.code === 'amount_changed' ? (
-          <Notice tone="action" title={open.error.message} message={t('bill.changedHint')} />
+          <Notice isNews tone="action" title={open.error.message} message={t('bill.changedHint')} />
         ) : (
           <ErrorNotice error={open.error} />
         )}

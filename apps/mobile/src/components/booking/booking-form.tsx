@@ -191,6 +191,7 @@ export function BookingForm({ restaurant, preset, changing }: Props): ReactNode 
         )}
         {isOfferDropped && !book.error && (
           <Notice
+            isNews
             tone="caution"
             icon="pricetag"
             title={t('offer.choice.dropped')}

@@ -5,9 +5,10 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/text';
+import { useStatusAnnouncement } from '@/lib/use-announcement';
 import { useNow } from '@/store/clock';
 
-/** What a booking's status means for the diner. */
+/** What a booking's status means for the diner. VoiceOver says both as they change. */
 export function StatusMeaning({
   booking,
   centered,
@@ -21,9 +22,11 @@ export function StatusMeaning({
     booking.status === 'confirmed' && isOver
       ? t('booking.timePassed')
       : t(`booking.meaning.${booking.status}`, { minutes: AUTO_CONFIRM_MS / MINUTE_MS });
+  const words = booking.closureReason ? t(`closed.because.${booking.closureReason}`) : meaning;
+  useStatusAnnouncement(`${t(`booking.status.${booking.status}`)}. ${words}`);
   return (
     <Text color="inkSoft" centered={centered}>
-      {booking.closureReason ? t(`closed.because.${booking.closureReason}`) : meaning}
+      {words}
     </Text>
   );
 }

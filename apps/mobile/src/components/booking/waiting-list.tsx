@@ -77,6 +77,7 @@ export function WaitingList({ entries }: { entries: WaitlistEntry[] }): ReactNod
     <>
       {isGone(leave.error) && (
         <Notice
+          isNews
           tone="caution"
           title={t('waitlist.leave.tooLate')}
           message={t('waitlist.leave.tooLateHint')}

@@ -10,12 +10,14 @@ import { Card, Divider } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useStatusAnnouncement } from '@/lib/use-announcement';
 
 /** What the diner holds up for the staff. */
 export function Receipt({ payment, payee }: { payment: Payment; payee: string }): ReactNode {
   const { t } = useTranslation();
   const paidAt = new Date(payment.paidAt ?? payment.createdAt);
   const saved = payment.discount + payment.promoUsed;
+  useStatusAnnouncement(`${t('payment.status.paid')} ${formatPaise(payment.payable)}. ${payee}`);
   return (
     <Card>
       <Column align="center" gap="xs" role="status">

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { useIsOffline } from '@/store/network';
 import { space, useColors } from '@/theme';
 
@@ -12,6 +13,7 @@ import { space, useColors } from '@/theme';
 export function OfflineFrame({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  useAnnouncement(isOffline ? t('common.offline') : undefined);
   const insets = useSafeAreaInsets();
   const strip = {
     backgroundColor: useColors().nightRaised,

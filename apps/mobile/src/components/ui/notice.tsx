@@ -13,6 +13,8 @@ interface Props {
   message?: string;
   tone?: Tone;
   icon?: IconName;
+  /** Answers something just done, so VoiceOver says it. A bad one always does. */
+  isNews?: boolean;
   /** What to do about it. */
   children?: ReactNode;
 }
@@ -23,9 +25,10 @@ export function Notice({
   message,
   tone = 'neutral',
   icon = 'information-circle',
+  isNews = tone === 'bad',
   children,
 }: Props): ReactNode {
-  useAnnouncement(tone === 'bad' ? title : undefined);
+  useAnnouncement(isNews ? title : undefined);
   const { ink, wash } = TONES[tone];
   const look = { borderRadius: radii.field, backgroundColor: useColors()[wash] };
   return (
