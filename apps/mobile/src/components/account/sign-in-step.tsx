@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import { ActionBar, Body, Header } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-growth';
 import { sizes } from '@/theme';
 
 interface Props {
@@ -17,12 +18,13 @@ interface Props {
 
 /** Steps share one Screen, since a new one wouldn't know that the keyboard is already up. */
 export function SignInStep({ title, hint, action, onBack, children }: Props): ReactNode {
+  const isCramped = useIsCramped();
   return (
     <>
       <Header onBack={onBack} />
       <Body>
         <Column gap="sm">
-          <BrandMark size={sizes.control} />
+          {!isCramped && <BrandMark size={sizes.control} />}
           <Text type="title" role="heading">
             {title}
           </Text>

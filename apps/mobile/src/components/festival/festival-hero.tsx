@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { ShadedPicture } from '@/components/ui/shaded-picture';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 import { radii, sizes, space, useColors } from '@/theme';
 
 import { type Stage } from './festival-stage';
@@ -35,17 +36,19 @@ export function FestivalHero({ festival, stage }: { festival: Festival; stage: S
           {name}
         </Text>
       </View>
-      <Row wrap gap="sm" justify="space-between" style={styles.dates}>
-        <Row gap="sm">
-          <Icon name="calendar-outline" color="goldOnNight" />
-          <Text type="strong" color="onNight">
-            {startDate === endDate ? last : t('festival.dates', { first, last })}
+      <LimitedText>
+        <Row wrap gap="sm" justify="space-between" style={styles.dates}>
+          <Row gap="sm">
+            <Icon name="calendar-outline" color="goldOnNight" />
+            <Text type="strong" color="onNight">
+              {startDate === endDate ? last : t('festival.dates', { first, last })}
+            </Text>
+          </Row>
+          <Text type="eyebrow" color="goldOnNight">
+            {t(`festival.stage.${stage}`)}
           </Text>
         </Row>
-        <Text type="eyebrow" color="goldOnNight">
-          {t(`festival.stage.${stage}`)}
-        </Text>
-      </Row>
+      </LimitedText>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import { ShadedPicture } from './shaded-picture';
 import { Column, Row } from './stack';
 import { Text } from './text';
+import { LimitedText } from './text-growth';
 import { Touchable } from './touchable';
 
 interface Props {
@@ -23,20 +24,22 @@ export function Banner({ picture, eyebrow, title, action, onPress }: Props): Rea
   return (
     <Touchable role="link" onPress={onPress} style={styles.banner}>
       <ShadedPicture picture={picture} size="card" />
-      <Column gap="xs" style={styles.words}>
-        <Text type="eyebrow" color="goldOnNight">
-          {eyebrow}
-        </Text>
-        <Text type="heading" color="onNight">
-          {title}
-        </Text>
-        <Row gap="xs">
-          <Text type="smallStrong" color="onNight">
-            {action}
+      <LimitedText>
+        <Column gap="xs" style={styles.words}>
+          <Text type="eyebrow" color="goldOnNight">
+            {eyebrow}
           </Text>
-          <Icon name="arrow-forward" size="sm" color="onNight" />
-        </Row>
-      </Column>
+          <Text type="heading" color="onNight">
+            {title}
+          </Text>
+          <Row gap="xs">
+            <Text type="smallStrong" color="onNight">
+              {action}
+            </Text>
+            <Icon name="arrow-forward" size="sm" color="onNight" />
+          </Row>
+        </Column>
+      </LimitedText>
     </Touchable>
   );
 }

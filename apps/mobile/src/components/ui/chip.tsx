@@ -46,7 +46,7 @@ export function Chip(props: Props): ReactNode {
       style={[styles.chip, styles[look]]}
     >
       {icon && <Icon name={icon} size="sm" color={INKS[look]} />}
-      <Column align="center">
+      <Column align="center" style={styles.words}>
         <Text type="strong" color={INKS[look]}>
           {label}
         </Text>
@@ -68,12 +68,14 @@ const useStyles = themedStyles((colors) => ({
     gap: space.xs,
     minHeight: sizes.target,
     minWidth: sizes.target,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  words: { flexShrink: 1 },
   plain: { backgroundColor: colors.panel, borderColor: colors.line },
   faint: { borderColor: colors.outline, borderStyle: 'dashed' },
   tinted: { backgroundColor: colors.actionWash, borderColor: colors.action },

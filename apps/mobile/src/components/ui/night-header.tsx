@@ -6,15 +6,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, space, themedStyles } from '@/theme';
 
+import { LimitedText } from './text-growth';
+
 /** The dark header. It runs under the status bar, which turns light while its screen shows. */
 export function NightHeader({ children }: { children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <View style={[useStyles().header, { paddingTop: top + space.md }]}>
-      {isFocused && <StatusBar style="light" />}
-      {children}
-    </View>
+    <LimitedText>
+      <View style={[useStyles().header, { paddingTop: top + space.md }]}>
+        {isFocused && <StatusBar style="light" />}
+        {children}
+      </View>
+    </LimitedText>
   );
 }
 

@@ -66,6 +66,8 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       ref={ref}
+      // Lets a keyboard scroll rows that hold no control.
+      tabIndex={0}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

@@ -6,6 +6,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useServices } from '@/services';
 import { motion, useColors } from '@/theme';
 
+import { useIsCramped } from './text-growth';
+
 interface Props {
   picture: string | null | undefined;
   size: PhotoSize;
@@ -19,6 +21,7 @@ export function Photo({ picture, size, fallback, style }: Props): ReactNode {
   const colors = useColors();
   // Lists recycle rows, so a failure is remembered by picture.
   const [failedPicture, setFailedPicture] = useState<string>();
+  if (useIsCramped() && size === 'thumb') return null;
 
   return (
     <View aria-hidden style={[{ overflow: 'hidden', backgroundColor: colors.well }, style]}>

@@ -7,6 +7,7 @@ import { space, themedStyles } from '@/theme';
 import { BackButton } from './back-button';
 import { Column, Row } from './stack';
 import { Text } from './text';
+import { FULL_GROWTH, LimitedText, TextGrowth } from './text-growth';
 import { useFieldInView } from './use-field-in-view';
 
 /** The frame of every screen: a Header, then a Body or a list, then perhaps an ActionBar. */
@@ -38,22 +39,24 @@ interface HeaderProps {
 export function Header({ title, subtitle, isRoot, onBack, children }: HeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
-    <Row gap="md" pad="lg" style={{ paddingTop: top + space.md, paddingBottom: space.md }}>
-      {!isRoot && <BackButton onPress={onBack} />}
-      <Column grow>
-        {title && (
-          <Text type={isRoot ? 'title' : 'heading'} role="heading" numberOfLines={2}>
-            {title}
-          </Text>
-        )}
-        {subtitle && (
-          <Text type="small" color="inkSoft" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
-      </Column>
-      {children}
-    </Row>
+    <LimitedText>
+      <Row gap="md" pad="lg" style={{ paddingTop: top + space.md, paddingBottom: space.md }}>
+        {!isRoot && <BackButton onPress={onBack} />}
+        <Column grow>
+          {title && (
+            <Text type={isRoot ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+          {subtitle && (
+            <Text type="small" color="inkSoft" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {children}
+      </Row>
+    </LimitedText>
   );
 }
 
@@ -68,7 +71,7 @@ export function Body({ children }: { children: ReactNode }): ReactNode {
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[useStyles().body, { paddingBottom }]}
     >
-      {children}
+      <TextGrowth value={FULL_GROWTH}>{children}</TextGrowth>
     </ScrollView>
   );
 }
@@ -76,7 +79,11 @@ export function Body({ children }: { children: ReactNode }): ReactNode {
 /** Holds the screen's main action above the safe area. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <View style={[useStyles().bar, { paddingBottom: bottom + space.md }]}>{children}</View>;
+  return (
+    <View style={[useStyles().bar, { paddingBottom: bottom + space.md }]}>
+      <LimitedText>{children}</LimitedText>
+    </View>
+  );
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,5 +1,5 @@
 import { type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 
 import { motion, radii, sizes, space, themedStyles } from '@/theme';
@@ -7,6 +7,9 @@ import { motion, radii, sizes, space, themedStyles } from '@/theme';
 import { Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** How much of the screen's width a label needs at its usual size. */
+const LABEL_ROOM = 110;
 
 interface Props<Value extends string> {
   options: { value: Value; label: string }[];
@@ -21,6 +24,7 @@ export function Segments<Value extends string>({
   onChange,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const growth = Math.max(1, useWindowDimensions().width / (LABEL_ROOM * options.length));
   const share = 100 / options.length;
   const chosen = options.findIndex((option) => option.value === value);
   const left = useDerivedValue(() => withSpring(chosen * share, motion.spring));
@@ -38,7 +42,12 @@ export function Segments<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <Text type="strong" color={index === chosen ? 'page' : 'inkSoft'} centered>
+            <Text
+              type="strong"
+              color={index === chosen ? 'page' : 'inkSoft'}
+              centered
+              maxFontSizeMultiplier={growth}
+            >
               {option.label}
             </Text>
           </Touchable>

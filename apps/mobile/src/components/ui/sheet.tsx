@@ -10,6 +10,7 @@ import { IconButton } from './icon-button';
 import { Body } from './screen';
 import { Row } from './stack';
 import { Text } from './text';
+import { LimitedText } from './text-growth';
 
 interface Props {
   isOpen: boolean;
@@ -42,12 +43,14 @@ export function Sheet({ isOpen, title, onClose, children }: Props): ReactNode {
           style={{ flex: 1, minHeight: top + space.xl }}
         />
         <View style={styles.sheet}>
-          <Row gap="md" pad="lg" style={styles.title}>
-            <Text type="heading" role="heading" grow>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Row>
+          <LimitedText>
+            <Row gap="md" pad="lg" style={styles.title}>
+              <Text type="heading" role="heading" grow>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Row>
+          </LimitedText>
           <Body>{children}</Body>
         </View>
       </KeyboardAvoidingView>

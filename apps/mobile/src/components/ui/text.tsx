@@ -1,7 +1,17 @@
-import { type ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { type ColorName, type TypeName, typeScale, useColors } from '@/theme';
+
+import { TextGrowth } from './text-growth';
+
+// As in the phone's own apps, type that is already large grows less.
+const MOST_GROWTH: Partial<Record<TypeName, number>> = {
+  hero: 1.25,
+  title: 1.45,
+  heading: 1.65,
+  lead: 1.8,
+};
 
 interface Props extends TextProps {
   type?: TypeName;
@@ -21,14 +31,15 @@ export function Text({
   ...rest
 }: Props): ReactNode {
   const colors = useColors();
+  const growth = use(TextGrowth);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(growth, MOST_GROWTH[type] ?? growth)}
       // React Native hands `aria-live` to TalkBack from a View, but not from a Text.
       accessibilityLiveRegion={rest['aria-live']}
       style={[
         typeScale[type],
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         centered && { textAlign: 'center' },
         grow && { flex: 1 },
         style,

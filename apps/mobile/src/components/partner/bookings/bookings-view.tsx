@@ -13,6 +13,7 @@ import { Notice } from '@/components/ui/notice';
 import { isGone, QueryView } from '@/components/ui/query-view';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
+import { LimitedText } from '@/components/ui/text-growth';
 import { useNow } from '@/store/clock';
 import { space } from '@/theme';
 
@@ -53,29 +54,31 @@ export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Pro
 
   return (
     <>
-      <Column gap="sm" pad="lg" style={{ paddingBottom: space.sm }}>
-        <DateRail
-          dates={bookableDates(now)}
-          value={date}
-          onChange={onDateChange}
-          alertOf={alertOf}
-        />
-        <DayTotals date={date} days={days} onShowPending={showPending} />
-        {lastNight && date === dayOf(now) && (
-          <Notice
-            tone="caution"
-            icon="moon"
-            title={t('partner.day.lastNight', { count: lastNight.active })}
-          >
-            <Button
-              compact
-              label={t('partner.day.showLastNight')}
-              onPress={() => onDateChange(lastNight.date)}
-            />
-          </Notice>
-        )}
-        <StaleNotice query={query} />
-      </Column>
+      <LimitedText>
+        <Column gap="sm" pad="lg" style={{ paddingBottom: space.sm }}>
+          <DateRail
+            dates={bookableDates(now)}
+            value={date}
+            onChange={onDateChange}
+            alertOf={alertOf}
+          />
+          <DayTotals date={date} days={days} onShowPending={showPending} />
+          {lastNight && date === dayOf(now) && (
+            <Notice
+              tone="caution"
+              icon="moon"
+              title={t('partner.day.lastNight', { count: lastNight.active })}
+            >
+              <Button
+                compact
+                label={t('partner.day.showLastNight')}
+                onPress={() => onDateChange(lastNight.date)}
+              />
+            </Notice>
+          )}
+          <StaleNotice query={query} />
+        </Column>
+      </LimitedText>
       <Divider />
       <SlotList
         key={`${restaurant.id} ${date}`}

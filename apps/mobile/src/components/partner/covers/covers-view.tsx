@@ -10,6 +10,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Body } from '@/components/ui/screen';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
+import { LimitedText } from '@/components/ui/text-growth';
 import { useNow } from '@/store/clock';
 import { sizes, space } from '@/theme';
 
@@ -34,11 +35,13 @@ export function CoversView(props: Props): ReactNode {
 
   return (
     <>
-      <Column gap="sm" pad="lg" style={{ paddingBottom: space.sm }}>
-        <DateRail dates={bookableDates(now)} value={date} onChange={onDateChange} />
-        <DayTotals date={date} days={days} onShowPending={onShowBookings} />
-        <StaleNotice query={query} />
-      </Column>
+      <LimitedText>
+        <Column gap="sm" pad="lg" style={{ paddingBottom: space.sm }}>
+          <DateRail dates={bookableDates(now)} value={date} onChange={onDateChange} />
+          <DayTotals date={date} days={days} onShowPending={onShowBookings} />
+          <StaleNotice query={query} />
+        </Column>
+      </LimitedText>
       <Divider />
       <Body key={`${restaurantId} ${date}`}>
         <QueryView query={query} skeleton={<RowsSkeleton height={sizes.target} />}>

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 import { useNow } from '@/store/clock';
 
 import { PaidBillCard } from './paid-bill-card';
@@ -32,26 +33,28 @@ export function PaymentsView({ restaurantId, date: chosenDate, onDateChange }: P
 
   return (
     <>
-      <Column gap="md" pad="lg">
-        <DateRail
-          dates={Array.from({ length: DAYS_SHOWN }, (_, back) => addDays(today, -back))}
-          value={date}
-          onChange={onDateChange}
-        />
-        {takings && (
-          <Row gap="md" role="group" aria-label={t('partner.payments.dayOwed')}>
-            <Column grow>
-              <Text type="small" color="inkSoft">
-                {t('partner.payments.count', { count: takings.count })}
+      <LimitedText>
+        <Column gap="md" pad="lg">
+          <DateRail
+            dates={Array.from({ length: DAYS_SHOWN }, (_, back) => addDays(today, -back))}
+            value={date}
+            onChange={onDateChange}
+          />
+          {takings && (
+            <Row gap="md" role="group" aria-label={t('partner.payments.dayOwed')}>
+              <Column grow>
+                <Text type="small" color="inkSoft">
+                  {t('partner.payments.count', { count: takings.count })}
+                </Text>
+                <Text type="strong">{t('partner.payments.dayOwed')}</Text>
+              </Column>
+              <Text type="title" color="good">
+                {formatPaise(takings.owed)}
               </Text>
-              <Text type="strong">{t('partner.payments.dayOwed')}</Text>
-            </Column>
-            <Text type="title" color="good">
-              {formatPaise(takings.owed)}
-            </Text>
-          </Row>
-        )}
-      </Column>
+            </Row>
+          )}
+        </Column>
+      </LimitedText>
       <PagedList
         key={`${restaurantId} ${date}`}
         query={query}

@@ -1,0 +1,20 @@
+import { createContext, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+export const FULL_GROWTH = 2;
+const LIMITED_GROWTH = 1.25;
+const CRAMPED_WIDTH = 220;
+
+/** How many times larger the phone's text size may make the text within. */
+export const TextGrowth = createContext(FULL_GROWTH);
+
+/** For a bar that never scrolls away, where large text would leave no room for the content. */
+export function LimitedText({ children }: { children: ReactNode }): ReactNode {
+  return <TextGrowth value={LIMITED_GROWTH}>{children}</TextGrowth>;
+}
+
+/** Whether text is so large for this phone that decoration should give way to it. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < CRAMPED_WIDTH;
+}
