@@ -16,6 +16,8 @@ import Animated, {
 
 import { motion } from '@/theme';
 
+import { keyPress } from './key-press';
+
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 
 // On Android a selection runs the vibrator itself, so a tap takes the system's own feedback.
@@ -48,6 +50,7 @@ export function Touchable({ onPress, style, role = 'button', ...rest }: Props): 
         void tick();
         onPress();
       }}
+      {...(!rest.disabled && keyPress(role, onPress))}
       {...rest}
     />
   );
