@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import sharp from 'sharp';
 
+import { axeFindings } from './access';
 import { expect, test as base } from './fixtures';
 
 export { expect };
@@ -36,9 +36,5 @@ export const photo = async (background) => ({
 });
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(
-    serious.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' ')}`),
-  ).toEqual([]);
+  expect(await axeFindings(page)).toEqual([]);
 }

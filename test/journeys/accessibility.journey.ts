@@ -1,0 +1,44 @@
+import { readdir } from 'node:fs/promises';
+
+import { addDemoContent } from '@aaiye/dev-server/demo/index';
+
+import { ROOT } from '../support/expo-export';
+import { axeFindings, controlFindings } from './support/access';
+import { expect, test } from './support/fixtures';
+import { tourOf } from './support/tour';
+
+test.use({ serverOptions: { content: addDemoContent } });
+
+async function everyRoute() {
+  const files = await readdir(`${ROOT}/apps/mobile/src/app`, { recursive: true });
+  return files
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+    .map((file) => `/${file.replace(/\(\w+\)\/|\/?index\.tsx|\.tsx/g, '')}`);
+}
+
+const routeOf = (page) => new URL(page.url()).pathname.replace(/[\da-f-]{36}/, '[id]');
+
+test('every screen passes axe, and each control has a label and room for a thumb', async ({
+  world,
+  openApp,
+}) => {
+  test.slow();
+  const visited = new Set();
+  const findings = [];
+
+  async function walk({ as, stops }) {
+    const phone = await openApp({ as, path: '/health' });
+    for (const [path, content] of stops) {
+      await phone.goto(path);
+      await expect(phone.getByText(content).first(), path).toBeVisible();
+      await expect(phone.getByRole('progressbar', { name: 'Loading' }), path).toHaveCount(0);
+      const found = [...(await axeFindings(phone)), ...(await controlFindings(phone))];
+      findings.push(...found.map((finding) => `${routeOf(phone)} ${finding}`));
+      visited.add(routeOf(phone));
+    }
+  }
+  await Promise.all((await tourOf(world)).map(walk));
+
+  expect(findings).toEqual([]);
+  expect(visited, 'Each route has a stop in support/tour.ts').toEqual(new Set(await everyRoute()));
+});
