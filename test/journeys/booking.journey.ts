@@ -1,7 +1,7 @@
 import { ok } from '../support/client';
 import { book, ist, TOMORROW } from '../support/world';
 import { expect, test } from './support/fixtures';
-import { shown, tap } from './support/steps';
+import { shown, storedOn, tap } from './support/steps';
 
 test('a signed-in diner books in two taps from Home, and can cancel right there', async ({
   world,
@@ -98,4 +98,14 @@ test("Friday's slot past midnight says that it is on Saturday", async ({ world, 
   await expect(
     shown(phone, 'Pending · 2 guests · After midnight, so early on Saturday'),
   ).toBeVisible();
+});
+
+test('a link keeps its date on a phone whose clock is wrong', async ({ world, openApp }) => {
+  const { id } = await world.addRestaurant({ name: 'Copper Handi' });
+  const phone = await openApp({ path: `/restaurant/${id}` });
+  await expect.poll(() => storedOn(phone)).toContain('capacityPerSlot');
+
+  await phone.clock.setSystemTime(ist('2026-06-01 12:00'));
+  await phone.goto(`/restaurant/${id}/book?date=2027-03-20&slot=20:00`);
+  await expect(shown(phone, 'Sat, 20 Mar, 8:00 pm · 2 guests')).toBeVisible();
 });

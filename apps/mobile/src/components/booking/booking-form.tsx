@@ -12,7 +12,7 @@ import { type RestaurantDetail } from '@aaiye/schemas/restaurant';
 import { type Slot } from '@aaiye/schemas/slot';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -76,15 +76,13 @@ export function BookingForm({ restaurant, preset, changing }: Props): ReactNode 
       ...preset,
     },
   });
-  const [date, slot, partySize, offerId, note] = useWatch({
+  const [wantedDate, wantedSlot, partySize, offerId, note] = useWatch({
     control,
     name: ['date', 'slot', 'partySize', 'offerId', 'note'],
   });
   // An old link, a wrong clock on the phone or the turn of midnight can leave a date that is gone.
-  const isDateGone = !dates.includes(date);
-  useEffect(() => {
-    if (isDateGone) setValues({ date: firstDate, slot: '' });
-  }, [isDateGone, firstDate, setValues]);
+  // The form keeps it until the diner chooses, since the server's clock may yet bring it back.
+  const [date, slot] = dates.includes(wantedDate) ? [wantedDate, wantedSlot] : [firstDate, ''];
 
   const slots = useSlots(restaurant.id, date);
   const own = changing?.date === date ? changing : undefined;
@@ -107,7 +105,7 @@ export function BookingForm({ restaurant, preset, changing }: Props): ReactNode 
   const choose = (values: Partial<BookingRequest>): void => {
     if (book.isPending) return;
     book.reset();
-    setValues(values);
+    setValues({ date, slot, ...values });
   };
   const submit = handleSubmit((request) =>
     book.send(isOfferDropped ? { ...request, offerId: null } : request, {
