@@ -52,7 +52,7 @@ async function sortBy(phone, order) {
 test('a search from Home is remembered until sign-out', async ({ world, openApp }) => {
   await addPlaces(world);
   const phone = await openApp({ as: await world.signIn() });
-  await phone.getByRole('button', { name: /cuisine/ }).click();
+  await tap(phone, 'Find a place');
   await expect(field(phone)).toBeFocused();
   await phone.keyboard.type('biriyani');
   await expect(rows(phone)).toHaveText([/Degchi.*4\.6.*₹1,200 for two.*20% off the buffet/]);
