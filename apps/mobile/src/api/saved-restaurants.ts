@@ -48,6 +48,6 @@ export function useSetSaved(id: string): Mutation<boolean> {
     },
   });
   // After a change, the list that opens offline is brought up to date too.
-  useSavedRestaurants(!change.isIdle);
+  useSavedRestaurants(change.isSuccess);
   return change;
 }
