@@ -23,23 +23,20 @@ import { offerHeadline } from '@/components/offer/offer-headline';
 import { OfferPicker } from '@/components/offer/offer-picker';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
-import { QueryView } from '@/components/ui/query-view';
 import { ActionBar, Body, Header } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { FormTextField } from '@/components/ui/text-field';
 import { sittingLabel } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
-import { sizes } from '@/theme';
 
 import { ChangeHint } from './change-hint';
 import { DateRail } from './date-rail';
 import { withOwnSeats } from './own-seats';
 import { SlotFullNotice } from './slot-full-notice';
-import { SlotGrid } from './slot-grid';
+import { SlotPicker } from './slot-picker';
 import { useTableRequest } from './use-table-request';
 
 const ACTIONS = {
@@ -145,27 +142,15 @@ export function BookingForm({ restaurant, preset, changing }: Props): ReactNode 
             onChange={(day) => choose({ date: day })}
           />
         </Section>
-        <QueryView query={slots} skeleton={<RowsSkeleton height={sizes.target} />}>
-          {() =>
-            daySlots.length > 0 ? (
-              <SlotGrid
-                slots={daySlots}
-                partySize={partySize}
-                canChoose={canChoose}
-                value={chosen?.slot}
-                onChange={(time) => choose({ slot: time })}
-              />
-            ) : (
-              <Notice
-                icon="moon"
-                title={t(isClosedOn(restaurant, date) ? 'closed.date' : 'booking.form.noSlots')}
-                message={t(
-                  isClosedOn(restaurant, date) ? 'closed.dateHint' : 'booking.form.noSlotsHint',
-                )}
-              />
-            )
-          }
-        </QueryView>
+        <SlotPicker
+          query={slots}
+          slots={daySlots}
+          isDateClosed={isClosedOn(restaurant, date)}
+          partySize={partySize}
+          canChoose={canChoose}
+          value={chosen?.slot}
+          onChange={(time) => choose({ slot: time })}
+        />
         <OfferPicker offers={offers} value={offerId} onChange={(id) => choose({ offerId: id })} />
         <FormTextField
           control={control}

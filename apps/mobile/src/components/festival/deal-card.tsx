@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeatures } from '@/api/features';
 import { offerHeadline } from '@/components/offer/offer-headline';
 import { termsOf } from '@/components/offer/offer-terms';
-import { RatingBadge } from '@/components/restaurant/rating-badge';
+import { RatedName } from '@/components/restaurant/rated-name';
 import { RestaurantPhoto } from '@/components/restaurant/restaurant-photo';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -41,12 +41,7 @@ export function DealCard({ deal }: { deal: FestivalDeal }): ReactNode {
         <Row gap="md" pad="md">
           <RestaurantPhoto restaurant={restaurant} size="thumb" />
           <Column grow gap="xxs">
-            <Row gap="sm" align="flex-start">
-              <Text type="lead" numberOfLines={2} grow>
-                {name}
-              </Text>
-              <RatingBadge restaurant={restaurant} />
-            </Row>
+            <RatedName restaurant={restaurant} />
             <Text type="small" color="inkSoft" numberOfLines={1}>
               {cuisines.join(', ')}
             </Text>

@@ -14,7 +14,7 @@ import { dotted } from '@/lib/text';
 import { sizes } from '@/theme';
 
 import { OwnPriceLine } from './own-price-line';
-import { RatingBadge } from './rating-badge';
+import { RatedName } from './rated-name';
 import { RestaurantPhoto } from './restaurant-photo';
 import { useDeal } from './use-deal';
 
@@ -28,7 +28,7 @@ interface Props {
 /** A restaurant in a long list, dense enough that several fit above the keyboard. */
 export function RestaurantResult({ restaurant, day, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { name, cuisines, locality, distanceM, costForTwo } = restaurant;
+  const { cuisines, locality, distanceM, costForTwo } = restaurant;
   const { offer, price } = useDeal(restaurant, day);
   // Discounts don't stack, so one that didn't give the price mustn't read as coming on top of it.
   const isInstead = price && offer?.percent && offer.id !== price.offerId;
@@ -44,12 +44,7 @@ export function RestaurantResult({ restaurant, day, onPress }: Props): ReactNode
       <Row gap="md" align="flex-start">
         <RestaurantPhoto restaurant={restaurant} size="thumb" />
         <Column grow gap="xxs">
-          <Row gap="sm" align="flex-start">
-            <Text type="lead" numberOfLines={2} grow>
-              {name}
-            </Text>
-            <RatingBadge restaurant={restaurant} />
-          </Row>
+          <RatedName restaurant={restaurant} />
           {lines.filter(Boolean).map((line, index) => (
             <Text key={index} type="small" color="inkSoft" numberOfLines={1}>
               {line}

@@ -21,13 +21,11 @@ import { z } from 'zod';
 import { useBookByPhone } from '@/api/desk';
 import { useSlots } from '@/api/slots';
 import { DateRail } from '@/components/booking/date-rail';
-import { SlotGrid } from '@/components/booking/slot-grid';
+import { SlotPicker } from '@/components/booking/slot-picker';
 import { Button } from '@/components/ui/button';
-import { ErrorNotice, Notice } from '@/components/ui/notice';
-import { QueryView } from '@/components/ui/query-view';
+import { ErrorNotice } from '@/components/ui/notice';
 import { ActionBar, Body, Header } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { FieldError, FormTextField } from '@/components/ui/text-field';
@@ -35,7 +33,6 @@ import { UnsavedGuard } from '@/components/ui/unsaved-guard';
 import { sittingLabel } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
-import { sizes } from '@/theme';
 
 const typedRequest = phoneBookingRequest.extend({
   guestPhone: z
@@ -118,25 +115,14 @@ export function PhoneBookingForm({ restaurant, preset }: Props): ReactNode {
           }
         />
         <DateRail dates={dates} value={date} onChange={(day) => choose({ date: day })} />
-        <QueryView query={slots} skeleton={<RowsSkeleton height={sizes.target} />}>
-          {(daySlots) =>
-            daySlots.length > 0 ? (
-              <SlotGrid
-                slots={daySlots}
-                partySize={partySize}
-                canChoose={canChoose}
-                value={chosen?.slot}
-                onChange={(time) => choose({ slot: time })}
-              />
-            ) : (
-              <Notice
-                icon="moon"
-                title={t('booking.form.noSlots')}
-                message={t('booking.form.noSlotsHint')}
-              />
-            )
-          }
-        </QueryView>
+        <SlotPicker
+          query={slots}
+          slots={slots.data ?? []}
+          partySize={partySize}
+          canChoose={canChoose}
+          value={chosen?.slot}
+          onChange={(time) => choose({ slot: time })}
+        />
         <FormTextField
           control={control}
           name="guestName"
