@@ -6,7 +6,9 @@ import { build } from 'vite';
 
 import { ROOT } from '../../support/expo-export';
 
+/** Builds the console, unless CONSOLE_BUILD names a build to use again. */
 export default async function buildConsole() {
+  if (process.env.CONSOLE_BUILD) return;
   const outDir = await mkdtemp(path.join(tmpdir(), 'aaiye-console-'));
   await build({ root: path.join(ROOT, 'apps/admin'), logLevel: 'error', build: { outDir } });
   process.env.CONSOLE_BUILD = outDir;
