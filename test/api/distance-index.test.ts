@@ -1,4 +1,4 @@
-import { insertImported } from '@aaiye/backend/queries/import';
+import { insertImported } from '@aaiye/backend/queries/import/restaurants';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 

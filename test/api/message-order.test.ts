@@ -1,4 +1,4 @@
-import { claimDueMessages, queueMessages } from '@aaiye/backend/queries/message-queue';
+import { claimDueMessages, queueMessages } from '@aaiye/backend/queries/messages/queue';
 import { expect, test } from 'vitest';
 
 import { useWorld } from '../support/use-world';

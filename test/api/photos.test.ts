@@ -1,4 +1,4 @@
-import { storePhoto } from '@aaiye/backend/services/photos';
+import { storePhoto } from '@aaiye/backend/services/catalogue/photos';
 import { photoUrl } from '@aaiye/schemas/photo';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';

@@ -1,5 +1,5 @@
 import { expoPushSender } from '@aaiye/backend/gateways/expo-push';
-import { queueMessages } from '@aaiye/backend/queries/message-queue';
+import { queueMessages } from '@aaiye/backend/queries/messages/queue';
 import { HOUR_MS, MINUTE_MS } from '@aaiye/rules/time';
 import sql from 'sql-template-tag';
 import { afterEach, beforeEach, expect, test } from 'vitest';

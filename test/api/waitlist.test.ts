@@ -1,5 +1,5 @@
-import { bookTable } from '@aaiye/backend/services/bookings';
-import { joinWaitlist } from '@aaiye/backend/services/waitlist';
+import { bookTable } from '@aaiye/backend/services/bookings/bookings';
+import { joinWaitlist } from '@aaiye/backend/services/bookings/waitlist';
 import { expect, test } from 'vitest';
 
 import { allItems } from '../support/answers';

@@ -104,7 +104,7 @@ describe('the built server', () => {
 
   test('it holds no stand-in, dev route or test login', async () => {
     const bundle = await readBundle(path.join(ROOT, 'backend/dist'), '/backend/dist');
-    expect(bundle.modules).toContain('/backend/src/services/sign-in.ts');
+    expect(bundle.modules).toContain('/backend/src/services/accounts/sign-in.ts');
     expect(bundle.code).toContain('/auth/verify');
     expect(devModulesIn(bundle)).toEqual([]);
     expect(devStringsIn(bundle)).toEqual([]);

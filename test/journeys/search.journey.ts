@@ -1,4 +1,4 @@
-import { storePhoto } from '@aaiye/backend/services/photos';
+import { storePhoto } from '@aaiye/backend/services/catalogue/photos';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
 

@@ -4,7 +4,7 @@ import { type Request } from 'express';
 import { type Caller } from '../core/caller';
 import { type Context } from '../core/context';
 import { forbidden, Refusal } from '../core/errors';
-import { identify } from '../services/sessions';
+import { identify } from '../services/accounts/sessions';
 
 /** Finds who is calling, and refuses them if the endpoint is not for them. */
 export async function admit(

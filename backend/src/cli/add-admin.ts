@@ -2,7 +2,7 @@ import { formatMobile, parseMobile } from '@aaiye/rules/phone';
 
 import { OperatorError } from '../core/errors';
 import { runProgram } from '../core/program';
-import { addAdmin } from '../services/roles';
+import { addAdmin } from '../services/accounts/roles';
 import { withDatabase } from './with-database';
 
 runProgram(async () => {

@@ -1,8 +1,8 @@
 import { formatCount } from '@aaiye/rules/format';
 import { type ColumnMatch, FIELD_LABELS, FIELDS } from '@aaiye/schemas/admin/import';
 
+import { groupBy } from '../core/lists';
 import { shorten } from '../services/import/cells';
-import { groupBy } from '../services/import/lists';
 import { countsOf, type ImportPlan } from '../services/import/plan';
 import { type Remark } from '../services/import/row';
 import { type Outcome, type RowPlan } from '../services/import/row-plan';

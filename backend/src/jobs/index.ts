@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@aaiye/rules/time';
 
-import { completeFinishedVisits, confirmUnansweredBookings } from '../services/booking-status';
+import { remindOfVisits } from '../services/bookings/reminders';
+import { completeFinishedVisits, confirmUnansweredBookings } from '../services/bookings/status';
+import { endLapsedWaits } from '../services/bookings/waitlist';
 import { undoCancelledOrders } from '../services/events/cancelling';
 import { forgetLapsedRecords } from '../services/housekeeping';
 import { advanceUploads } from '../services/import/uploads';
@@ -8,11 +10,9 @@ import { followUpMemberships } from '../services/memberships';
 import { deliverMails } from '../services/messages/mails';
 import { deliverPushes, readPushReceipts } from '../services/messages/pushes';
 import { followUpPayments } from '../services/payments/follow-up';
+import { expireLapsedCredit } from '../services/payments/wallet';
 import { anonymiseDueAccount } from '../services/privacy/deletion';
-import { remindOfVisits } from '../services/reminders';
 import { refreshTrending } from '../services/trending';
-import { endLapsedWaits } from '../services/waitlist';
-import { expireLapsedCredit } from '../services/wallet';
 import { type Job } from './runner';
 
 /** Delivery comes last, so that one pass also sends what the jobs before it have queued. */

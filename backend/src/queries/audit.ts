@@ -3,7 +3,7 @@ import sql, { empty } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 import { type Window } from '../core/paging';
-import { nameOfPerson } from './support';
+import { nameOfPerson } from './accounts/support';
 
 export interface NewEntry {
   id: string;

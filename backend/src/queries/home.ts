@@ -5,7 +5,7 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../core/database';
 import { cuisinesOf } from './cuisines';
-import { comingEvents } from './events';
+import { comingEvents } from './events/events';
 import { selectFields } from './fields';
 import { unseen } from './search-filters';
 

@@ -2,12 +2,12 @@ import { FORGET_GUESTS_AFTER_DAYS } from '@aaiye/rules/privacy';
 import { addDays, DAY_MS, dayOf, later } from '@aaiye/rules/time';
 
 import { type Context } from '../core/context';
-import { deleteClosuresBefore } from '../queries/closures';
+import { deleteLapsedCodes } from '../queries/accounts/one-time-codes';
+import { deleteClosuresBefore } from '../queries/desk/closures';
+import { forgetGuestsBefore } from '../queries/desk/partner-bookings';
 import { deleteAnswersBefore } from '../queries/idempotency';
-import { forgetGuestsBefore } from '../queries/partner-bookings';
+import { deleteUploadsBefore } from '../queries/import/uploads';
 import { deleteLapsedTallies } from '../queries/rate-limits';
-import { deleteLapsedCodes } from '../queries/sign-in-codes';
-import { deleteUploadsBefore } from '../queries/uploads';
 
 const IDEMPOTENCY_KEY_LIFE_MS = DAY_MS;
 const UPLOAD_LIFE_MS = DAY_MS;

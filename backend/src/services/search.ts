@@ -11,7 +11,7 @@ import {
 
 import { type Context } from '../core/context';
 import { paginate, wholeList, type Window } from '../core/paging';
-import { findCity } from '../queries/cities';
+import { findCity } from '../queries/catalogue/cities';
 import { listCityCuisines } from '../queries/cuisines';
 import {
   listByDiscount,

@@ -1,6 +1,6 @@
 import { type Context } from '@aaiye/backend/core/context';
 import { ALLOW_LONG_WORK } from '@aaiye/backend/core/timeouts';
-import { addAdmin } from '@aaiye/backend/services/roles';
+import { addAdmin } from '@aaiye/backend/services/accounts/roles';
 import sql from 'sql-template-tag';
 
 import { TEST_LOGINS } from './test-logins';

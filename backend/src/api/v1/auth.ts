@@ -1,7 +1,7 @@
 import { authApi } from '@aaiye/schemas/auth';
 
-import { signOut } from '../../services/sessions';
-import { sendCode, signIn } from '../../services/sign-in';
+import { signOut } from '../../services/accounts/sessions';
+import { sendCode, signIn } from '../../services/accounts/sign-in';
 import { type Route, route } from '../route';
 
 export const authRoutes: Route[] = [

@@ -1,8 +1,8 @@
 import { bookingApi } from '@aaiye/schemas/booking';
 
-import { changeBooking } from '../../services/booking-changes';
-import { cancelBooking } from '../../services/booking-status';
-import { bookTable, getBooking, listBookings } from '../../services/bookings';
+import { bookTable, getBooking, listBookings } from '../../services/bookings/bookings';
+import { changeBooking } from '../../services/bookings/changes';
+import { cancelBooking } from '../../services/bookings/status';
 import { type Route, route } from '../route';
 
 export const bookingRoutes: Route[] = [

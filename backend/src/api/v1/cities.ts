@@ -1,6 +1,6 @@
 import { cityApi } from '@aaiye/schemas/city';
 
-import { listCities } from '../../services/cities';
+import { listCities } from '../../services/catalogue/cities';
 import { type Route, route } from '../route';
 
 export const cityRoutes: Route[] = [

@@ -1,10 +1,10 @@
 import { closureApi } from '@aaiye/schemas/closure';
 import { deskApi } from '@aaiye/schemas/desk';
 
-import { cancelGuestBooking } from '../../services/booking-status';
-import { addClosure, previewClosure, removeClosure } from '../../services/closures';
-import { getDayCovers } from '../../services/covers';
-import { bookByPhone, seatWalkIn } from '../../services/guest-bookings';
+import { cancelGuestBooking } from '../../services/bookings/status';
+import { addClosure, previewClosure, removeClosure } from '../../services/desk/closures';
+import { getDayCovers } from '../../services/desk/covers';
+import { bookByPhone, seatWalkIn } from '../../services/desk/guest-bookings';
 import { type Route, route } from '../route';
 
 export const deskRoutes: Route[] = [

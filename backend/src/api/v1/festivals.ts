@@ -1,6 +1,6 @@
 import { festivalApi } from '@aaiye/schemas/festival';
 
-import { getFestival, listDeals } from '../../services/festivals';
+import { getFestival, listDeals } from '../../services/catalogue/festivals';
 import { type Route, route } from '../route';
 
 export const festivalRoutes: Route[] = [

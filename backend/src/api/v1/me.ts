@@ -2,13 +2,13 @@ import { emailApi } from '@aaiye/schemas/email';
 import { notificationApi } from '@aaiye/schemas/notifications';
 import { meApi } from '@aaiye/schemas/user';
 
-import { sendEmailCode, verifyEmail } from '../../services/email';
+import { sendEmailCode, verifyEmail } from '../../services/accounts/email';
+import { getProfile, updateProfile } from '../../services/accounts/profile';
+import { setPushToken } from '../../services/accounts/sessions';
 import {
   changeNotificationSettings,
   getNotificationSettings,
 } from '../../services/messages/settings';
-import { getProfile, updateProfile } from '../../services/profile';
-import { setPushToken } from '../../services/sessions';
 import { type Route, route } from '../route';
 
 export const meRoutes: Route[] = [

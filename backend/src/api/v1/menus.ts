@@ -1,6 +1,6 @@
 import { menuApi } from '@aaiye/schemas/menu';
 
-import { getMenu } from '../../services/menus';
+import { getMenu } from '../../services/catalogue/menus';
 import { type Route, route } from '../route';
 
 export const menuRoutes: Route[] = [

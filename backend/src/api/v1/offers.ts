@@ -1,6 +1,6 @@
 import { offerApi } from '@aaiye/schemas/offer';
 
-import { listOffers } from '../../services/offers';
+import { listOffers } from '../../services/catalogue/offers';
 import { type Route, route } from '../route';
 
 export const offerRoutes: Route[] = [

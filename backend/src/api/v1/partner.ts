@@ -1,8 +1,8 @@
 import { partnerApi } from '@aaiye/schemas/partner';
 
-import { markBooking } from '../../services/booking-status';
-import { listPartnerBookings, listPartnerDays, listWorkplaces } from '../../services/partner';
-import { previewSchedule, saveSchedule } from '../../services/schedules';
+import { markBooking } from '../../services/bookings/status';
+import { listPartnerBookings, listPartnerDays, listWorkplaces } from '../../services/desk/partner';
+import { previewSchedule, saveSchedule } from '../../services/desk/schedules';
 import { type Route, route } from '../route';
 
 export const partnerRoutes: Route[] = [

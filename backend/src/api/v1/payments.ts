@@ -7,7 +7,7 @@ import { listFeatures } from '../../services/features';
 import { getBillTerms, payBill, quoteBill } from '../../services/payments/bills';
 import { listTakings } from '../../services/payments/takings';
 import { checkPayment, listPayments, receiveCallback } from '../../services/payments/tracking';
-import { getWallet } from '../../services/wallet';
+import { getWallet } from '../../services/payments/wallet';
 import { type Route, route } from '../route';
 
 export const paymentRoutes: Route[] = [

@@ -1,6 +1,6 @@
 import { photoApi } from '@aaiye/schemas/photo';
 
-import { getPhoto } from '../../services/photos';
+import { getPhoto } from '../../services/catalogue/photos';
 import { type Route, route } from '../route';
 
 export const photoRoutes: Route[] = [

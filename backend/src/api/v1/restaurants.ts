@@ -1,8 +1,8 @@
 import { restaurantApi } from '@aaiye/schemas/restaurant';
 import { slotApi } from '@aaiye/schemas/slot';
 
-import { getRestaurant } from '../../services/restaurants';
-import { listNextFreeSlots, listSlots } from '../../services/slots';
+import { listNextFreeSlots, listSlots } from '../../services/bookings/slots';
+import { getRestaurant } from '../../services/catalogue/restaurants';
 import { type Route, route } from '../route';
 
 export const restaurantRoutes: Route[] = [

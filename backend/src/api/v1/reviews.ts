@@ -1,7 +1,7 @@
 import { reviewApi } from '@aaiye/schemas/review';
 
-import { removeReply, replyToReview } from '../../services/review-replies';
-import { reportReview } from '../../services/review-reports';
+import { removeReply, replyToReview } from '../../services/reviews/replies';
+import { reportReview } from '../../services/reviews/reports';
 import {
   deleteReview,
   editReview,
@@ -9,7 +9,7 @@ import {
   listReviews,
   summariseReviews,
   writeReview,
-} from '../../services/reviews';
+} from '../../services/reviews/reviews';
 import { type Route, route } from '../route';
 
 export const reviewRoutes: Route[] = [

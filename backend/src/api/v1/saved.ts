@@ -5,7 +5,7 @@ import {
   listSavedRestaurants,
   removeSavedRestaurant,
   saveRestaurant,
-} from '../../services/saved-restaurants';
+} from '../../services/catalogue/saved-restaurants';
 import { type Route, route } from '../route';
 
 export const savedRoutes: Route[] = [

@@ -1,6 +1,6 @@
 import { waitlistApi } from '@aaiye/schemas/waitlist';
 
-import { joinWaitlist, leaveWaitlist, listWaitlist } from '../../services/waitlist';
+import { joinWaitlist, leaveWaitlist, listWaitlist } from '../../services/bookings/waitlist';
 import { type Route, route } from '../route';
 
 export const waitlistRoutes: Route[] = [

@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 
-import { forgetGuests } from '../partner-bookings';
+import { forgetGuests } from '../desk/partner-bookings';
 import { type Holding, indiaTime, ownOrOthers, redactColumn, restaurantName } from './holding';
 
 const reviewedOrAnswered = (userId: string): Sql => sql`(

@@ -2,7 +2,7 @@ import { type AdminEvent, type CancelPreview } from '@aaiye/schemas/admin/event'
 
 import { type Context } from '../../core/context';
 import { conflict } from '../../core/errors';
-import { listOrdersToUndo, sumPaidOrders, updateEvent } from '../../queries/admin-events';
+import { listOrdersToUndo, sumPaidOrders, updateEvent } from '../../queries/events/admin-events';
 import { markFailed, markRefunded } from '../payments/transitions';
 import { editEvent, getAdminEvent } from './editing';
 

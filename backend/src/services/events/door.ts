@@ -18,7 +18,7 @@ import {
   findDoorEvent,
   findScannedTicket,
   listDoorEvents,
-} from '../../queries/door';
+} from '../../queries/events/door';
 import { onceFor } from '../idempotency';
 import { formatMoment } from './moment';
 import { EVENT_LASTS_MS } from './tickets';

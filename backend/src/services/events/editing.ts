@@ -3,15 +3,15 @@ import { type AdminEvent, type EventPatch, type NewEvent } from '@aaiye/schemas/
 import { type Context } from '../../core/context';
 import { type Db } from '../../core/database';
 import { found, invalid, onBreach } from '../../core/errors';
+import { ensureUser } from '../../queries/accounts/users';
 import {
   findAdminEvent,
   insertEvent,
   replaceDoorStaff,
   updateEvent,
-} from '../../queries/admin-events';
-import { queueMessages } from '../../queries/message-queue';
-import { listHolders } from '../../queries/tickets';
-import { ensureUser } from '../../queries/users';
+} from '../../queries/events/admin-events';
+import { listHolders } from '../../queries/events/tickets';
+import { queueMessages } from '../../queries/messages/queue';
 import { editRecord } from '../edits';
 import { formatMoment } from './moment';
 import { replaceTiers } from './tiers';

@@ -9,8 +9,8 @@ import { type Caller } from '../../core/caller';
 import { type Context } from '../../core/context';
 import { found } from '../../core/errors';
 import { paginate } from '../../core/paging';
-import { listEventTable } from '../../queries/event-table';
-import { findEvent, listComingEvents } from '../../queries/events';
+import { listEventTable } from '../../queries/events/event-table';
+import { findEvent, listComingEvents } from '../../queries/events/events';
 import { EVENT_LASTS_MS } from './tickets';
 
 export function listEvents(

@@ -12,7 +12,7 @@ import { type Db } from '../../core/database';
 import { ownedBy } from '../../core/errors';
 import { paginate } from '../../core/paging';
 import { newShortCode } from '../../core/short-code';
-import { findTicket, insertTicket, listTicketsOf } from '../../queries/tickets';
+import { findTicket, insertTicket, listTicketsOf } from '../../queries/events/tickets';
 
 /** An event has no end time, and an all-day one must stay at hand until it closes. */
 export const EVENT_LASTS_MS = 18 * HOUR_MS;

@@ -4,8 +4,8 @@ import { type AdminEvent, type GivenTier } from '@aaiye/schemas/admin/event';
 
 import { type Db } from '../../core/database';
 import { conflict, found, invalid, onBreach } from '../../core/errors';
-import { findAdminEvent } from '../../queries/admin-events';
-import { deleteTiersExcept, lockTierLoads, saveTier } from '../../queries/tiers';
+import { findAdminEvent } from '../../queries/events/admin-events';
+import { deleteTiersExcept, lockTierLoads, saveTier } from '../../queries/events/tiers';
 
 /** A tier is the one whose id it has, or else the unclaimed one of its name, or else new. */
 function identify(given: GivenTier[], existing: AdminEvent['tiers']): Required<GivenTier>[] {

@@ -1,5 +1,5 @@
+import { groupBy } from '../../core/lists';
 import { fold } from './cells';
-import { groupBy } from './lists';
 import { type Row } from './row';
 
 const INDIA = /\b(india|bharat)\b|^(in|ind|भारत)$/i;

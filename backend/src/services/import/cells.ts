@@ -1,7 +1,7 @@
 import { type Position } from '@aaiye/rules/geo';
 import { restaurantFields } from '@aaiye/schemas/restaurant';
 
-import { groupBy } from './lists';
+import { groupBy } from '../../core/lists';
 
 /** What a cell says, or why that can't be told. */
 export type Reading<Value> = { value: Value; problem?: never } | { value?: never; problem: string };

@@ -1,8 +1,8 @@
 import { metresBetween, type Position } from '@aaiye/rules/geo';
 import { type AdminCity } from '@aaiye/schemas/admin/city';
 
+import { commonest, median } from '../../core/lists';
 import { type Reading } from './cells';
-import { commonest, median } from './lists';
 import { type Row } from './row';
 
 // Wide enough for all of Goa, or for Delhi with its neighbours.

@@ -1,7 +1,7 @@
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 
+import { highest } from '../../core/lists';
 import { headerScore } from './columns';
-import { highest } from './lists';
 import { checkRowCount, HEADER_WITHIN, type TableRow } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];

@@ -1,7 +1,7 @@
 import { type ColumnMatch, type Field, FIELD_LABELS, FIELDS } from '@aaiye/schemas/admin/import';
 
 import { csvFile } from '../../core/csv';
-import { batchesOf } from './lists';
+import { batchesOf } from '../../core/lists';
 import { BATCH_SIZE, type ImportPlan } from './plan';
 import { type Row } from './row';
 

@@ -2,13 +2,13 @@ import { type AdminCity } from '@aaiye/schemas/admin/city';
 import { type ImportCounts } from '@aaiye/schemas/admin/import';
 
 import { type DataContext } from '../../core/context';
-import { listAllCities } from '../../queries/cities';
-import { type EarlierImport, listImported } from '../../queries/import';
+import { batchesOf, commonest, groupBy } from '../../core/lists';
+import { listAllCities } from '../../queries/catalogue/cities';
+import { type EarlierImport, listImported } from '../../queries/import/restaurants';
 import { rowsAbroad } from './abroad';
 import { fold } from './cells';
 import { namesOfCity } from './city-names';
 import { centreOf, type CityPlan, planCity } from './city-plan';
-import { batchesOf, commonest, groupBy } from './lists';
 import { type Row } from './row';
 import { type Outcome, planRowsOfCity, refuse, type RowPlan } from './row-plan';
 

@@ -6,8 +6,8 @@ import {
   type SheetOutline,
 } from '@aaiye/schemas/admin/import';
 
+import { groupBy } from '../../core/lists';
 import { shorten, tidy } from './cells';
-import { groupBy } from './lists';
 import { countsOf, type ImportPlan } from './plan';
 import { type Remark } from './row';
 import { type RowPlan } from './row-plan';

@@ -1,4 +1,8 @@
-import { type Completion, type EarlierImport, type ImportedRestaurant } from '../../queries/import';
+import {
+  type Completion,
+  type EarlierImport,
+  type ImportedRestaurant,
+} from '../../queries/import/restaurants';
 import { type CityPlan, positionIn } from './city-plan';
 import { readHours } from './hours';
 import { type Details, readDetails, type Remark, type Row } from './row';

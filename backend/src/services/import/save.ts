@@ -1,15 +1,15 @@
 import { type OpeningSpan } from '@aaiye/rules/hours';
 
 import { type DataContext } from '../../core/context';
+import { batchesOf } from '../../core/lists';
 import {
   completeImported,
   insertImported,
   lockImports,
   refreshStatistics,
   upsertCity,
-} from '../../queries/import';
+} from '../../queries/import/restaurants';
 import { readHours } from './hours';
-import { batchesOf } from './lists';
 import { BATCH_SIZE, type ImportPlan, planImport } from './plan';
 import { type Row } from './row';
 

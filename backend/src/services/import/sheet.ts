@@ -1,5 +1,5 @@
+import { commonest, highest } from '../../core/lists';
 import { headerScore } from './columns';
-import { commonest, highest } from './lists';
 import { checkRowCount, HEADER_WITHIN, type TableRow, unusableFile } from './table';
 
 export interface Sheet {

@@ -9,7 +9,7 @@ import {
   recordProgress,
   recordResult,
   type UploadResult,
-} from '../../queries/uploads';
+} from '../../queries/import/uploads';
 import { gapsIn, matchColumns } from './columns';
 import { readSheet } from './file';
 import { rowsToMend } from './mending';

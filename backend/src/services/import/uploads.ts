@@ -14,7 +14,7 @@ import {
   recordProblem,
   tryLockUploads,
   type UploadStep,
-} from '../../queries/uploads';
+} from '../../queries/import/uploads';
 import { gapsIn } from './columns';
 
 const LATEST = 20;

@@ -2,8 +2,8 @@ import { unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { Refusal } from '../../core/errors';
+import { highest } from '../../core/lists';
 import { matchColumns } from './columns';
-import { highest } from './lists';
 import { findSheet, type Sheet } from './sheet';
 import { HEADER_WITHIN, type TableRow, unusableFile, WRONG_FORMAT } from './table';
 

@@ -4,7 +4,7 @@ import {
   claimDueMessages,
   deleteMessages,
   type QueuedMessage,
-} from '../../queries/message-queue';
+} from '../../queries/messages/queue';
 
 const RETRY_MS = 30_000;
 /** With waits that grow by RETRY_MS each time, this is about a day. */

@@ -8,9 +8,9 @@ import { toBuffer } from 'qrcode';
 
 import { type Db } from '../../core/database';
 import { found } from '../../core/errors';
-import { type MailContent } from '../../queries/message-queue';
-import { findPayment } from '../../queries/payments';
-import { findTicket } from '../../queries/tickets';
+import { findTicket } from '../../queries/events/tickets';
+import { type MailContent } from '../../queries/messages/queue';
+import { findPayment } from '../../queries/payments/payments';
 import { formatMoment } from '../events/moment';
 import { type Letter, type Line, writeMail, type WrittenMail } from './letter';
 

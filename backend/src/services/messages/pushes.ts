@@ -2,8 +2,12 @@ import { DAY_MS, later, MINUTE_MS } from '@aaiye/rules/time';
 
 import { type Context } from '../../core/context';
 import { MAX_PUSHES_PER_SEND, MAX_RECEIPTS_PER_READ } from '../../gateways/push';
-import { awaitReceipts, claimDueReceipts, deleteReceipts } from '../../queries/push-receipts';
-import { dropPushTokens } from '../../queries/sessions';
+import { dropPushTokens } from '../../queries/accounts/sessions';
+import {
+  awaitReceipts,
+  claimDueReceipts,
+  deleteReceipts,
+} from '../../queries/messages/push-receipts';
 import { deliver } from './delivery';
 
 const RECEIPT_WAIT_MS = 15 * MINUTE_MS;

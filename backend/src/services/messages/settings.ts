@@ -1,7 +1,7 @@
 import { type NotificationSettings, notificationSettings } from '@aaiye/schemas/notifications';
 
 import { type DataContext } from '../../core/context';
-import { changeMuted, getMuted, type Muted } from '../../queries/contact';
+import { changeMuted, getMuted, type Muted } from '../../queries/messages/settings';
 
 const TOPICS = notificationSettings.keyof().options;
 

@@ -4,8 +4,8 @@ import { type Payment } from '@aaiye/schemas/payment';
 import { type PushContent } from '@aaiye/schemas/push';
 
 import { type Db } from '../../core/database';
-import { getCancelReason } from '../../queries/events';
-import { queueMessages, queueStaffPush } from '../../queries/message-queue';
+import { getCancelReason } from '../../queries/events/events';
+import { queueMessages, queueStaffPush } from '../../queries/messages/queue';
 
 type Words = Pick<PushContent, 'title' | 'body'>;
 

@@ -7,8 +7,8 @@ import { type Payment, type PaymentRequest } from '@aaiye/schemas/payment';
 import { type Caller } from '../../core/caller';
 import { type Context } from '../../core/context';
 import { conflict, found, invalid } from '../../core/errors';
-import { findBillTerms } from '../../queries/bill-terms';
-import { type BillCharge } from '../../queries/payments';
+import { findBillTerms } from '../../queries/payments/bill-terms';
+import { type BillCharge } from '../../queries/payments/payments';
 import { requireGateway } from '../features';
 import { openPayment } from './open';
 

@@ -12,8 +12,8 @@ import {
   lockWallets,
   returnDraws,
   takeBackCredit,
-} from '../../queries/promo-credits';
-import { enterInLedger } from '../../queries/promo-ledger';
+} from '../../queries/payments/promo-credits';
+import { enterInLedger } from '../../queries/payments/promo-ledger';
 
 // What each turn in a payment's life does to its diner's promo credit.
 

@@ -2,7 +2,7 @@ import { DAY_MS, later } from '@aaiye/rules/time';
 import { type Payment } from '@aaiye/schemas/payment';
 
 import { type Context } from '../../core/context';
-import { claimFollowUps, setFollowUp } from '../../queries/payments';
+import { claimFollowUps, setFollowUp } from '../../queries/payments/payments';
 import { reconcile, returnMoney } from './reconcile';
 
 export const ASK_EVERY_MS = 15_000;

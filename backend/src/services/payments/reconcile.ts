@@ -3,7 +3,7 @@ import { type Payment } from '@aaiye/schemas/payment';
 import { type Context } from '../../core/context';
 import { found } from '../../core/errors';
 import { type OrderStatus } from '../../gateways/payment';
-import { findPayment, setFollowUp } from '../../queries/payments';
+import { findPayment, setFollowUp } from '../../queries/payments/payments';
 import { requireGateway } from '../features';
 import { markFailed, markLate, markPaid } from './transitions';
 

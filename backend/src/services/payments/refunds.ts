@@ -4,7 +4,7 @@ import { type Payment } from '@aaiye/schemas/payment';
 
 import { type Context } from '../../core/context';
 import { conflict, found, type Refusal } from '../../core/errors';
-import { findPayment } from '../../queries/payments';
+import { findPayment } from '../../queries/payments/payments';
 import { requireGateway } from '../features';
 import { planRefund } from './credit';
 import { returnMoney } from './reconcile';

@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { type Caller, requireStaffOf } from '../../core/caller';
 import { type Context } from '../../core/context';
 import { paginate } from '../../core/paging';
-import { getTakings, listPaidIn } from '../../queries/partner-payments';
+import { getTakings, listPaidIn } from '../../queries/payments/takings';
 
 export async function listTakings(
   ctx: Context,

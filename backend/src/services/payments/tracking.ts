@@ -7,7 +7,7 @@ import { type Caller } from '../../core/caller';
 import { type Context } from '../../core/context';
 import { ownedBy } from '../../core/errors';
 import { paginate } from '../../core/paging';
-import { findPayment, findPaymentByOrder, listPaymentsOf } from '../../queries/payments';
+import { findPayment, findPaymentByOrder, listPaymentsOf } from '../../queries/payments/payments';
 import { requireGateway } from '../features';
 import { reconcile, reconcileIfPossible } from './reconcile';
 

@@ -7,6 +7,11 @@ import { type Losses } from '@aaiye/schemas/privacy';
 import { type Caller } from '../../core/caller';
 import { type Context } from '../../core/context';
 import { ALLOW_LONG_WORK } from '../../core/timeouts';
+import { isLastAdmin } from '../../queries/accounts/team';
+import { getUser } from '../../queries/accounts/users';
+import { lockSeatsOfDiner } from '../../queries/bookings/seat-locks';
+import { findMembership } from '../../queries/memberships';
+import { eraseHoldings, redactHoldings } from '../../queries/privacy';
 import {
   countUnusedSeats,
   insertRequest,
@@ -15,16 +20,11 @@ import {
   listRequests,
   lockOpenAccount,
   takeRequest,
-} from '../../queries/deletions';
-import { findMembership } from '../../queries/memberships';
-import { eraseHoldings, redactHoldings } from '../../queries/privacy';
-import { lockSeatsOfDiner } from '../../queries/seat-locks';
-import { isLastAdmin } from '../../queries/team';
-import { getUser } from '../../queries/users';
-import { cancelBooking } from '../booking-status';
+} from '../../queries/privacy/deletions';
+import { removeFromTeam } from '../accounts/team';
+import { cancelBooking } from '../bookings/status';
 import { EVENT_LASTS_MS } from '../events/tickets';
 import { markFailed } from '../payments/transitions';
-import { removeFromTeam } from '../team';
 import { mentionsOf } from './mentions';
 
 export async function getLosses({ db, clock }: Context, { id, role }: Caller): Promise<Losses> {

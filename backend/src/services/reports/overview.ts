@@ -2,7 +2,7 @@ import { dayOf } from '@aaiye/rules/time';
 import { type Overview, type OverviewQuery } from '@aaiye/schemas/admin/overview';
 
 import { type Context } from '../../core/context';
-import { findFirstSteps, getBusiness, getOutstandingCredit } from '../../queries/overview';
+import { findFirstSteps, getBusiness, getOutstandingCredit } from '../../queries/reports/overview';
 
 export async function getOverview(ctx: Context, query: OverviewQuery): Promise<Overview> {
   const [business, outstandingCredit, firstSteps = null] = await Promise.all([

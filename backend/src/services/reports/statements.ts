@@ -10,8 +10,8 @@ import { type Context } from '../../core/context';
 import { csvFile } from '../../core/csv';
 import { found, Refusal } from '../../core/errors';
 import { paginate } from '../../core/paging';
-import { type Period as Span } from '../../queries/partner-payments';
-import { findStatement, listLines } from '../../queries/statements';
+import { type Period as Span } from '../../queries/payments/takings';
+import { findStatement, listLines } from '../../queries/reports/statements';
 import { statementRows } from './statement-rows';
 
 const MAX_FILE_LINES = 50_000;

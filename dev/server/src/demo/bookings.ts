@@ -1,5 +1,5 @@
 import { type Context } from '@aaiye/backend/core/context';
-import { listOffers } from '@aaiye/backend/services/offers';
+import { listOffers } from '@aaiye/backend/services/catalogue/offers';
 import {
   addDays,
   type Day,

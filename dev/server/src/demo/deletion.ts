@@ -1,5 +1,5 @@
 import { type Context } from '@aaiye/backend/core/context';
-import { ensureUser, getUser, updateUser } from '@aaiye/backend/queries/users';
+import { ensureUser, getUser, updateUser } from '@aaiye/backend/queries/accounts/users';
 import { requestDeletion } from '@aaiye/backend/services/privacy/deletion';
 
 /** One open request, for the console's list. */

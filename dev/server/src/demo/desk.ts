@@ -1,6 +1,6 @@
 import { type Context } from '@aaiye/backend/core/context';
-import { addClosure, previewClosure } from '@aaiye/backend/services/closures';
-import { bookByPhone, seatWalkIn } from '@aaiye/backend/services/guest-bookings';
+import { addClosure, previewClosure } from '@aaiye/backend/services/desk/closures';
+import { bookByPhone, seatWalkIn } from '@aaiye/backend/services/desk/guest-bookings';
 import { plannedSittings } from '@aaiye/rules/slots';
 import { addDays, dayOf, instantAt, later, MINUTE_MS } from '@aaiye/rules/time';
 

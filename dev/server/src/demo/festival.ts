@@ -1,7 +1,7 @@
 import { type Context } from '@aaiye/backend/core/context';
-import { addFestival } from '@aaiye/backend/services/festivals';
-import { addOffer } from '@aaiye/backend/services/offers';
-import { storePhoto } from '@aaiye/backend/services/photos';
+import { addFestival } from '@aaiye/backend/services/catalogue/festivals';
+import { addOffer } from '@aaiye/backend/services/catalogue/offers';
+import { storePhoto } from '@aaiye/backend/services/catalogue/photos';
 import { addDays, dayOf } from '@aaiye/rules/time';
 import { type NewOffer } from '@aaiye/schemas/admin/offer';
 

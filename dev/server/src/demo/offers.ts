@@ -1,5 +1,5 @@
 import { type Context } from '@aaiye/backend/core/context';
-import { addOffer } from '@aaiye/backend/services/offers';
+import { addOffer } from '@aaiye/backend/services/catalogue/offers';
 import { addDays, dayOf } from '@aaiye/rules/time';
 import { type NewOffer } from '@aaiye/schemas/admin/offer';
 

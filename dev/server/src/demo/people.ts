@@ -1,7 +1,7 @@
 import { type Caller } from '@aaiye/backend/core/caller';
 import { type Context } from '@aaiye/backend/core/context';
-import { ensureUser, getUser, updateUser } from '@aaiye/backend/queries/users';
-import { assignStaff } from '@aaiye/backend/services/roles';
+import { ensureUser, getUser, updateUser } from '@aaiye/backend/queries/accounts/users';
+import { assignStaff } from '@aaiye/backend/services/accounts/roles';
 
 import { TEST_LOGINS } from '../test-logins';
 import { FLAGSHIP_NAME, SISTER_NAME } from './flagship';

@@ -1,7 +1,7 @@
 import { type Context } from '@aaiye/backend/core/context';
 import { sha256 } from '@aaiye/backend/core/hash';
-import { addCity } from '@aaiye/backend/services/cities';
-import { addRestaurant, getRestaurant } from '@aaiye/backend/services/restaurants';
+import { addCity } from '@aaiye/backend/services/catalogue/cities';
+import { addRestaurant, getRestaurant } from '@aaiye/backend/services/catalogue/restaurants';
 import { newRestaurant, type RestaurantPatch } from '@aaiye/schemas/admin/restaurant';
 import { type Restaurant } from '@aaiye/schemas/restaurant';
 import sql from 'sql-template-tag';

@@ -1,5 +1,5 @@
 import { type Context } from '@aaiye/backend/core/context';
-import { saveRestaurant } from '@aaiye/backend/services/saved-restaurants';
+import { saveRestaurant } from '@aaiye/backend/services/catalogue/saved-restaurants';
 
 import { FLAGSHIP_NAME } from './flagship';
 import { type People } from './people';

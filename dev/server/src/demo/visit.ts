@@ -1,8 +1,8 @@
 import { type Caller } from '@aaiye/backend/core/caller';
 import { type Context } from '@aaiye/backend/core/context';
-import { setBookingStatus } from '@aaiye/backend/queries/bookings';
-import { cancelBooking, markBooking } from '@aaiye/backend/services/booking-status';
-import { bookTable } from '@aaiye/backend/services/bookings';
+import { setBookingStatus } from '@aaiye/backend/queries/bookings/bookings';
+import { bookTable } from '@aaiye/backend/services/bookings/bookings';
+import { cancelBooking, markBooking } from '@aaiye/backend/services/bookings/status';
 import { AUTO_COMPLETE_MS } from '@aaiye/rules/booking';
 import { HOUR_MS, instantAt, later, MINUTE_MS } from '@aaiye/rules/time';
 import { type BookingRequest } from '@aaiye/schemas/booking';

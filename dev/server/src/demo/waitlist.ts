@@ -1,6 +1,6 @@
 import { type Context } from '@aaiye/backend/core/context';
-import { listSlots } from '@aaiye/backend/services/slots';
-import { joinWaitlist } from '@aaiye/backend/services/waitlist';
+import { listSlots } from '@aaiye/backend/services/bookings/slots';
+import { joinWaitlist } from '@aaiye/backend/services/bookings/waitlist';
 import { addDays, dayOf } from '@aaiye/rules/time';
 
 import { inTurn } from './dice';

@@ -1,6 +1,11 @@
 import { adminCityApi } from '@aaiye/schemas/admin/city';
 
-import { addCity, browseCities, changeCity, getAdminCity } from '../../../services/cities';
+import {
+  addCity,
+  browseCities,
+  changeCity,
+  getAdminCity,
+} from '../../../services/catalogue/cities';
 import { type Route, route } from '../../route';
 
 export const adminCityRoutes: Route[] = [

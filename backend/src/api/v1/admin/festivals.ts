@@ -5,7 +5,7 @@ import {
   browseFestivals,
   changeFestival,
   getAdminFestival,
-} from '../../../services/festivals';
+} from '../../../services/catalogue/festivals';
 import { type Route, route } from '../../route';
 
 export const adminFestivalRoutes: Route[] = [

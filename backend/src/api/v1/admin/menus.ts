@@ -1,6 +1,6 @@
 import { adminMenuApi } from '@aaiye/schemas/admin/menu';
 
-import { changeMenu, getAdminMenu } from '../../../services/menus';
+import { changeMenu, getAdminMenu } from '../../../services/catalogue/menus';
 import { type Route, route } from '../../route';
 
 export const adminMenuRoutes: Route[] = [

@@ -1,6 +1,11 @@
 import { adminOfferApi } from '@aaiye/schemas/admin/offer';
 
-import { addOffer, browseOffers, changeOffer, getAdminOffer } from '../../../services/offers';
+import {
+  addOffer,
+  browseOffers,
+  changeOffer,
+  getAdminOffer,
+} from '../../../services/catalogue/offers';
 import { type Route, route } from '../../route';
 
 export const adminOfferRoutes: Route[] = [

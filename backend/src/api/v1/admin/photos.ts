@@ -1,6 +1,6 @@
 import { adminPhotoApi } from '@aaiye/schemas/admin/photo';
 
-import { uploadPhoto } from '../../../services/photos';
+import { uploadPhoto } from '../../../services/catalogue/photos';
 import { type Route, route } from '../../route';
 
 export const adminPhotoRoutes: Route[] = [

@@ -5,7 +5,7 @@ import {
   browseRestaurants,
   changeRestaurant,
   getAdminRestaurant,
-} from '../../../services/restaurants';
+} from '../../../services/catalogue/restaurants';
 import { type Route, route } from '../../route';
 
 export const adminRestaurantRoutes: Route[] = [

@@ -1,6 +1,6 @@
 import { adminReviewApi } from '@aaiye/schemas/admin/review';
 
-import { decideOnReview, listReviewsForAdmin } from '../../../services/review-reports';
+import { decideOnReview, listReviewsForAdmin } from '../../../services/reviews/reports';
 import { type Route, route } from '../../route';
 
 export const adminReviewRoutes: Route[] = [

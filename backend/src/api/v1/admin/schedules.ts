@@ -1,6 +1,6 @@
 import { adminScheduleApi } from '@aaiye/schemas/admin/schedule';
 
-import { previewSchedules, saveSchedules } from '../../../services/bulk-schedules';
+import { previewSchedules, saveSchedules } from '../../../services/desk/bulk-schedules';
 import { type Route, route } from '../../route';
 
 export const adminScheduleRoutes: Route[] = [

@@ -1,6 +1,6 @@
 import { adminStaffApi } from '@aaiye/schemas/admin/staff';
 
-import { assignStaff } from '../../../services/roles';
+import { assignStaff } from '../../../services/accounts/roles';
 import { type Route, route } from '../../route';
 
 export const adminStaffRoutes: Route[] = [

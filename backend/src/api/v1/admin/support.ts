@@ -2,11 +2,16 @@ import { supportApi } from '@aaiye/schemas/admin/support';
 import { type PageQuery } from '@aaiye/schemas/page';
 
 import { type Context } from '../../../core/context';
-import { listBookings } from '../../../services/bookings';
+import {
+  getAdminPayment,
+  getPerson,
+  lookUp,
+  requirePerson,
+} from '../../../services/accounts/support';
+import { listBookings } from '../../../services/bookings/bookings';
 import { listTickets } from '../../../services/events/tickets';
 import { listPayments } from '../../../services/payments/tracking';
-import { getAdminPayment, getPerson, lookUp, requirePerson } from '../../../services/support';
-import { getWallet } from '../../../services/wallet';
+import { getWallet } from '../../../services/payments/wallet';
 import { type Route, route } from '../../route';
 
 /** Serves one of a diner's own lists for the person in the address, who may not exist. */

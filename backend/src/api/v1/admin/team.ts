@@ -6,7 +6,7 @@ import {
   getTeamMember,
   removeFromTeam,
   searchTeam,
-} from '../../../services/team';
+} from '../../../services/accounts/team';
 import { type Route, route } from '../../route';
 
 export const adminTeamRoutes: Route[] = [

@@ -1,6 +1,6 @@
 import { type Context } from '@aaiye/backend/core/context';
+import { storePhoto } from '@aaiye/backend/services/catalogue/photos';
 import { addEvent } from '@aaiye/backend/services/events/editing';
-import { storePhoto } from '@aaiye/backend/services/photos';
 import { addDays, DAY_MS, dayOf, HOUR_MS, instantAt, later, minutesOf } from '@aaiye/rules/time';
 import { type EventPatch, type NewEvent } from '@aaiye/schemas/admin/event';
 

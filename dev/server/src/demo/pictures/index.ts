@@ -1,6 +1,6 @@
 import { type Context } from '@aaiye/backend/core/context';
-import { storePhoto } from '@aaiye/backend/services/photos';
-import { changeRestaurant } from '@aaiye/backend/services/restaurants';
+import { storePhoto } from '@aaiye/backend/services/catalogue/photos';
+import { changeRestaurant } from '@aaiye/backend/services/catalogue/restaurants';
 
 import { type DemoRestaurant } from '../restaurants';
 import { nextCover } from './covers';

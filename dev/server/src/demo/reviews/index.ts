@@ -1,6 +1,6 @@
 import { type Context } from '@aaiye/backend/core/context';
-import { listBookings } from '@aaiye/backend/services/bookings';
-import { writeReview } from '@aaiye/backend/services/reviews';
+import { listBookings } from '@aaiye/backend/services/bookings/bookings';
+import { writeReview } from '@aaiye/backend/services/reviews/reviews';
 import { AUTO_COMPLETE_MS } from '@aaiye/rules/booking';
 import { MAX_STARS } from '@aaiye/rules/review';
 import { type Sitting, sittingsOn } from '@aaiye/rules/slots';

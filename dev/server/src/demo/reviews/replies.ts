@@ -1,6 +1,6 @@
 import { type Context } from '@aaiye/backend/core/context';
-import { replyToReview } from '@aaiye/backend/services/review-replies';
-import { listReviews } from '@aaiye/backend/services/reviews';
+import { replyToReview } from '@aaiye/backend/services/reviews/replies';
+import { listReviews } from '@aaiye/backend/services/reviews/reviews';
 import { DAY_MS, later } from '@aaiye/rules/time';
 import { type Review } from '@aaiye/schemas/review';
 

@@ -1,0 +1,94 @@
+import { type Day } from '@aaiye/rules/time';
+import {
+  type AdminFestival,
+  adminFestival,
+  type FestivalRow,
+  type FestivalsQuery,
+  type NewFestival,
+} from '@aaiye/schemas/admin/festival';
+import { type Festival, festival, type FestivalDeal, festivalDeal } from '@aaiye/schemas/festival';
+import { type Page } from '@aaiye/schemas/page';
+import sql, { empty } from 'sql-template-tag';
+
+import { type Db } from '../../core/database';
+import { type Window } from '../../core/paging';
+import { insertFields, selectFields, setFields } from '../fields';
+import { listTable } from '../tables';
+import { offerColumns } from './offers';
+
+const dinerColumns = selectFields('f', festival.keyof().options);
+const adminColumns = selectFields('f', adminFestival.keyof().options);
+const restaurantColumns = selectFields('r', festivalDeal.shape.restaurant.keyof().options);
+
+export function findFestival(db: Db, id: string): Promise<Festival | undefined> {
+  return db.maybe(sql`select ${dinerColumns} from festivals f where id = ${id} and not archived`);
+}
+
+/** The festival's offers in a city that will still run on some day from `from` on. */
+export function listFestivalDeals(
+  db: Db,
+  { festivalId, cityId, from }: { festivalId: string; cityId: string; from: Day },
+  { after, limit }: Window<[number, string]>,
+): Promise<FestivalDeal[]> {
+  // An offer repeats weekly, so one that has a day left has one in the first week left to it.
+  return db.rows(sql`
+    select ${offerColumns},
+      (select to_json(card) from (select ${restaurantColumns}) card) as restaurant
+    from offers o
+      join festivals f on f.id = o.festival_id
+      join restaurants r on r.id = o.restaurant_id
+    where f.id = ${festivalId} and r.city_id = ${cityId} and r.listed
+      and exists (
+        select from generate_series(0, 6) ahead,
+          offers_on(greatest(${from}::date, o.valid_from, f.start_date) + ahead) running
+        where running.id = o.id
+      )
+      ${after ? sql`and (coalesce(o.percent, 0), o.id) < (${after[0]}, ${after[1]})` : empty}
+    order by coalesce(o.percent, 0) desc, o.id desc limit ${limit}`);
+}
+
+export function listFestivalTable(
+  db: Db,
+  query: FestivalsQuery,
+  today: Day,
+): Promise<Page<FestivalRow>> {
+  const status = sql`case when f.archived then 'archived' when f.end_date < ${today} then 'ended'
+    when f.start_date > ${today} then 'coming' else 'running' end`;
+  return listTable(
+    db,
+    {
+      select: sql`
+        select ${adminColumns}, ${status} as status,
+          (select count(*) from offers o where o.festival_id = f.id and not o.archived) as offers
+        from festivals f`,
+      id: sql`f.id`,
+      searchIn: sql`f.name`,
+      sorts: {
+        name: [sql`f.name`, festival.shape.name],
+        startDate: [sql`f.start_date`, festival.shape.startDate],
+      },
+      filters: [
+        sql`f.archived = ${query.archived ?? false}`,
+        query.status && sql`${status} = ${query.status}`,
+      ],
+    },
+    query,
+  );
+}
+
+export function findAdminFestival(db: Db, id: string): Promise<AdminFestival | undefined> {
+  return db.maybe(sql`select ${adminColumns} from festivals f where id = ${id}`);
+}
+
+export function insertFestival(db: Db, fields: NewFestival): Promise<AdminFestival> {
+  return db.one(sql`insert into festivals as f ${insertFields(fields)} returning ${adminColumns}`);
+}
+
+export function updateFestival(
+  db: Db,
+  id: string,
+  patch: Partial<NewFestival>,
+): Promise<AdminFestival | undefined> {
+  return db.maybe(sql`
+    update festivals f set ${setFields(patch)} where id = ${id} returning ${adminColumns}`);
+}
