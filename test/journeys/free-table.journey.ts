@@ -17,10 +17,10 @@ test('a search for a table shows free times, survives a full slot and books in a
   const diner = await world.signIn();
   const phone = await openApp({ as: diner, path: '/search' });
   await tap(phone, 'Find a free table');
-  await tap(phone, 'More: People');
-  await tap(phone, 'More: People');
+  await tap(phone, 'More: Guests');
+  await tap(phone, 'More: Guests');
   await tap(phone, 'Show free tables');
-  await expect(phone.getByLabel('Tonight, 8 pm, 4 people. Change')).toBeVisible();
+  await expect(phone.getByLabel('Tonight, 8 pm, 4 guests. Change')).toBeVisible();
   await expect(phone.getByRole('link')).toHaveText([/Degchi.*₹960 for you, usually ₹1,200/]);
   await expect(shown(phone, /Prices are for two/)).toBeVisible();
   const times = phone.getByRole('button', { name: /^Book Degchi/ });
@@ -54,7 +54,7 @@ test("a guest sees the chosen day's price, and a time opens the form filled in",
   await tap(phone, 'Show free tables');
   await expect(shown(phone, 'No free tables within an hour of that')).toBeVisible();
 
-  await tap(phone, 'Tomorrow, 5 pm, 2 people. Change');
+  await tap(phone, 'Tomorrow, 5 pm, 2 guests. Change');
   await tap(phone, '9:30 pm', 'radio');
   await tap(phone, 'Show free tables');
   await expect(phone.getByRole('link')).toHaveText([

@@ -1,9 +1,4 @@
-import {
-  changesTerms,
-  DEFAULT_PARTY_SIZE,
-  MAX_NOTE_LENGTH,
-  MAX_PARTY_SIZE,
-} from '@aaiye/rules/booking';
+import { changesTerms, DEFAULT_PARTY_SIZE, MAX_NOTE_LENGTH } from '@aaiye/rules/booking';
 import { bookableDates, isClosedOn, sittingsOn } from '@aaiye/rules/slots';
 import { dayOf } from '@aaiye/rules/time';
 import { isWaitlistOpen } from '@aaiye/rules/waitlist';
@@ -25,7 +20,6 @@ import { Button } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ActionBar, Body, Header } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { FormTextField } from '@/components/ui/text-field';
 import { sittingLabel } from '@/lib/dates';
@@ -35,6 +29,7 @@ import { useNow } from '@/store/clock';
 import { ChangeHint } from './change-hint';
 import { DateRail } from './date-rail';
 import { withOwnSeats } from './own-seats';
+import { PartySize } from './party-size';
 import { SlotFullNotice } from './slot-full-notice';
 import { SlotPicker } from './slot-picker';
 import { useTableRequest } from './use-table-request';
@@ -123,17 +118,7 @@ export function BookingForm({ restaurant, preset, changing }: Props): ReactNode 
         subtitle={restaurant.name}
       />
       <Body>
-        <Section
-          title={guests}
-          aside={
-            <Stepper
-              label={t('booking.form.party')}
-              value={partySize}
-              max={MAX_PARTY_SIZE}
-              onChange={(size) => choose({ partySize: size })}
-            />
-          }
-        />
+        <PartySize value={partySize} onChange={(size) => choose({ partySize: size })} />
         <Section minor title={t('booking.form.date')}>
           <DateRail
             dates={dates}

@@ -1,4 +1,3 @@
-import { MAX_PARTY_SIZE } from '@aaiye/rules/booking';
 import { formatTime } from '@aaiye/rules/format';
 import { isWaitlistOpen } from '@aaiye/rules/waitlist';
 import { bookingRequest } from '@aaiye/schemas/booking';
@@ -17,15 +16,14 @@ import { Chip } from '@/components/ui/chip';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Rail } from '@/components/ui/rail';
-import { Section } from '@/components/ui/section';
 import { RowsSkeleton } from '@/components/ui/skeleton';
-import { Stepper } from '@/components/ui/stepper';
 import { arrivalDay, dayLabel, sittingLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 import { useIsOffline } from '@/store/network';
 import { sizes } from '@/theme';
 
 import { HeldTable } from './held-table';
+import { PartySize } from './party-size';
 import { showWait } from './show-wait';
 
 interface Props {
@@ -61,17 +59,11 @@ export function QuickBook({ restaurantId, partySize, onPartySizeChange }: Props)
   };
 
   const times = !isOffline && (
-    <Section
+    <PartySize
       title={t('booking.quick.title', { count: partySize })}
       subtitle={t(needsSignIn ? 'booking.quick.guestHint' : 'booking.quick.hint')}
-      aside={
-        <Stepper
-          label={t('booking.form.party')}
-          value={partySize}
-          max={MAX_PARTY_SIZE}
-          onChange={onPartySizeChange}
-        />
-      }
+      value={partySize}
+      onChange={onPartySizeChange}
     >
       <QueryView query={freeSlots} skeleton={<RowsSkeleton rows={1} height={sizes.control} />}>
         {(slots) =>
@@ -122,7 +114,7 @@ export function QuickBook({ restaurantId, partySize, onPartySizeChange }: Props)
       ) : (
         <ErrorNotice error={book.error} />
       )}
-    </Section>
+    </PartySize>
   );
 
   if (book.data && !needsSignIn) return <HeldTable known={book.data} whenLost={times} />;

@@ -17,11 +17,9 @@ export const search = {
   table: {
     title: 'Find a free table',
     tonight: 'Tonight',
-    wanted_one: '{{day}}, {{time}}, {{count}} person',
-    wanted_other: '{{day}}, {{time}}, {{count}} people',
+    wanted: '{{day}}, {{time}}, {{guests}}',
     change: '{{label}}. Change',
     clear: 'Search at any time',
-    people: 'People',
     submit: 'Show free tables',
     pricesForTwo: 'Prices are for two',
     bookAt: 'Book {{name}}, {{when}}',

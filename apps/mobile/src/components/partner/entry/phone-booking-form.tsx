@@ -1,9 +1,4 @@
-import {
-  DEFAULT_PARTY_SIZE,
-  MAX_GUEST_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-  MAX_PARTY_SIZE,
-} from '@aaiye/rules/booking';
+import { DEFAULT_PARTY_SIZE, MAX_GUEST_NAME_LENGTH, MAX_NOTE_LENGTH } from '@aaiye/rules/booking';
 import { FORGET_GUESTS_AFTER_DAYS } from '@aaiye/rules/privacy';
 import { bookableDates, sittingsOn } from '@aaiye/rules/slots';
 import { type Day, dayOf, type Time } from '@aaiye/rules/time';
@@ -21,12 +16,11 @@ import { z } from 'zod';
 import { useBookByPhone } from '@/api/desk';
 import { useSlots } from '@/api/slots';
 import { DateRail } from '@/components/booking/date-rail';
+import { PartySize } from '@/components/booking/party-size';
 import { SlotPicker } from '@/components/booking/slot-picker';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
 import { ActionBar, Body, Header } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
-import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { FieldError, FormTextField } from '@/components/ui/text-field';
 import { UnsavedGuard } from '@/components/ui/unsaved-guard';
@@ -103,17 +97,7 @@ export function PhoneBookingForm({ restaurant, preset }: Props): ReactNode {
       <UnsavedGuard hasChanges={typed.some(Boolean) && !book.isSuccess} />
       <Header title={t('desk.phone.title')} subtitle={restaurant.name} />
       <Body>
-        <Section
-          title={guests}
-          aside={
-            <Stepper
-              label={t('booking.form.party')}
-              value={partySize}
-              max={MAX_PARTY_SIZE}
-              onChange={(size) => choose({ partySize: size })}
-            />
-          }
-        />
+        <PartySize value={partySize} onChange={(size) => choose({ partySize: size })} />
         <DateRail dates={dates} value={date} onChange={(day) => choose({ date: day })} />
         <SlotPicker
           query={slots}

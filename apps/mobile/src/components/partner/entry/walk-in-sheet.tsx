@@ -1,4 +1,4 @@
-import { DEFAULT_PARTY_SIZE, MAX_GUEST_NAME_LENGTH, MAX_PARTY_SIZE } from '@aaiye/rules/booking';
+import { DEFAULT_PARTY_SIZE, MAX_GUEST_NAME_LENGTH } from '@aaiye/rules/booking';
 import { formatTime } from '@aaiye/rules/format';
 import { runningSitting } from '@aaiye/rules/slots';
 import { type Day } from '@aaiye/rules/time';
@@ -7,11 +7,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSeatWalkIn } from '@/api/desk';
+import { PartySize } from '@/components/booking/party-size';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
-import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
-import { Stepper } from '@/components/ui/stepper';
 import { TextField } from '@/components/ui/text-field';
 import { useNow } from '@/store/clock';
 
@@ -38,17 +37,10 @@ export function WalkInSheet({ restaurant, isOpen, onSeated, onClose }: Props): R
 
   return (
     <Sheet isOpen={isOpen} title={t('desk.walkIn.title')} onClose={onClose}>
-      <Section
-        title={t('common.guests', { count: partySize })}
+      <PartySize
+        value={partySize}
         subtitle={t('desk.walkIn.slot', { time: formatTime(slot) })}
-        aside={
-          <Stepper
-            label={t('booking.form.party')}
-            value={partySize}
-            max={MAX_PARTY_SIZE}
-            onChange={setPartySize}
-          />
-        }
+        onChange={setPartySize}
       />
       <TextField
         label={t('desk.walkIn.name')}

@@ -29,7 +29,7 @@ export function stillToCome(table: WantedTable, now: Date): WantedTable {
   };
 }
 
-/** "Tonight, 8 pm, 4 people" */
+/** "Tonight, 8 pm, 4 guests" */
 export function tableLabel(table: WantedTable, now: Date): string {
   const { date, time, partySize } = table;
   const thisNight = dayOf(later(now, -minutesOf(NIGHT_ENDS) * MINUTE_MS));
@@ -37,6 +37,6 @@ export function tableLabel(table: WantedTable, now: Date): string {
   return t('search.table.wanted', {
     day: isTonight ? t('search.table.tonight') : dayLabel(dayOf(wantedAt(table)), now),
     time: formatTime(time).replace(':00', ''),
-    count: partySize,
+    guests: t('common.guests', { count: partySize }),
   });
 }

@@ -1,4 +1,4 @@
-import { DEFAULT_PARTY_SIZE, MAX_PARTY_SIZE } from '@aaiye/rules/booking';
+import { DEFAULT_PARTY_SIZE } from '@aaiye/rules/booking';
 import { formatTime } from '@aaiye/rules/format';
 import { type WantedTable } from '@aaiye/rules/free-table';
 import { dayOf } from '@aaiye/rules/time';
@@ -6,12 +6,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateRail } from '@/components/booking/date-rail';
+import { PartySize } from '@/components/booking/party-size';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { ChoiceRail } from '@/components/ui/choice-rail';
 import { Section } from '@/components/ui/section';
 import { Column } from '@/components/ui/stack';
-import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/store/clock';
 
@@ -33,17 +33,9 @@ export function TableForm({ initial, onSubmit }: Props): ReactNode {
 
   return (
     <>
-      <Section
-        minor
-        title={t('search.table.people')}
-        aside={
-          <Stepper
-            label={t('search.table.people')}
-            value={table.partySize}
-            max={MAX_PARTY_SIZE}
-            onChange={(partySize) => setDraft({ ...draft, partySize })}
-          />
-        }
+      <PartySize
+        value={table.partySize}
+        onChange={(partySize) => setDraft({ ...draft, partySize })}
       />
       <Section minor title={t('booking.form.date')}>
         <DateRail
