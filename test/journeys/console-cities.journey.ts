@@ -32,7 +32,11 @@ test('a form keeps what was typed beside its errors, and asks before it is lost'
   await expectAccessible(desk);
 
   await tap(desk, 'Cancel', 'link');
-  await tap(desk, 'Keep editing');
+  const lingers = await desk.getByText('Keep editing').evaluate(async (button) => {
+    await button.click();
+    return button.isConnected;
+  });
+  expect(lingers, 'The question goes before another key can be pressed').toBe(false);
   await fill(desk, 'Name', 'Pune');
   await fill(desk, 'Centre', '18.52, 73.85');
   await tap(desk, 'Add city');

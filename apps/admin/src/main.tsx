@@ -16,7 +16,8 @@ applyTokens(document.documentElement);
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
     <QueryClientProvider client={queryClient}>
-      <RouterProvider router={router} />
+      {/* In a transition, a dismissed dialog would linger and swallow the next keystrokes. */}
+      <RouterProvider router={router} useTransitions={false} />
       <Toaster theme="system" position="top-center" className="font-sans!" />
     </QueryClientProvider>
   </StrictMode>,

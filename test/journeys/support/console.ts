@@ -24,7 +24,13 @@ export const test = base.extend({
     }),
 });
 
-export const fill = (page, label, value) => page.getByLabel(label, { exact: true }).fill(value);
+/** Behind a dialog, Playwright would type into nothing and carry on. So this waits its turn. */
+export async function fill(page, label, value) {
+  const field = page.getByLabel(label, { exact: true });
+  const takesFocus = (input) => (input.focus(), input === document.activeElement);
+  await expect.poll(() => field.evaluate(takesFocus), `${label} can be typed in`).toBe(true);
+  await field.fill(value);
+}
 
 /** A file to upload, in one colour. */
 export const photo = async (background) => ({
