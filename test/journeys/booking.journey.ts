@@ -1,7 +1,7 @@
 import { ok } from '../support/client';
 import { book, ist, TOMORROW } from '../support/world';
 import { expect, test } from './support/fixtures';
-import { shown, storedOn, tap } from './support/steps';
+import { beforeNextWrite, shown, storedOn, tap } from './support/steps';
 
 test('a signed-in diner books in two taps from Home, and can cancel right there', async ({
   world,
@@ -33,7 +33,8 @@ test('a slot that fills meanwhile is refused, and the nearest free ones are offe
   await tap(phone, /^Tomorrow/, 'radio');
   await tap(phone, '8:00 pm', 'radio');
 
-  await ok(book(await world.signIn(), restaurant, { partySize: 8 }));
+  const rival = await world.signIn();
+  await beforeNextWrite(phone, () => ok(book(rival, restaurant, { partySize: 8 })));
   await tap(phone, 'Book table');
 
   const refusal = phone.getByRole('alert');

@@ -2,7 +2,7 @@ import { ok } from '../support/client';
 import { ring } from '../support/desk';
 import { book, ist, TODAY, TOMORROW } from '../support/world';
 import { expect, test } from './support/fixtures';
-import { notification, shown, tap } from './support/steps';
+import { beforeNextWrite, notification, shown, tap } from './support/steps';
 
 const bar = (desk, name) => desk.getByRole('button', { name });
 
@@ -22,7 +22,7 @@ test('staff close a date once they have seen every guest, diners are told why, a
   await expect(desk.getByRole('listitem')).toContainText('Nisha Menon');
   await tap(desk, 'Private event', 'radio');
 
-  await ok(ring(host, restaurant, { guestPhone: '98200 11223' }));
+  await beforeNextWrite(desk, () => ok(ring(host, restaurant, { guestPhone: '98200 11223' })));
   await tap(desk, 'Close and cancel 1 booking');
   await expect(desk.getByText(/The bookings have just changed/)).toBeVisible();
   await tap(desk, 'Close and cancel 2 bookings');

@@ -4,7 +4,7 @@ import { addOffer } from '../support/offers';
 import { payBill } from '../support/payments';
 import { book, TODAY, TOMORROW } from '../support/world';
 import { expect, test } from './support/fixtures';
-import { shown, tap } from './support/steps';
+import { beforeNextWrite, shown, tap } from './support/steps';
 
 test('a search for a table shows free times, survives a full slot and books in a tap', async ({
   world,
@@ -26,7 +26,8 @@ test('a search for a table shows free times, survives a full slot and books in a
   const times = phone.getByRole('button', { name: /^Book Degchi/ });
   await expect(times).toHaveText(['7:30 pm', '8:00 pm', '8:30 pm']);
 
-  await ok(book(await world.signIn(), degchi, { date: TODAY, partySize: 7 }));
+  const rival = await world.signIn();
+  await beforeNextWrite(phone, () => ok(book(rival, degchi, { date: TODAY, partySize: 7 })));
   await tap(phone, 'Book Degchi, Today, 8:00 pm');
   await expect(shown(phone, 'Slot full')).toBeVisible();
   await expect(times).toHaveText(['7:30 pm', '8:30 pm']);

@@ -1,7 +1,7 @@
 import { ok } from '../support/client';
 import { book, everyDay, ist, TODAY } from '../support/world';
 import { expect, test } from './support/fixtures';
-import { notification, shown, signInAs, tap } from './support/steps';
+import { beforeNextWrite, notification, shown, signInAs, tap } from './support/steps';
 
 const card = (desk, name = 'Nisha Menon') => desk.getByRole('group', { name });
 
@@ -53,7 +53,7 @@ test('a refusal shows beside the booking that the diner cancelled meanwhile', as
   const { diner, booking, host } = await tonight(world);
   const desk = await openApp({ as: host, path: '/partner' });
   await tap(desk, 'Reject Nisha Menon');
-  await ok(diner.post(`/bookings/${booking.id}/cancel`));
+  await beforeNextWrite(desk, () => ok(diner.post(`/bookings/${booking.id}/cancel`)));
   await tap(desk, 'Yes, reject it');
   await expect(card(desk).getByRole('alert')).toContainText('This booking was cancelled');
   await expect(shown(card(desk), 'Cancelled')).toBeVisible();

@@ -3,7 +3,7 @@ import { ok } from '../support/client';
 import { wait } from '../support/waitlist';
 import { book, ist, TOMORROW } from '../support/world';
 import { expect, test } from './support/fixtures';
-import { notification, shown, tap } from './support/steps';
+import { beforeNextWrite, notification, shown, tap } from './support/steps';
 
 test('a diner waits for a full slot, and is booked when seats free up', async ({
   world,
@@ -50,7 +50,8 @@ test('a refused change keeps the table, and a past one is booked again', async (
   await tap(phone, 'Change');
   await tap(phone, 'More: Guests');
   await tap(phone, '8:30 pm', 'radio');
-  await ok(book(await world.signIn(), restaurant, { slot: '20:30', partySize: 10 }));
+  const rival = await world.signIn();
+  await beforeNextWrite(phone, () => ok(book(rival, restaurant, { slot: '20:30', partySize: 10 })));
   await tap(phone, 'Save changes');
   await expect(shown(phone, /You still have your table: Tomorrow, 8:00\spm/)).toBeVisible();
 

@@ -21,6 +21,18 @@ export async function signInAs(page, number, name?) {
   await tap(page, 'Continue');
 }
 
+/** Has something happen while the next write is on its way, so no refresh can show it sooner. */
+export async function beforeNextWrite(page, happen) {
+  let hasHappened = false;
+  await page.route(/\/api\/v1\/(?!me\/push-token)/, async (route) => {
+    if (!hasHappened && route.request().method() !== 'GET') {
+      hasHappened = true;
+      await happen();
+    }
+    await route.fallback();
+  });
+}
+
 /** Cuts the network and launches the app again. Its own files still load, as an installed app's do. */
 export async function coldStartOffline(page, path = '/') {
   const root = process.env.APP_BUILD;
