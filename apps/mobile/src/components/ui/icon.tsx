@@ -1,8 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { type ReactNode } from 'react';
 
 import { type ColorName, iconSizes, useColors } from '@/theme';
+import { Ionicons } from '@/theme/fonts';
 
+/** For any other icon of Ionicons, write its name and run `npm run icons`. */
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
