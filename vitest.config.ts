@@ -25,6 +25,8 @@ export default defineConfig({
           hookTimeout: 60_000,
         },
       },
+      // Building for phones takes as long as all the other tests, so it has a script of its own.
+      { test: { name: 'bundles', include: ['test/bundles/*.test.ts'], testTimeout: 900_000 } },
     ],
   },
 });

@@ -1,101 +1,21 @@
 import { execFileSync } from 'node:child_process';
-import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { FLAGSHIP_NAME } from '@aaiye/dev-server/demo/flagship';
 import { TEST_LOGINS } from '@aaiye/dev-server/test-logins';
 import { chromium } from '@playwright/test';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { findChromium } from '../journeys/support/chromium';
+import { devModulesIn, devStringsIn, readBundle } from '../support/bundles';
 import { clientOf, ok, outcome } from '../support/client';
 import { npmRun } from '../support/commands';
 import { emptyDatabase } from '../support/databases';
-import { expoExport, ROOT } from '../support/expo-export';
+import { ROOT } from '../support/expo-export';
 import { startProduction } from '../support/production';
 import { holdLock } from '../support/table-lock';
 import { everyDay } from '../support/world';
 
 const ADMIN = '+919812345678';
-
-const DEV_STRINGS = [
-  'stand-in',
-  '/dev/messages',
-  '/dev/clock',
-  '/dev/console-code',
-  '"/dev"',
-  FLAGSHIP_NAME,
-  ...Object.values(TEST_LOGINS).map((phone) => phone.slice(-10)),
-];
-
-const devStringsIn = ({ code }) => DEV_STRINGS.filter((each) => code.includes(each));
-const devModulesIn = ({ modules }) =>
-  modules.filter((name) => /^\/(dev|test|bench)\/|@aaiye\/dev-/.test(name));
-const holdsMaps = ({ modules }) => modules.some((name) => name.includes('/react-native-maps/'));
-const holdsCamera = ({ modules }) => modules.some((name) => name.includes('/expo-camera/'));
-
-/** The code in a folder, and its source maps' modules as paths from the project's root. */
-async function readBundle(folder, sourceRoot = '/') {
-  const names = await readdir(folder);
-  const read = (ending) =>
-    Promise.all(
-      names
-        .filter((name) => ending.test(name))
-        .map((name) => readFile(path.join(folder, name), 'utf8')),
-    );
-  const sources = (await read(/\.map$/)).flatMap((map) => JSON.parse(map).sources);
-  return {
-    code: (await read(/\.(js|hbc|html)$/)).join('\n'),
-    modules: sources.map((source) => path.posix.join(sourceRoot, source)),
-  };
-}
-
-async function bundleApp(workspace, platform, env?) {
-  const args = ['--platform', platform, '--source-maps'];
-  // As in .ci/run, which can then use what Metro caches here. Bytecode keeps strings readable.
-  if (process.arch !== 'x64') args.push('--no-bytecode');
-  const folder = await expoExport(workspace, args, env);
-  onTestFinished(() => rm(folder, { recursive: true }));
-  return readBundle(path.join(folder, '_expo/static/js', platform));
-}
-
-describe('the app', { timeout: 480_000 }, () => {
-  test.each(['ios', 'android'])(
-    'its %s bundle holds its screens and text, and no stand-in, dev route or test login',
-    async (platform) => {
-      // Metro caches the address with the code. A cache of its own keeps this one out of a release.
-      const TMPDIR = path.join(tmpdir(), 'aaiye-checks');
-      await mkdir(TMPDIR, { recursive: true });
-      const env = { TMPDIR, EXPO_PUBLIC_SERVER_URL: 'https://aaiye.example' };
-      const bundle = await bundleApp('apps/mobile', platform, env);
-      expect(bundle.modules).toContain('/apps/mobile/src/app/sign-in.tsx');
-      expect(bundle.code).toContain('/auth/verify');
-      // Tree shaking drops what nothing uses, but not what is imported only for its effect.
-      expect(bundle.modules.filter((name) => name.endsWith('/MapHeatmap.tsx'))).toEqual([]);
-      expect(bundle.modules).toContain('/apps/mobile/src/i18n/index.ts');
-      expect(holdsMaps(bundle)).toBe(true);
-      expect(holdsCamera(bundle)).toBe(true);
-      expect(devModulesIn(bundle)).toEqual([]);
-      expect(devStringsIn(bundle)).toEqual([]);
-    },
-  );
-
-  test('a release with a plain address is not built', async () => {
-    const env = { EXPO_PUBLIC_SERVER_URL: 'http://aaiye.example' };
-    await expect(bundleApp('apps/mobile', 'android', env)).rejects.toThrow(
-      "Set EXPO_PUBLIC_SERVER_URL to the server's https:// address",
-    );
-  });
-
-  test('the same search finds the stand-ins in the dev bundle, which holds no native map', async () => {
-    const bundle = await bundleApp('dev/mobile', 'web');
-    expect(devModulesIn(bundle)).toContain('/dev/mobile/src/stand-ins/push.ts');
-    expect(devStringsIn(bundle)).toEqual(expect.arrayContaining(['stand-in', '/dev/messages']));
-    expect(holdsMaps(bundle)).toBe(false);
-    expect(holdsCamera(bundle)).toBe(false);
-  });
-});
 
 describe('the built server', () => {
   // With the test runner's NODE_ENV, Vite would build React's development version.

@@ -1,10 +1,10 @@
 import { rm } from 'node:fs/promises';
 
-import { expoExport } from '../../support/expo-export';
+import { exportDevApp } from '../../support/expo-export';
 
 /** Builds the app for the browser, unless APP_BUILD names a build to use again. */
 export default async function buildApp() {
   if (process.env.APP_BUILD) return;
-  process.env.APP_BUILD = await expoExport('dev/mobile', ['--platform', 'web']);
+  process.env.APP_BUILD = await exportDevApp();
   return () => rm(process.env.APP_BUILD, { recursive: true });
 }
