@@ -21,7 +21,8 @@ export const everyDay = (open, close) => [0, 1, 2, 3, 4, 5, 6].map((day) => ({ d
 export async function startWorld({ withCity = true, ...options } = {}) {
   const standIns = createStandIns();
   standIns.clock.set(ist(`${TODAY} 12:00`));
-  const serverOptions = { databaseUrl: await freshDatabase(), standIns, ...options };
+  const databaseUrl = options.databaseUrl ?? (await freshDatabase());
+  const serverOptions = { databaseUrl, standIns, ...options };
   const server = await startDevServer(serverOptions);
   const servers = [server];
   let serial = 0;
