@@ -8,20 +8,14 @@ export { expect };
 export const test = base.extend({
   /** Opens a page of the console at desk size, signed in as the admin unless `as` says otherwise. */
   openConsole: ({ world, openApp }, use) =>
-    use(async (path = '', { as = world.admin, ...options } = {}) => {
-      const page = await openApp({
-        path: '/health',
+    use((path = '', { as = world.admin, ...options } = {}) =>
+      openApp({
+        path: `/admin${path}`,
+        stores: { 'aaiye.console': { session: as && { accessToken: as.token, user: as.user } } },
         viewport: { width: 1280, height: 800 },
         ...options,
-      });
-      const state = { session: as && { accessToken: as.token, user: as.user } };
-      await page.evaluate(
-        (saved) => localStorage.setItem('aaiye.console', saved),
-        JSON.stringify({ state, version: 0 }),
-      );
-      await page.goto(`/admin${path}`);
-      return page;
-    }),
+      }),
+    ),
 });
 
 /** Behind a dialog, Playwright would type into nothing and carry on. So this waits its turn. */

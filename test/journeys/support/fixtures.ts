@@ -3,6 +3,7 @@ import { expect, test as base } from '@playwright/test';
 import express from 'express';
 
 import { startWorld } from '../../support/world';
+import { withoutUnseenFeatures } from './chromium';
 
 export { expect };
 
@@ -14,7 +15,20 @@ function builtApp() {
     .get(/^\/(?!api\/|admin|health)/, (_req, res) => res.sendFile('index.html', { root }));
 }
 
+/** Runs in the page. Playwright's `storageState` would open a second window to do this. */
+function fillStorage({ stores, session }) {
+  for (const [name, state] of Object.entries(stores)) {
+    if (state) localStorage.setItem(name, JSON.stringify({ state, version: 0 }));
+  }
+  if (session) sessionStorage.setItem('aaiye.stand-in.session', JSON.stringify(session));
+}
+
 export const test = base.extend({
+  launchOptions: [
+    async ({ launchOptions }, use) => use(await withoutUnseenFeatures(launchOptions)),
+    { scope: 'worker' },
+  ],
+
   /** Options for the server, such as `{ content: addDemoContent }`. */
   serverOptions: [{}, { option: true }],
 
@@ -26,19 +40,16 @@ export const test = base.extend({
 
   /**
    * Opens the app on a phone of its own. `as` is someone from `world.signIn()`, `city: null` is a
-   * first launch, and any other option goes to the browser context.
+   * first launch, `stores` is other saved state by its name, and the rest goes to the browser context.
    */
   openApp: async ({ browser, world }, use) => {
     const contexts = [];
     const faults = [];
-    await use(async ({ as, path = '/', city = world.city, ...options } = {}) => {
-      const origin = world.server.url;
-      const saved = { name: 'aaiye.city', value: JSON.stringify({ state: { city }, version: 0 }) };
+    await use(async ({ as, path = '/', city = world.city, stores, ...options } = {}) => {
       const context = await browser.newContext({
-        baseURL: origin,
+        baseURL: world.server.url,
         viewport: { width: 390, height: 844 },
         reducedMotion: 'reduce',
-        storageState: { cookies: [], origins: [{ origin, localStorage: city ? [saved] : [] }] },
         ...options,
       });
       contexts.push(context);
@@ -49,15 +60,12 @@ export const test = base.extend({
       });
 
       const page = await context.newPage();
-      if (as) {
-        await page.goto('/health');
-        const session = JSON.stringify({ token: as.token, userId: as.user.id });
-        await page.evaluate(
-          (value) => sessionStorage.setItem('aaiye.stand-in.session', value),
-          session,
-        );
-      }
+      const filling = await page.addInitScript(fillStorage, {
+        stores: { 'aaiye.city': city && { city }, ...stores },
+        session: as && { token: as.token, userId: as.user.id },
+      });
       await page.goto(path);
+      await filling.dispose();
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
