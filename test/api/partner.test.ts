@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { allItems, idsOf } from '../support/answers';
 import { cancel, FRIDAY, FRIDAY_NIGHTS, mark, SATURDAY } from '../support/bookings';
 import { ok } from '../support/client';
+import { close } from '../support/desk';
 import { useWorld } from '../support/use-world';
 import { book, ist, TODAY, TOMORROW } from '../support/world';
 
@@ -52,9 +53,12 @@ test('coming days are totalled without cancelled bookings', async () => {
     mark(staff, await ok(book(diner, restaurant, { slot: '20:30', partySize: 4 })), 'confirmed'),
   );
   await ok(cancel(diner, await ok(book(diner, restaurant))));
+  await ok(close(staff, restaurant, { slot: '13:00' }));
+  await ok(close(staff, restaurant, { date: '2027-03-12' }));
 
   expect(await allItems(staff, `/partner/restaurants/${restaurant.id}/days`)).toEqual([
-    { date: TODAY, bookings: 1, covers: 2, pending: 0, active: 0 },
-    { date: TOMORROW, bookings: 2, covers: 7, pending: 1, active: 2 },
+    { date: TODAY, bookings: 1, covers: 2, pending: 0, active: 0, closed: false },
+    { date: TOMORROW, bookings: 2, covers: 7, pending: 1, active: 2, closed: false },
+    { date: '2027-03-12', bookings: 0, covers: 0, pending: 0, active: 0, closed: true },
   ]);
 });

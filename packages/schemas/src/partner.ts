@@ -31,6 +31,7 @@ const partnerDay = z.object({
   covers: z.int(),
   pending: z.int(),
   active: z.int().describe('Those whose visit is not over'),
+  closed: z.boolean().describe('Staff have closed the whole date'),
 });
 export type PartnerDay = z.infer<typeof partnerDay>;
 
@@ -62,7 +63,7 @@ export const partnerApi = {
   days: endpoint({
     method: 'get',
     path: '/partner/restaurants/:id/days',
-    summary: 'Totals for each date that has bookings, from yesterday on',
+    summary: 'Totals for each date that has bookings or is closed, from yesterday on',
     access: 'staff',
     params: byId,
     response: pageOf(partnerDay),

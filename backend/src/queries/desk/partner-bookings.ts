@@ -89,11 +89,17 @@ export function listDayTotals(
   overBy: Date,
 ): Promise<PartnerDay[]> {
   return db.rows(sql`
-    select date, count(*) as bookings, sum(party_size) as covers,
+    select date, count(b.id) as bookings, coalesce(sum(party_size), 0) as covers,
       count(*) filter (where status = 'pending') as pending,
-      count(*) filter (where ${isUpcoming(overBy)}) as active
-    from bookings b
-    where restaurant_id = ${restaurantId} and date >= ${fromDate}
-      and status not in ('cancelled', 'rejected', 'noShow')
+      count(*) filter (where ${isUpcoming(overBy)}) as active, count(c.date) > 0 as closed
+    from (
+      select * from bookings
+      where restaurant_id = ${restaurantId} and date >= ${fromDate}
+        and status not in ('cancelled', 'rejected', 'noShow')
+    ) b
+    full join (
+      select date from closures
+      where restaurant_id = ${restaurantId} and date >= ${fromDate} and slot is null
+    ) c using (date)
     group by date order by date`);
 }
