@@ -6,6 +6,7 @@ import { allItems } from '../support/answers';
 import { mark } from '../support/bookings';
 import { ok, outcome } from '../support/client';
 import { npmRun } from '../support/commands';
+import { close, ring } from '../support/desk';
 import { addEvent, buy, checkIn, doorStaffOf } from '../support/events';
 import { payBill, refund } from '../support/payments';
 import { pastDiner, writeReview } from '../support/reviews';
@@ -58,14 +59,20 @@ test('each write is told once in plain words, partner routes included', async ()
     await ok(mark(admin, await ok(book(diner, restaurant)), 'confirmed'));
     const review = await ok(writeReview(await pastDiner(world, restaurant), restaurant));
     await ok(admin.post(`/admin/reviews/${review.id}/decision`, { decision: 'hide' }));
+    await ok(ring(admin, restaurant));
+    const closure = await ok(close(admin, restaurant, { slot: '13:00' }));
+    await ok(admin.delete(`/partner/closures/${closure.id}`));
   });
   expect(entries.map(({ what, records }) => `${what}: ${records[0].name}`)).toEqual([
     'Added an event: Open Mic',
     "Changed an event's door staff: Open Mic",
     'Let guests in: Asha Rao at Open Mic',
     'Archived an event: Open Mic',
-    'Changed a booking: Asha Rao at Amber',
+    'Confirmed a booking: Asha Rao at Amber',
     'Hid a review: Asha Rao on Amber',
+    'Took a phone booking: A guest at Amber',
+    'Closed a date or a slot: Amber',
+    'Reopened a date or a slot: Amber',
   ]);
 });
 
@@ -130,13 +137,19 @@ test('a write to any table is entered, and a large one stays small', async () =>
   expect([large.what, large.records.length, large.unlisted]).toEqual(['Tidy', 50, 250]);
 });
 
-test('an import is entered by its name, without its file', async () => {
+test('an import is entered by its name and counts, which outlast its report', async () => {
   const { id } = await db.one(sql`
     insert into uploads (file_name, file, status, report, created_at)
-    values ('pune.csv', 'Name', 'ready', '{}', now()) returning id`);
+    values ('pune.csv', 'Name', 'ready', '{"counts": {"listed": 12, "refused": 0}}', now()) returning id`);
   const start = () => ok(admin.post(`/admin/imports/${id}/start`, { version: 1 }));
   expect(await entriesOf(start)).toMatchObject([
-    { records: [{ kind: 'import', name: 'pune.csv', pageId: id, changes: [] }] },
+    { what: 'Started an import', records: [{ kind: 'import', name: 'pune.csv', pageId: id }] },
+  ]);
+
+  await db.run(sql`delete from uploads`);
+  expect((await ok(admin.get('/admin/audit'))).items[0].records[0].changes).toEqual([
+    { field: 'file', from: null, to: 'pune.csv' },
+    { field: 'listed', from: null, to: 12 },
   ]);
 });
 

@@ -11,10 +11,10 @@ export function contextFor(
   endpoint: Endpoint,
   { caller, params }: { caller: Caller | undefined; params?: unknown },
 ): Context {
-  const { access, summary } = endpoint;
+  const { access, summary, deed } = endpoint;
   if (caller?.role !== 'admin' || (access !== 'admin' && access !== 'staff')) return ctx;
   if (isRead(endpoint)) return ctx;
-  const firstSentence = summary.replace(/\. .*/, '');
+  const action = deed ?? summary.replace(/\. .*/, '');
   const subjectId = byId.safeParse(params).data?.id;
-  return audited(ctx, { adminId: caller.id, action: firstSentence, subjectId });
+  return audited(ctx, { adminId: caller.id, action, subjectId });
 }

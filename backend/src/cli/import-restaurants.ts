@@ -55,7 +55,7 @@ async function importRestaurants(): Promise<void> {
   const sheet = await readSheet(bytes);
   const columns = matchColumns(sheet.header.cells);
   const rows = readRows(sheet, columns, city);
-  const saved = await withDatabase('Import restaurants', (ctx) =>
+  const saved = await withDatabase('Imported restaurants', (ctx) =>
     saveImport(ctx, rows, showProgress),
   );
   console.log(importReport(sheet, columns, saved));

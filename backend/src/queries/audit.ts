@@ -21,6 +21,17 @@ export async function watchChanges(tx: Db, entryId: string): Promise<void> {
     from audit_entries where id = ${entryId}`);
 }
 
+/** Files what no trigger sees under the transaction's entry. */
+export async function noteChange(
+  tx: Db,
+  { kind, id, after }: Omit<StoredChange, 'before'>,
+): Promise<void> {
+  await tx.run(sql`
+    insert into audit_changes (entry_id, kind, record_id, after)
+    select current_setting('aaiye.audit_entry')::uuid, ${kind}, ${id}, ${JSON.stringify(after)}
+    from set_config('aaiye.audit_count', (current_setting('aaiye.audit_count')::integer + 1)::text, true)`);
+}
+
 /** PostgreSQL numbers a transaction only once it writes, whichever table that is to. */
 export async function enterIfWritten(tx: Db, entry: NewEntry, now: Date): Promise<void> {
   await tx.run(sql`

@@ -17,6 +17,8 @@ export interface Endpoint {
   /** Below API_PREFIX, with `:name` for each of `params`. */
   path: string;
   summary: string;
+  /** How the audit log tells of an admin's call, where its changes alone wouldn't. */
+  deed?: string;
   access: Access;
   params?: z.ZodObject;
   query?: z.ZodObject;

@@ -3,6 +3,7 @@ import { type ImportChoice, type Upload, type UploadRow } from '@aaiye/schemas/a
 import { type Context } from '../../core/context';
 import { conflict, found, invalid } from '../../core/errors';
 import { ALLOW_LONG_WORK } from '../../core/timeouts';
+import { noteChange } from '../../queries/audit';
 import {
   findRowsToMend,
   findUpload,
@@ -49,8 +50,14 @@ export async function chooseColumns(
 }
 
 export async function startImport(ctx: Context, previewed: UploadStep): Promise<Upload> {
-  await getUpload(ctx, previewed.id);
-  return (await queueImport(ctx.db, previewed)) ?? refuseAsChanged();
+  const { report } = await getUpload(ctx, previewed.id);
+  return ctx.db.transaction(async (tx) => {
+    const upload = (await queueImport(tx, previewed)) ?? refuseAsChanged();
+    // Another process saves the rows, and the report is kept for only a day.
+    const after = { file: upload.fileName, ...report?.counts };
+    await noteChange(tx, { kind: 'import', id: upload.id, after });
+    return upload;
+  });
 }
 
 export async function getRowsToMend({ db }: Context, id: string): Promise<File> {

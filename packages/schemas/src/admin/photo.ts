@@ -14,6 +14,7 @@ export const adminPhotoApi = {
     method: 'post',
     path: '/admin/photos',
     summary: 'Store a picture as WebP. Its path can then go in any picture field',
+    deed: 'Uploaded a picture',
     access: 'admin',
     body: photoFile,
     response: z.object({ path: picture }),

@@ -60,6 +60,7 @@ export const adminScheduleApi = {
     method: 'patch',
     path: '/admin/schedules',
     summary: 'Set hours, slots or capacity for many restaurants, keeping every booking',
+    deed: 'Set hours and slots for several restaurants',
     access: 'admin',
     body: confirmedChange,
     response: bulkImpact.pick({ restaurants: true }),

@@ -1,6 +1,9 @@
+import { BRAND } from '@aaiye/rules/brand';
 import { formatPaise, formatRupees, formatTime, formatWeekday } from '@aaiye/rules/format';
 import { type OpeningSpan } from '@aaiye/rules/hours';
+import { CLOSURE_REASONS, type ClosureReason } from '@aaiye/rules/slots';
 
+import { counted } from '@/lib/counted';
 import { formatDate, formatMoment } from '@/lib/dates';
 import { OFFER_TYPES } from '@/pages/offers/offer-words';
 import { type Status, STATUSES } from '@/pages/support/status';
@@ -13,15 +16,22 @@ const LABELS: Record<string, string> = {
   capacityPerSlot: 'Seats per slot',
   cashbackPercent: 'Cashback',
   decidedAt: 'Report closed',
+  endDate: 'Last day',
   fiveStarBuffet: 'Five-star buffet',
+  hosted: BRAND.ownEvents,
   isAdmin: 'Admin',
   joinUrl: 'Joining link',
   lat: 'Latitude',
   lng: 'Longitude',
+  memberOnly: 'Members only',
+  paysInApp: 'Takes payment in the app',
   percent: 'Discount',
   requiresInAppPay: 'Only when paying in the app',
+  startDate: 'First day',
   startsAt: 'Starts',
   userId: 'Door staff',
+  validFrom: 'First day',
+  validTo: 'Last day',
 };
 
 const percent = (value: number): string => `${value}%`;
@@ -32,7 +42,9 @@ const FORMATS: Record<string, (value: never) => string> = {
   bannerImage: picture,
   cancelledAt: formatMoment,
   cashbackPercent: percent,
+  category: labelOf,
   costForTwo: formatRupees,
+  date: formatDate,
   days: formatWeekday,
   decidedAt: formatMoment,
   endDate: formatDate,
@@ -41,6 +53,9 @@ const FORMATS: Record<string, (value: never) => string> = {
   percent,
   picture,
   price: formatPaise,
+  // A closure's is a code, and a refund's is free text.
+  reason: (reason: ClosureReason) => (CLOSURE_REASONS.includes(reason) ? labelOf(reason) : reason),
+  slot: formatTime,
   slots: formatTime,
   startDate: formatDate,
   startsAt: formatMoment,
@@ -58,7 +73,7 @@ export function labelOf(field: string): string {
 export function wordsFor(field: string, value: unknown): string {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   const items = [value].flat();
-  if (field === 'photos') return `${items.length} ${items.length === 1 ? 'photo' : 'photos'}`;
+  if (field === 'photos') return counted(items.length, 'photo');
   const format = FORMATS[field] ?? String;
   return (
     items.map((item) => format(item as never)).join(', ') ||

@@ -7,7 +7,7 @@ import { dishChanges } from '@/pages/menus/menu-words';
 
 import { labelOf, wordsFor } from './change-words';
 
-const CHANGES_SHOWN_OPEN = 3;
+const CHANGES_SHOWN_OPEN = 6;
 
 const PAGES: Record<AuditedRecord['kind'], string> = {
   city: '/cities',
@@ -25,7 +25,8 @@ const PAGES: Record<AuditedRecord['kind'], string> = {
 };
 
 function RecordLink({ record: { kind, name, pageId } }: { record: AuditedRecord }): ReactNode {
-  if (!pageId) return <p className="font-semibold">A {kind} that was removed</p>;
+  if (!pageId)
+    return <p>{name ?? `The ${kind === 'import' ? 'report' : kind} is no longer kept`}</p>;
   const view = kind === 'booking' ? '?show=bookings' : '';
   return (
     <Link to={`${PAGES[kind]}/${pageId}${view}`} className="link block w-fit">
@@ -72,7 +73,8 @@ export function EntryRecords({ entry: { records, unlisted } }: { entry: AuditEnt
       {count > CHANGES_SHOWN_OPEN ? (
         <details>
           <summary className="text-ink-soft w-fit cursor-pointer py-1 text-sm">
-            {records.length > 1 ? 'Details, and the other records' : 'Details'}
+            {formatCount(count)}{' '}
+            {records.length > 1 ? 'changes, to this and other records' : 'details'}
           </summary>
           {details}
           {unlisted > 0 && (

@@ -7,11 +7,12 @@ import { ButtonLink } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Page, Panel } from '@/components/ui/page';
 import { EmptyState, QueryView } from '@/components/ui/states';
+import { counted } from '@/lib/counted';
 
 import { ColumnForm } from './column-form';
 import { Preview } from './preview';
 import { ProgressBar } from './progress';
-import { counted, Report } from './report';
+import { Report } from './report';
 import { type Step, Steps } from './steps';
 import { useUpload } from './use-upload';
 

@@ -3,9 +3,10 @@ import { type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
+import { counted } from '@/lib/counted';
 
 import { ActionBar } from './action-bar';
-import { counted, Report } from './report';
+import { Report } from './report';
 import { useStep } from './use-upload';
 
 interface Props {

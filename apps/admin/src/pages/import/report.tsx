@@ -9,6 +9,7 @@ import { download } from '@/api/download';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/page';
+import { counted } from '@/lib/counted';
 
 import { FindingRows } from './findings';
 import { ReportCities } from './report-cities';
@@ -19,9 +20,6 @@ const TOTALS = [
   { key: 'unchanged', label: 'Unchanged', hint: 'Here already', colour: 'text-ink' },
   { key: 'refused', label: 'Refused', hint: 'Left out', colour: 'text-bad' },
 ] as const;
-
-export const counted = (count: number, noun: string): string =>
-  `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 /** What an import will do, or has done. */
 export function Report({
