@@ -2,7 +2,7 @@ import { startDevServer } from '@aaiye/dev-server/dev-server';
 import { DAY_MS, later, MINUTE_MS } from '@aaiye/rules/time';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 
-import { allItems, idsOf } from '../support/answers';
+import { allItems } from '../support/answers';
 import { expectLedgerToAddUp } from '../support/books';
 import { ok, outcome } from '../support/client';
 import { captureLog } from '../support/logs';
@@ -98,11 +98,12 @@ test('a repeat with the same key makes no second order, and another body is refu
   expect(gateway.orders.size).toBe(orders);
 });
 
-test('taps at the same moment make one payment', async () => {
+test('taps at the same moment make one payment, and are all given one order to pay', async () => {
   const [diner] = await opened();
   const bill = { usePromo: true, expectedPayable: 1950_00 };
   const tap = () => ok(openBill(diner, place, bill, { 'idempotency-key': 'same-tap' }));
-  expect(new Set(idsOf(await Promise.all([1, 2, 3, 4, 5].map(tap)))).size).toBe(1);
+  const [first, ...others] = await Promise.all([1, 2, 3, 4, 5].map(tap));
+  expect(others).toEqual([first, first, first, first]);
 });
 
 test('payments opened together never spend the same credit', async () => {
@@ -147,6 +148,15 @@ test('while the gateway is down, nothing is opened and nothing is given up', asy
   for (const outage of outages) outage.mockRestore();
   await world.passTime(MINUTE_MS);
   expect(await ledgerOf(diner)).toEqual(SETTLED);
+});
+
+test('a gateway that refuses our keys is logged as our fault, so its callback is sent again', async () => {
+  const [diner, payment] = await opened();
+  const log = captureLog(world.server);
+  const refusal = Object.assign(new Error('Bad API key'), { status: 401 });
+  vi.spyOn(gateway, 'statusOf').mockRejectedValue(refusal);
+  expect(await outcome(callBack(diner, payment))).toBe('500 server_error');
+  expect(log.find((line) => line.includes('A request failed'))).toContain('Bad API key');
 });
 
 test("another diner's payment can't be read or settled", async () => {

@@ -10,16 +10,17 @@ const TRY_AGAIN = 'Something went wrong. Try again';
 /** What Express and its body parser throw at a request that they can't read. */
 interface UnreadableRequest {
   status?: number;
+  expose?: boolean;
   limit?: number;
 }
 
 function asRefusal(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  const { status = 500, limit = 0 } = error as UnreadableRequest;
-  if (status >= 500) return undefined;
-  if (status === 413) return tooLarge(limit);
-  if (error instanceof URIError) return invalid({ path: 'Not a valid address' });
-  return invalid({ body: 'Send a JSON object, in UTF-8' });
+  const { status, expose, limit = 0 } = error as UnreadableRequest;
+  if (error instanceof URIError && status === 400) return invalid({ path: 'Not a valid address' });
+  // A provider's SDK throws errors with a `status` too, and those are no fault of the caller's.
+  if (!expose) return undefined;
+  return status === 413 ? tooLarge(limit) : invalid({ body: 'Send a JSON object, in UTF-8' });
 }
 
 export function errorHandler(log: Logger): ErrorRequestHandler {

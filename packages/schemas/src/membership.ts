@@ -42,6 +42,7 @@ export const membershipApi = {
     access: 'user',
     body: z.object({ proof: text(1, 20_000) }),
     response: membership,
+    creates: true,
     conflicts: ['proof_in_use', 'membership_off'],
   }),
   overview: endpoint({
