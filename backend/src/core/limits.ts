@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@aaiye/rules/time';
 
-export interface Rate {
+interface Rate {
   count: number;
   /** What is counted, as the refusal names it. */
   of: string;

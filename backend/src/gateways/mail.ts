@@ -1,4 +1,4 @@
-export interface Attachment {
+interface Attachment {
   filename: string;
   content: Buffer;
   /** Lets the HTML show it, as `<img src="cid:…">`. */

@@ -1,10 +1,11 @@
 import { type Day } from '@aaiye/rules/time';
+import { type Membership } from '@aaiye/schemas/membership';
 
 export interface StoreSubscription {
   /** Stays the same across renewals. */
   id: string;
   planId: string;
-  status: 'active' | 'cancelledPendingEnd' | 'expired' | 'pastDue';
+  status: Membership['status'];
   currentPeriodEnd: Day;
 }
 

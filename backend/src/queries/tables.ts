@@ -1,11 +1,12 @@
 import { type TableQuery } from '@aaiye/schemas/admin/record';
 import { id } from '@aaiye/schemas/fields';
 import { type Page } from '@aaiye/schemas/page';
-import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 
 import { type Db } from '../core/database';
 import { paginate } from '../core/paging';
+import { pageBy } from './keyset';
 
 const TABLE_PAGE_SIZE = 50;
 
@@ -38,14 +39,12 @@ export function listTable<Row extends { id: string }, Sort extends string>(
   { q, sort, descending, cursor, limit = TABLE_PAGE_SIZE }: TableQuery<Sort>,
 ): Promise<Page<Row>> {
   const [column, shape] = table.sorts[sort];
-  const [beyond, direction] = descending ? [raw('<'), raw('desc')] : [raw('>'), raw('asc')];
 
   return paginate({ cursor, limit }, z.tuple([shape, id]), {
-    fetch: ({ after, limit: rows }) =>
+    fetch: (window) =>
       db.rowsUnprepared<Row>(sql`
         ${table.select} where ${matching(table, q)}
-          ${after ? sql`and (${column}, ${table.id}) ${beyond} (${after[0]}, ${after[1]})` : empty}
-        order by ${column} ${direction}, ${table.id} ${direction} limit ${rows}`),
+        ${pageBy([column, table.id], descending ? 'desc' : 'asc', window)}`),
     keyOf: (row) => [(row as Record<string, unknown>)[sort], row.id],
   });
 }

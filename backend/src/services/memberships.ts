@@ -14,6 +14,7 @@ import {
   saveMembership,
   tallyBenefits,
 } from '../queries/memberships';
+import { settleBatch } from './batches';
 import { requireStore } from './features';
 
 const RETRY_MS = 15 * MINUTE_MS;
@@ -45,7 +46,10 @@ export async function getMembership(ctx: Context, userId: string): Promise<Membe
   return found(await findMembership(ctx.db, userId), 'membership');
 }
 
-export async function getOverview({ db }: Context, userId?: string): Promise<MembershipOverview> {
+export async function getMembershipOverview(
+  { db }: Context,
+  userId?: string,
+): Promise<MembershipOverview> {
   const membership = userId ? await findMembership(db, userId) : undefined;
   const bills = userId ? await listBillsAtPartners(db, userId) : [];
   const amounts = bills.map(missedOn).filter((amount) => amount > 0);
@@ -82,8 +86,6 @@ export async function followUpMemberships(ctx: Context): Promise<number> {
   if (!ctx.gateways.store) return 0;
   const now = ctx.clock.now();
   const due = await claimDueMemberships(ctx.db, now, later(now, RETRY_MS));
-  const results = await Promise.allSettled(due.map((membership) => refresh(ctx, membership)));
-  const failures = results.filter((result) => result.status === 'rejected');
-  if (failures[0]) ctx.log.warn({ err: failures[0].reason }, 'Memberships could not be checked');
-  return due.length - failures.length;
+  const checks = due.map((membership) => refresh(ctx, membership));
+  return settleBatch(ctx.log, checks, 'Memberships could not be checked');
 }

@@ -4,17 +4,25 @@ import { percentOf } from './money';
 export const MIN_PAYABLE = 100;
 export const MAX_BILL = 500_000_00;
 export const MAX_CASHBACK = 250_00;
-export const MEMBER_PERCENT = 25;
-const MAX_DISCOUNT_PERCENT = 50;
-const MAX_CASHBACK_PERCENT = 20;
+const MEMBER_PERCENT = 25;
+export const MAX_DISCOUNT_PERCENT = 50;
+export const MAX_CASHBACK_PERCENT = 20;
 
 export function promoPercentAt({ supersaver }: { supersaver: boolean }): number {
   return supersaver ? 25 : 10;
 }
 
+export const OFFER_TYPES = [
+  'percentBill',
+  'percentFood',
+  'percentDrinks',
+  'buffet',
+  'freeDish',
+] as const;
+
 export interface BillOffer {
   id: string;
-  type: 'percentBill' | 'percentFood' | 'percentDrinks' | 'buffet' | 'freeDish';
+  type: (typeof OFFER_TYPES)[number];
   percent: number | null;
 }
 

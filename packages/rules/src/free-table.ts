@@ -9,12 +9,10 @@ import {
   MINUTE_MS,
   MINUTES_PER_DAY,
   minutesOf,
+  NIGHT_ENDS,
   type Time,
   timeOf,
 } from './time';
-
-/** An earlier time belongs to the night before: Friday at 00:30 is early on Saturday. */
-export const NIGHT_ENDS: Time = '05:00';
 
 export interface WantedTable {
   date: Day;

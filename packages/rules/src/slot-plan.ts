@@ -1,12 +1,10 @@
 import { type OpeningSpan, rangeOf } from './hours';
 import { type Timetable } from './slots';
-import { MINUTES_PER_DAY, minutesOf, type Time, timeAt } from './time';
+import { MINUTES_PER_DAY, minutesOf, NIGHT_ENDS, type Time, timeAt } from './time';
 
 /** The minutes between slots that an editor offers to fill the hours with. */
 export const SLOT_GAPS = [15, 30, 60] as const;
 const USUAL_GAP = 30;
-/** Slots before this belong to the night before, so they are listed last. */
-const DAWN = '05:00';
 
 /** Whether the restaurant is open at this time on at least one day of the week. */
 export function isEverOpenAt(hours: readonly OpeningSpan[], time: Time): boolean {
@@ -30,7 +28,10 @@ export function withSlot(slots: readonly Time[], slot: Time): Time[] {
 /** The times that an editor offers, from morning to night: the usual ones, and `others`. */
 export function slotChoices(hours: readonly OpeningSpan[], others: readonly Time[]): Time[] {
   const times = [...new Set([...slotsEvery(USUAL_GAP, hours), ...others])].sort();
-  return [...times.filter((time) => time >= DAWN), ...times.filter((time) => time < DAWN)];
+  return [
+    ...times.filter((time) => time >= NIGHT_ENDS),
+    ...times.filter((time) => time < NIGHT_ENDS),
+  ];
 }
 
 /** The first thing that must still be set before diners can book, if any. */

@@ -4,11 +4,12 @@ import {
   addDays,
   type Day,
   dayOf,
-  HOUR_MS,
   instantAt,
   later,
+  MINUTE_MS,
   MINUTES_PER_DAY,
   minutesOf,
+  NIGHT_ENDS,
   type Time,
   timeAt,
   timeOf,
@@ -61,7 +62,7 @@ export function isClosedOn({ closures = [] }: Pick<Timetable, 'closures'>, date:
 
 /** The date whose closing would shut the doors now. The small hours belong to the night before. */
 export function tradingDay(now: Date): Day {
-  return dayOf(later(now, -5 * HOUR_MS));
+  return dayOf(later(now, -minutesOf(NIGHT_ENDS) * MINUTE_MS));
 }
 
 /** The sitting that a diner would book, or why it can't be booked. Seats are not counted here. */

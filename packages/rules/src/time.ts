@@ -8,6 +8,9 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const MINUTES_PER_DAY = 24 * 60;
 
+/** An earlier time belongs to the night before: Friday at 00:30 is early on Saturday. */
+export const NIGHT_ENDS: Time = '05:00';
+
 // India has one fixed offset, so no time zone data is needed. Hermes has none to offer.
 const INDIA_OFFSET_MS = 330 * MINUTE_MS;
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { byId, day, id, instant, text, time, wholeNumber } from './fields';
 import { offerSummary } from './offer';
-import { pageOf, pageQuery } from './page';
+import { pageOf, whenQuery } from './page';
 import { restaurantFields } from './restaurant';
 
 export const partySize = wholeNumber(1, MAX_PARTY_SIZE);
@@ -58,14 +58,6 @@ export const booking = bookingFields
   .meta({ id: 'Booking' });
 export type Booking = z.infer<typeof booking>;
 
-export const bookingsQuery = pageQuery.extend({
-  when: z
-    .enum(['upcoming', 'past'])
-    .optional()
-    .describe('`upcoming` lists the soonest first; otherwise the latest comes first'),
-});
-export type BookingsQuery = z.infer<typeof bookingsQuery>;
-
 export const bookingApi = {
   create: endpoint({
     method: 'post',
@@ -83,7 +75,7 @@ export const bookingApi = {
     path: '/bookings',
     summary: "The caller's bookings",
     access: 'user',
-    query: bookingsQuery,
+    query: whenQuery,
     response: pageOf(booking),
   }),
   get: endpoint({

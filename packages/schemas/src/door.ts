@@ -6,14 +6,12 @@ import { byId, id, text } from './fields';
 import { pageOf } from './page';
 import { ticketCount, ticketFields } from './ticket';
 
-export const doorEvent = eventSummary
+const doorEvent = eventSummary
   .extend({ sold: z.int(), admitted: z.int() })
   .meta({ id: 'DoorEvent' });
 export type DoorEvent = z.infer<typeof doorEvent>;
 
-export const doorTicket = ticketFields
-  .extend({ holderName: z.string() })
-  .meta({ id: 'DoorTicket' });
+const doorTicket = ticketFields.extend({ holderName: z.string() }).meta({ id: 'DoorTicket' });
 export type DoorTicket = z.infer<typeof doorTicket>;
 
 export const scan = z.object({

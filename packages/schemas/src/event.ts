@@ -1,7 +1,18 @@
+import { MIN_PAYABLE } from '@aaiye/rules/bill';
 import { z } from 'zod';
 
 import { endpoint } from './endpoint';
-import { byId, id, instant, latitude, longitude, picture, text, wholeNumber } from './fields';
+import {
+  byId,
+  id,
+  instant,
+  latitude,
+  longitude,
+  picture,
+  queryFlag,
+  text,
+  wholeNumber,
+} from './fields';
 import { pageOf, pageQuery } from './page';
 
 export const tierFields = z.object({
@@ -9,7 +20,7 @@ export const tierFields = z.object({
   price: z
     .int('Use a price from ₹1 to ₹50,000, or 0 for free')
     .max(50_000_00)
-    .refine((paise) => paise === 0 || paise >= 100, 'Use ₹1 or more, or 0 for free')
+    .refine((paise) => paise === 0 || paise >= MIN_PAYABLE, 'Use ₹1 or more, or 0 for free')
     .describe('Paise'),
   seats: wholeNumber(0, 1_000_000),
 });
@@ -47,7 +58,7 @@ export const eventSummary = event
   .meta({ id: 'EventSummary' });
 export type EventSummary = z.infer<typeof eventSummary>;
 
-const only = z.stringbool('Use true or false').optional().describe('`true` keeps only these');
+const only = queryFlag.optional().describe('`true` keeps only these');
 
 const eventsQuery = pageQuery.extend({
   cityId: id.optional(),

@@ -6,7 +6,7 @@ import { offer } from './offer';
 import { pageOf, pageQuery } from './page';
 import { restaurantCard } from './restaurant';
 
-export const festivalFields = z.object({
+const festivalFields = z.object({
   name: text(1, 80),
   startDate: day,
   endDate: day,

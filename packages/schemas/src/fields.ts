@@ -68,5 +68,7 @@ export function queryNumber<S extends z.ZodType<number>>(schema: S): z.ZodType<z
     .nonoptional();
 }
 
+export const queryFlag = z.stringbool('Use true or false');
+
 /** The answer of a route that has nothing to say. */
 export const nothing = z.object({});

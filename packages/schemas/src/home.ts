@@ -7,7 +7,7 @@ import { pageOf } from './page';
 import { restaurantCard } from './restaurant';
 import { whereabouts } from './search';
 
-export const home = z
+const home = z
   .object({
     trendingCuisines: z.array(z.string()),
     nearYou: pageOf(restaurantCard).describe('GET /restaurants continues it, given the same query'),

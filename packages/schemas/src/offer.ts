@@ -1,13 +1,16 @@
+import { MAX_DISCOUNT_PERCENT, OFFER_TYPES } from '@aaiye/rules/bill';
 import { z } from 'zod';
 
 import { endpoint } from './endpoint';
 import { byId, day, id, text, weekday, wholeNumber } from './fields';
 import { pageOf } from './page';
 
-export const offerFields = z.object({
+const offerFields = z.object({
   restaurantId: id,
-  type: z.enum(['percentBill', 'percentFood', 'percentDrinks', 'buffet', 'freeDish']),
-  percent: wholeNumber(1, 50).nullable().describe('Null for an offer that is given at the table'),
+  type: z.enum(OFFER_TYPES),
+  percent: wholeNumber(1, MAX_DISCOUNT_PERCENT)
+    .nullable()
+    .describe('Null for an offer that is given at the table'),
   description: text(1, 200),
   requiresInAppPay: z.boolean(),
   festivalId: id.nullable(),

@@ -11,6 +11,15 @@ export const pageQuery = z.object({
 });
 export type PageQuery = z.infer<typeof pageQuery>;
 
+/** For a list of things that a person has coming, and has had. */
+export const whenQuery = pageQuery.extend({
+  when: z
+    .enum(['upcoming', 'past'])
+    .optional()
+    .describe('`upcoming` lists the soonest first; otherwise the latest comes first'),
+});
+export type WhenQuery = z.infer<typeof whenQuery>;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -1,3 +1,4 @@
+import { MAX_CASHBACK_PERCENT } from '@aaiye/rules/bill';
 import { z } from 'zod';
 
 import { endpoint } from './endpoint';
@@ -26,7 +27,7 @@ export const restaurantFields = z.object({
   pureVeg: z.boolean().describe('Serves no meat, fish or egg'),
   jain: z.boolean().describe('Cooks Jain food'),
   halal: z.boolean(),
-  cashbackPercent: wholeNumber(0, 20),
+  cashbackPercent: wholeNumber(0, MAX_CASHBACK_PERCENT),
 });
 
 export const restaurant = restaurantFields
@@ -58,7 +59,7 @@ export const restaurantCard = restaurant
   .meta({ id: 'RestaurantCard' });
 export type RestaurantCard = z.infer<typeof restaurantCard>;
 
-export const restaurantDetail = restaurant
+const restaurantDetail = restaurant
   .extend({
     offers: z.array(offer).describe("Today's, largest first"),
     closures: z

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { time, weekday, wholeNumber } from './fields';
 
-export const MAX_CAPACITY = 1_000_000;
+const MAX_CAPACITY = 1_000_000;
 
 export const openingSpan = z
   .object({ day: weekday, open: time, close: time })

@@ -2,7 +2,17 @@ import { z } from 'zod';
 
 import { partySize } from './booking';
 import { endpoint } from './endpoint';
-import { day, id, latitude, longitude, queryNumber, text, time, wholeNumber } from './fields';
+import {
+  day,
+  id,
+  latitude,
+  longitude,
+  queryFlag,
+  queryNumber,
+  text,
+  time,
+  wholeNumber,
+} from './fields';
 import { pageOf, pageQuery } from './page';
 import { restaurantCard } from './restaurant';
 import { slot } from './slot';
@@ -27,7 +37,7 @@ export const whereabouts = z
   });
 export type Whereabouts = z.infer<typeof whereabouts>;
 
-const only = z.stringbool('Use true or false').describe('`true` keeps only these');
+const only = queryFlag.describe('`true` keeps only these');
 const cost = queryNumber(wholeNumber(0, 500_000)).describe('Rupees for two');
 
 export const searchFilters = z
@@ -61,7 +71,7 @@ const wantedTable = z
   .partial();
 const TABLE_FIELDS = wantedTable.keyof().options;
 
-export const searchQuery = whereabouts
+const searchQuery = whereabouts
   .safeExtend({
     ...pageQuery.shape,
     ...searchFilters.shape,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { eventSummary, tierFields } from './event';
 import { byId, id, instant, wholeNumber } from './fields';
-import { pageOf, pageQuery } from './page';
+import { pageOf, whenQuery } from './page';
 import { payment, paymentRequest } from './payment';
 
 export const ticketCount = wholeNumber(1, MAX_TICKETS_PER_ORDER);
@@ -32,18 +32,10 @@ export const ticket = ticketFields
   .meta({ id: 'Ticket' });
 export type Ticket = z.infer<typeof ticket>;
 
-export const ticketOrder = paymentRequest
+const ticketOrder = paymentRequest
   .pick({ usePromo: true, expectedPayable: true })
   .extend({ eventId: id, tier: tierFields.shape.name, qty: ticketCount });
 export type TicketOrder = z.infer<typeof ticketOrder>;
-
-const ticketsQuery = pageQuery.extend({
-  when: z
-    .enum(['upcoming', 'past'])
-    .optional()
-    .describe('`upcoming` lists the soonest first; otherwise the latest comes first'),
-});
-export type TicketsQuery = z.infer<typeof ticketsQuery>;
 
 export const ticketApi = {
   order: endpoint({
@@ -63,7 +55,7 @@ export const ticketApi = {
     path: '/tickets',
     summary: "The caller's tickets",
     access: 'user',
-    query: ticketsQuery,
+    query: whenQuery,
     response: pageOf(ticket),
   }),
   get: endpoint({

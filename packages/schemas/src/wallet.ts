@@ -4,7 +4,7 @@ import { endpoint } from './endpoint';
 import { day, id, instant } from './fields';
 import { pageOf, pageQuery } from './page';
 
-export const ledgerLine = z
+const ledgerLine = z
   .object({
     id: z.string(),
     userId: id,

@@ -3,7 +3,7 @@ import { membershipApi } from '@aaiye/schemas/membership';
 import {
   claimMembership,
   getMembership,
-  getOverview,
+  getMembershipOverview,
   receiveStoreNotification,
 } from '../../services/memberships';
 import { type Route, route } from '../route';
@@ -13,6 +13,6 @@ export const membershipRoutes: Route[] = [
   route(membershipApi.claim, (ctx, { caller, body }) =>
     claimMembership(ctx, caller.id, body.proof),
   ),
-  route(membershipApi.overview, (ctx, { caller }) => getOverview(ctx, caller?.id)),
+  route(membershipApi.overview, (ctx, { caller }) => getMembershipOverview(ctx, caller?.id)),
   route(membershipApi.notification, (ctx, { body }) => receiveStoreNotification(ctx, body)),
 ];

@@ -1,3 +1,4 @@
+import { FORMER_USER } from '@aaiye/rules/privacy';
 import { type AdminPayment, type Match } from '@aaiye/schemas/admin/support';
 import sql, { type Sql } from 'sql-template-tag';
 
@@ -8,7 +9,7 @@ import { paymentColumns } from '../payments/payments';
 export function nameOfPerson(id: Sql): Sql {
   return sql`(
     select case when deletion_requested_at is null
-      then coalesce(nullif(name, ''), phone) else 'Former user' end
+      then coalesce(nullif(name, ''), phone) else ${FORMER_USER} end
     from users where id = ${id})`;
 }
 

@@ -48,6 +48,13 @@ export async function ensureUser(db: Db, phone: string, now: Date): Promise<stri
   return id;
 }
 
+export async function findEmailOf(db: Db, phone: string): Promise<string | undefined> {
+  const account = await db.maybe<{ email: string }>(sql`
+    select email from users
+    where phone = ${phone} and email is not null and deletion_requested_at is null`);
+  return account?.email;
+}
+
 export async function updateUser(
   db: Db,
   id: string,

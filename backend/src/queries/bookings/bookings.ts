@@ -7,6 +7,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import { type Db } from '../../core/database';
 import { type Window } from '../../core/paging';
 import { insertFields, selectFields, setFields } from '../fields';
+import { pageBy } from '../keyset';
 
 const storedFields = bookingFields.omit({ memberBuffet: true }).keyof().options;
 
@@ -99,13 +100,12 @@ export function listUpcomingBookings(
   db: Db,
   userId: string,
   overBy: Date,
-  { after, limit }: Window<[string, string]>,
+  window: Window<[string, string]>,
 ): Promise<Booking[]> {
   return db.rows(sql`
     select ${dinerColumns} from bookings b
     where user_id = ${userId} and ${isUpcoming(overBy)}
-      ${after ? sql`and (starts_at, id) > (${after[0]}, ${after[1]})` : empty}
-    order by starts_at, id limit ${limit}`);
+    ${pageBy([sql`starts_at`, sql`id`], 'asc', window)}`);
 }
 
 /** Latest first. With `overBy`, only those that are no longer upcoming. */
@@ -113,14 +113,13 @@ export function listBookingHistory(
   db: Db,
   userId: string,
   overBy: Date | undefined,
-  { after, limit }: Window<[string, string]>,
+  window: Window<[string, string]>,
 ): Promise<Booking[]> {
   return db.rows(sql`
     select ${dinerColumns} from bookings b
     where user_id = ${userId}
       ${overBy ? sql`and not ${isUpcoming(overBy)}` : empty}
-      ${after ? sql`and (starts_at, id) < (${after[0]}, ${after[1]})` : empty}
-    order by starts_at desc, id desc limit ${limit}`);
+    ${pageBy([sql`starts_at`, sql`id`], 'desc', window)}`);
 }
 
 function statusUpdate(status: BookingStatus, now: Date, which: Sql): Sql {

@@ -8,11 +8,12 @@ import {
 } from '@aaiye/schemas/admin/festival';
 import { type Festival, festival, type FestivalDeal, festivalDeal } from '@aaiye/schemas/festival';
 import { type Page } from '@aaiye/schemas/page';
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
 import { type Window } from '../../core/paging';
 import { insertFields, selectFields, setFields } from '../fields';
+import { pageBy } from '../keyset';
 import { listTable } from '../tables';
 import { offerColumns } from './offers';
 
@@ -28,7 +29,7 @@ export function findFestival(db: Db, id: string): Promise<Festival | undefined> 
 export function listFestivalDeals(
   db: Db,
   { festivalId, cityId, from }: { festivalId: string; cityId: string; from: Day },
-  { after, limit }: Window<[number, string]>,
+  window: Window<[number, string]>,
 ): Promise<FestivalDeal[]> {
   // An offer repeats weekly, so one that has a day left has one in the first week left to it.
   return db.rows(sql`
@@ -43,8 +44,7 @@ export function listFestivalDeals(
           offers_on(greatest(${from}::date, o.valid_from, f.start_date) + ahead) running
         where running.id = o.id
       )
-      ${after ? sql`and (coalesce(o.percent, 0), o.id) < (${after[0]}, ${after[1]})` : empty}
-    order by coalesce(o.percent, 0) desc, o.id desc limit ${limit}`);
+    ${pageBy([sql`coalesce(o.percent, 0)`, sql`o.id`], 'desc', window)}`);
 }
 
 export function listFestivalTable(

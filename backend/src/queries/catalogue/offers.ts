@@ -7,7 +7,7 @@ import { type Db } from '../../core/database';
 import { insertFields, selectFields, setFields } from '../fields';
 
 export const adminOfferColumns = selectFields('o', adminOffer.keyof().options);
-const summaryColumns = selectFields('o', offerSummary.keyof().options);
+export const offerSummaryColumns = selectFields('o', offerSummary.keyof().options);
 
 /** Offer `o` as diners see it: its dates promise no day outside those of its festival `f`. */
 export const offerColumns = sql`
@@ -29,7 +29,7 @@ export function findOfferAtTable(
   arePaymentsOn: boolean,
 ): Promise<OfferSummary | undefined> {
   return db.maybe(sql`
-    select ${summaryColumns} from offers_on(${date}) o
+    select ${offerSummaryColumns} from offers_on(${date}) o
     where o.restaurant_id = ${restaurantId} and o.type = 'percentBill' and not o.requires_in_app_pay
       and not (${arePaymentsOn} and (select pays_in_app from restaurants where id = ${restaurantId}))
     order by o.percent desc, o.id limit 1`);
@@ -42,7 +42,7 @@ export function findOfferOn(
   id: string,
 ): Promise<OfferSummary | undefined> {
   return db.maybe(sql`
-    select ${summaryColumns} from offers_on(${date}) o
+    select ${offerSummaryColumns} from offers_on(${date}) o
     where id = ${id} and restaurant_id = ${restaurantId}`);
 }
 

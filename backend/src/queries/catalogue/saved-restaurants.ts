@@ -1,9 +1,10 @@
 import { type Day } from '@aaiye/rules/time';
 import { type SavedIds, type SavedRestaurant } from '@aaiye/schemas/saved';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
 import { type Window } from '../../core/paging';
+import { pageBy } from '../keyset';
 import { cardColumns, offerColumn } from '../search';
 
 const savedBy = (userId: string): Sql => sql`
@@ -14,12 +15,11 @@ export function listSavedCards(
   db: Db,
   userId: string,
   today: Day,
-  { after, limit }: Window<[string, string]>,
+  window: Window<[string, string]>,
 ): Promise<SavedRestaurant[]> {
   return db.rows(sql`
     select ${cardColumns}, ${offerColumn(today)}, s.saved_at as "savedAt" from ${savedBy(userId)}
-      ${after ? sql`and (s.saved_at, r.id) < (${after[0]}, ${after[1]})` : empty}
-    order by s.saved_at desc, r.id desc limit ${limit}`);
+    ${pageBy([sql`s.saved_at`, sql`r.id`], 'desc', window)}`);
 }
 
 export function selectSavedIds(db: Db, userId: string): Promise<SavedIds> {

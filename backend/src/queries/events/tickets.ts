@@ -1,9 +1,11 @@
-import { type Ticket, type TicketsQuery } from '@aaiye/schemas/ticket';
+import { type WhenQuery } from '@aaiye/schemas/page';
+import { type Ticket } from '@aaiye/schemas/ticket';
 import sql, { empty } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
 import { type Window } from '../../core/paging';
 import { insertFields, selectFields } from '../fields';
+import { pageBy } from '../keyset';
 import { summaryColumns } from './events';
 
 /** A ticket `k` is read with its payment `p` and its event `e`. */
@@ -34,26 +36,24 @@ export function findTicket(db: Db, id: string): Promise<Ticket | undefined> {
   return db.maybe(sql`select ${holderColumns} from ${ticketsWithOrders} where k.id = ${id}`);
 }
 
-interface Holding {
+interface TicketFilter {
   userId: string;
-  when: TicketsQuery['when'];
+  when: WhenQuery['when'];
   /** Events that started by then are over. */
   overBy: Date;
 }
 
 export function listTicketsOf(
   db: Db,
-  { userId, when, overBy }: Holding,
-  { after, limit }: Window<[string, string]>,
+  { userId, when, overBy }: TicketFilter,
+  window: Window<[string, string]>,
 ): Promise<Ticket[]> {
   const isUpcoming = sql`(e.starts_at > ${overBy} and not ${isVoid})`;
-  const [beyond, direction] = when === 'upcoming' ? [sql`>`, sql`asc`] : [sql`<`, sql`desc`];
   return db.rows(sql`
     select ${holderColumns} from ${ticketsWithOrders}
     where p.user_id = ${userId}
       ${when ? sql`and ${isUpcoming} = ${when === 'upcoming'}` : empty}
-      ${after ? sql`and (e.starts_at, k.id) ${beyond} (${after[0]}, ${after[1]})` : empty}
-    order by e.starts_at ${direction}, k.id ${direction} limit ${limit}`);
+    ${pageBy([sql`e.starts_at`, sql`k.id`], when === 'upcoming' ? 'asc' : 'desc', window)}`);
 }
 
 export function listHolders(db: Db, eventId: string): Promise<Pick<Ticket, 'id' | 'userId'>[]> {

@@ -59,7 +59,7 @@ export async function queueStaffPush(
       and ${topic} <> all(u.muted_topics)`);
 }
 
-export interface ContentOn {
+interface ContentOn {
   push: PushContent;
   mail: MailContent;
 }

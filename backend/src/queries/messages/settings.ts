@@ -24,10 +24,3 @@ export function changeMuted(
     )
     where id = ${userId} returning muted_topics as topics`);
 }
-
-export async function findEmailOf(db: Db, phone: string): Promise<string | undefined> {
-  const account = await db.maybe<{ email: string }>(sql`
-    select email from users
-    where phone = ${phone} and email is not null and deletion_requested_at is null`);
-  return account?.email;
-}

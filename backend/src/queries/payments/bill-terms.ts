@@ -1,13 +1,10 @@
 import { type Day } from '@aaiye/rules/time';
 import { type DinerBillTerms } from '@aaiye/schemas/bill';
-import { offerSummary } from '@aaiye/schemas/offer';
 import sql from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
-import { selectFields } from '../fields';
+import { offerSummaryColumns } from '../catalogue/offers';
 import { spendableCredit } from './promo-credits';
-
-const offerColumns = selectFields('o', offerSummary.keyof().options);
 
 interface Visit {
   userId: string;
@@ -28,7 +25,7 @@ export function findBillTerms(db: Db, visit: Visit): Promise<DinerBillTerms | un
       ${spendableCredit(userId, today)} as "promoBalance",
       (
         select coalesce(json_agg(running order by percent desc nulls last, id), '[]')
-        from (select ${offerColumns} from offers_on(${today}) o where restaurant_id = r.id) running
+        from (select ${offerSummaryColumns} from offers_on(${today}) o where restaurant_id = r.id) running
       ) as offers
     from restaurants r
     left join lateral (

@@ -6,6 +6,7 @@ import sql, { empty } from 'sql-template-tag';
 import { type Db } from '../../core/database';
 import { type Window } from '../../core/paging';
 import { insertFields, selectFields, setFields } from '../fields';
+import { pageBy } from '../keyset';
 
 export const paymentColumns = sql`${selectFields('p', paymentFields.keyof().options)}, (
   select to_json(summary) from (
@@ -64,7 +65,7 @@ export function listPaymentsOf(
   db: Db,
   userId: string,
   status: Payment['status'] | undefined,
-  { after, limit }: Window<[string, string]>,
+  window: Window<[string, string]>,
 ): Promise<Payment[]> {
   // Spelt out, so that a prepared plan can use the index of open payments.
   const hasStatus = status === 'created' ? sql`status = 'created'` : sql`status = ${status}`;
@@ -72,8 +73,7 @@ export function listPaymentsOf(
     select ${paymentColumns} from payments p
     where user_id = ${userId}
       ${status ? sql`and ${hasStatus}` : empty}
-      ${after ? sql`and (created_at, id) < (${after[0]}, ${after[1]})` : empty}
-    order by created_at desc, id desc limit ${limit}`);
+    ${pageBy([sql`created_at`, sql`id`], 'desc', window)}`);
 }
 
 export interface StatusChange {

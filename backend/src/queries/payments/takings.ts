@@ -1,9 +1,10 @@
 import { type PartnerPayment, partnerPayment, type Takings } from '@aaiye/schemas/payment';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
 import { type Window } from '../../core/paging';
 import { selectFields } from '../fields';
+import { pageBy } from '../keyset';
 
 /** What the restaurant is owed for `p`. Aaiye funds the promo credit. */
 export const owed = sql`(p.payable + p.promo_used)`;
@@ -27,14 +28,13 @@ function paidIn({ restaurantId, from, to }: Period): Sql {
 export function listPaidIn(
   db: Db,
   period: Period,
-  { after, limit }: Window<[string, string]>,
+  window: Window<[string, string]>,
 ): Promise<PartnerPayment[]> {
   return db.rows(sql`
     select ${columns}, ${owed} as owed, (select name from users where id = p.user_id) as "guestName"
     from payments p
     where ${paidIn(period)}
-      ${after ? sql`and (paid_at, id) < (${after[0]}, ${after[1]})` : empty}
-    order by paid_at desc, id desc limit ${limit}`);
+    ${pageBy([sql`paid_at`, sql`id`], 'desc', window)}`);
 }
 
 export function getTakings(db: Db, period: Period): Promise<Takings> {

@@ -1,9 +1,11 @@
+import { FORMER_USER } from '@aaiye/rules/privacy';
 import { type Rating, type Review, review, type ReviewFields } from '@aaiye/schemas/review';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
 import { type Window } from '../../core/paging';
 import { insertFields, selectFields, setFields } from '../fields';
+import { pageBy } from '../keyset';
 import { shownReply } from './replies';
 
 export type ReviewWindow = Window<[createdAt: string, id: string]>;
@@ -12,16 +14,15 @@ export type ReviewWindow = Window<[createdAt: string, id: string]>;
 export const reviewColumns = sql`
   ${selectFields('v', review.keyof().exclude(['authorName', 'reply']).options)}, (
     select case
-      when u.deletion_requested_at is not null then 'Former user'
+      when u.deletion_requested_at is not null then ${FORMER_USER}
       when u.name = '' or u.name ~ '([0-9][^0-9]*){10}' then 'A diner'
       else u.name
     end from users u where u.id = v.user_id
   ) as "authorName", ${shownReply} as reply`;
 
 /** Ends a `where` over reviews `v` with one page of them. */
-export function newestFirst({ after, limit }: ReviewWindow): Sql {
-  return sql`${after ? sql`and (v.created_at, v.id) < (${after[0]}, ${after[1]})` : empty}
-    order by v.created_at desc, v.id desc limit ${limit}`;
+export function newestFirst(window: ReviewWindow): Sql {
+  return pageBy([sql`v.created_at`, sql`v.id`], 'desc', window);
 }
 
 /** What opens the review gate. */

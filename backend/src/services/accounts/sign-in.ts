@@ -2,8 +2,7 @@ import { type CodeAttempt, type CodeRequest, type SignIn } from '@aaiye/schemas/
 
 import { type Context } from '../../core/context';
 import { feignCode } from '../../queries/accounts/one-time-codes';
-import { ensureUser, getUser } from '../../queries/accounts/users';
-import { findEmailOf } from '../../queries/messages/settings';
+import { ensureUser, findEmailOf, getUser } from '../../queries/accounts/users';
 import { forgive, spend } from '../rate-limits';
 import { codeExpiry, mailCode, newCode, redeemCode, saveCode, textCode } from './one-time-codes';
 import { openSession } from './sessions';

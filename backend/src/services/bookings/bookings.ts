@@ -6,9 +6,9 @@ import {
   type SlotRefusal,
 } from '@aaiye/rules/slots';
 import { later } from '@aaiye/rules/time';
-import { type Booking, type BookingRequest, type BookingsQuery } from '@aaiye/schemas/booking';
+import { type Booking, type BookingRequest } from '@aaiye/schemas/booking';
 import { id, instant } from '@aaiye/schemas/fields';
-import { type Page } from '@aaiye/schemas/page';
+import { type Page, type WhenQuery } from '@aaiye/schemas/page';
 import { z } from 'zod';
 
 import { type Caller } from '../../core/caller';
@@ -25,9 +25,9 @@ import {
 } from '../../queries/bookings/bookings';
 import { findListedRestaurant } from '../../queries/catalogue/restaurants';
 import { requireRoomForBooking } from '../caps';
-import { offerToKeep } from '../catalogue/offers';
 import { onceFor } from '../idempotency';
 import { announceBookings, type Titles } from './announce';
+import { offerToKeep } from './kept-offer';
 
 const SLOT_PROBLEMS: Record<SlotRefusal, Record<string, string>> = {
   not_offered: { slot: "The restaurant doesn't take bookings at that time" },
@@ -105,7 +105,7 @@ export async function getBooking(
 export function listBookings(
   ctx: Context,
   userId: string,
-  query: BookingsQuery,
+  query: WhenQuery,
 ): Promise<Page<Booking>> {
   const overBy = later(ctx.clock.now(), -VISIT_MS);
   return paginate(query, z.tuple([instant, id]), {

@@ -7,9 +7,9 @@ import { type Context } from '../../core/context';
 import { type Db } from '../../core/database';
 import { conflict } from '../../core/errors';
 import { updateBooking } from '../../queries/bookings/bookings';
-import { offerToKeep } from '../catalogue/offers';
 import { announceBookings, CHANGED, NOTE_CHANGED } from './announce';
 import { explainBreach, getSitting } from './bookings';
+import { offerToKeep } from './kept-offer';
 import { lockOwnBooking } from './status';
 import { fillFromWaitlist } from './waitlist';
 

@@ -1,16 +1,14 @@
 import { formatTime } from '@aaiye/rules/format';
 import { reminderWindow } from '@aaiye/rules/reminder';
-import { dayOf, timeOf } from '@aaiye/rules/time';
+import { dayOf, NIGHT_ENDS, timeOf } from '@aaiye/rules/time';
 
 import { type Context } from '../../core/context';
 import { claimReminders, type Reminder } from '../../queries/bookings/reminders';
 import { type Message, queueMessages } from '../../queries/messages/queue';
 
-const DAYBREAK = '05:00';
-
 function dayWord(start: Date, now: Date): string {
   if (dayOf(start) === dayOf(now)) return 'today';
-  return timeOf(start) < DAYBREAK ? 'tonight' : 'tomorrow';
+  return timeOf(start) < NIGHT_ENDS ? 'tonight' : 'tomorrow';
 }
 
 function messageOf(reminder: Reminder, now: Date): Message {

@@ -6,22 +6,14 @@ import {
   type OfferRow,
   type OffersQuery,
 } from '@aaiye/schemas/admin/offer';
-import { type BookingRequest } from '@aaiye/schemas/booking';
-import { type Offer, type OfferSummary } from '@aaiye/schemas/offer';
+import { type Offer } from '@aaiye/schemas/offer';
 import { type Page } from '@aaiye/schemas/page';
 
 import { type Context } from '../../core/context';
-import { type Db } from '../../core/database';
 import { found, invalid, onBreach } from '../../core/errors';
 import { wholeList } from '../../core/paging';
 import { listOfferTable } from '../../queries/catalogue/offer-table';
-import {
-  findAdminOffer,
-  findOfferAtTable,
-  findOfferOn,
-  insertOffer,
-  updateOffer,
-} from '../../queries/catalogue/offers';
+import { findAdminOffer, insertOffer, updateOffer } from '../../queries/catalogue/offers';
 import { editRecord } from '../edits';
 import { getRestaurant } from './restaurants';
 
@@ -39,29 +31,6 @@ export async function listOffers(
   date?: Day,
 ): Promise<Page<Offer>> {
   return wholeList((await getRestaurant(ctx, restaurantId, date)).offers);
-}
-
-/** The offer that a diner chose, as it stands now, or a 400 if it isn't theirs to choose. */
-async function getChosenOffer(
-  db: Db,
-  restaurantId: string,
-  date: Day,
-  offerId: string,
-): Promise<OfferSummary> {
-  const offer = await findOfferOn(db, restaurantId, date, offerId);
-  if (!offer)
-    throw invalid({ offerId: "That offer doesn't run here on that date" }, 'offer_unavailable');
-  return offer;
-}
-
-/** With none chosen, staff must still be told of a discount that only they can give. */
-export async function offerToKeep(
-  ctx: Context,
-  db: Db,
-  { restaurantId, date, offerId }: Pick<BookingRequest, 'restaurantId' | 'date' | 'offerId'>,
-): Promise<OfferSummary | null> {
-  if (offerId) return getChosenOffer(db, restaurantId, date, offerId);
-  return (await findOfferAtTable(db, restaurantId, date, Boolean(ctx.gateways.payments))) ?? null;
 }
 
 export function addOffer(ctx: Context, fields: NewOffer): Promise<AdminOffer> {

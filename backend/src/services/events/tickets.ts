@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 
 import { HOUR_MS, later } from '@aaiye/rules/time';
 import { id, instant } from '@aaiye/schemas/fields';
-import { type Page } from '@aaiye/schemas/page';
-import { type Ticket, type TicketsQuery } from '@aaiye/schemas/ticket';
+import { type Page, type WhenQuery } from '@aaiye/schemas/page';
+import { type Ticket } from '@aaiye/schemas/ticket';
 import { z } from 'zod';
 
 import { type Caller } from '../../core/caller';
@@ -22,14 +22,10 @@ export function issueTicket(tx: Db, paymentId: string, qty: number): Promise<voi
   return insertTicket(tx, { id: paymentId, qty, qrCode, shortCode: newShortCode() });
 }
 
-export function listTickets(
-  ctx: Context,
-  userId: string,
-  query: TicketsQuery,
-): Promise<Page<Ticket>> {
-  const holding = { userId, when: query.when, overBy: later(ctx.clock.now(), -EVENT_LASTS_MS) };
+export function listTickets(ctx: Context, userId: string, query: WhenQuery): Promise<Page<Ticket>> {
+  const filter = { userId, when: query.when, overBy: later(ctx.clock.now(), -EVENT_LASTS_MS) };
   return paginate(query, z.tuple([instant, id]), {
-    fetch: (window) => listTicketsOf(ctx.db, holding, window),
+    fetch: (window) => listTicketsOf(ctx.db, filter, window),
     keyOf: (ticket) => [ticket.event.startsAt, ticket.id],
   });
 }

@@ -8,7 +8,7 @@ import { findAdminEvent } from '../../queries/events/admin-events';
 import { deleteTiersExcept, lockTierLoads, saveTier } from '../../queries/events/tiers';
 
 /** A tier is the one whose id it has, or else the unclaimed one of its name, or else new. */
-function identify(given: GivenTier[], existing: AdminEvent['tiers']): Required<GivenTier>[] {
+function withIds(given: GivenTier[], existing: AdminEvent['tiers']): Required<GivenTier>[] {
   const unclaimed = existing.filter(({ id }) => !given.some((tier) => tier.id === id));
   return given.map((tier, at) => {
     if (tier.id && !existing.some(({ id }) => id === tier.id))
@@ -20,7 +20,7 @@ function identify(given: GivenTier[], existing: AdminEvent['tiers']): Required<G
 
 /** Makes the tiers of an event, which the transaction has locked, the given ones. */
 export async function replaceTiers(tx: Db, event: AdminEvent, given: GivenTier[]): Promise<void> {
-  const tiers = identify(given, event.tiers);
+  const tiers = withIds(given, event.tiers);
   const ids = tiers.map(({ id }) => id);
   // Removing a tier waits for orders under way, so it comes before the locks that they need.
   await deleteTiersExcept(tx, event.id, ids).catch(

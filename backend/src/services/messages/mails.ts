@@ -1,4 +1,5 @@
 import { type Context } from '../../core/context';
+import { groupBy } from '../../core/lists';
 import { UndeliverableMail } from '../../gateways/mail';
 import { deliver, type Sendable } from './delivery';
 import { writePaymentMail } from './payment-mail';
@@ -21,8 +22,7 @@ async function sendInOrder(ctx: Context, mails: Sendable<'mail'>[]): Promise<Sen
 
 export function deliverMails(ctx: Context): Promise<number> {
   return deliver(ctx, { channel: 'mail', limit: MAILS_PER_BATCH }, async (mails) => {
-    const addresses = [...new Set(mails.map(({ to }) => to))];
-    const byAddress = addresses.map((address) => mails.filter(({ to }) => to === address));
+    const byAddress = [...groupBy(mails, ({ to }) => to).values()];
     return (await Promise.all(byAddress.map((each) => sendInOrder(ctx, each)))).flat();
   });
 }

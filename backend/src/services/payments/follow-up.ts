@@ -3,6 +3,7 @@ import { type Payment } from '@aaiye/schemas/payment';
 
 import { type Context } from '../../core/context';
 import { claimFollowUps, setFollowUp } from '../../queries/payments/payments';
+import { settleBatch } from '../batches';
 import { reconcile, returnMoney } from './reconcile';
 
 export const ASK_EVERY_MS = 15_000;
@@ -26,12 +27,6 @@ async function followUp(ctx: Context, payment: Payment): Promise<void> {
 export async function followUpPayments(ctx: Context): Promise<number> {
   const now = ctx.clock.now();
   const due = await claimFollowUps(ctx.db, now, later(now, ASK_EVERY_MS));
-  const results = await Promise.allSettled(due.map((payment) => followUp(ctx, payment)));
-  const failures = results.filter((result) => result.status === 'rejected');
-  if (failures[0])
-    ctx.log.warn(
-      { err: failures[0].reason, count: failures.length },
-      'Payments could not be checked',
-    );
-  return due.length - failures.length;
+  const checks = due.map((payment) => followUp(ctx, payment));
+  return settleBatch(ctx.log, checks, 'Payments could not be checked');
 }

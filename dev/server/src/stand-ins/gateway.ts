@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { type OrderStatus, type PaymentGateway } from '@aaiye/backend/gateways/payment';
 
-export interface Order {
+interface Order {
   amount: number;
   status: OrderStatus;
 }

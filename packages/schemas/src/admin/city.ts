@@ -6,7 +6,7 @@ import { byId, latitude, longitude } from '../fields';
 import { pageOf } from '../page';
 import { editedFrom, tableQuery, version } from './record';
 
-export const adminCity = city
+const adminCity = city
   .extend({
     lat: latitude.nullable().describe('An imported city with no centre is hidden from diners'),
     lng: longitude.nullable(),

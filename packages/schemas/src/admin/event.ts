@@ -7,7 +7,7 @@ import { pageOf } from '../page';
 import { user } from '../user';
 import { archivedOnly, editedFrom, tableQuery, version } from './record';
 
-export const adminEvent = event
+const adminEvent = event
   .extend({
     tiers: z.array(tier.extend({ id, held: z.int().describe('Seats in open orders') })),
     joinUrl: z.string().nullable(),

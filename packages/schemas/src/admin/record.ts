@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { text } from '../fields';
+import { queryFlag, text } from '../fields';
 import { pageQuery } from '../page';
 
 export const version = z.int32().min(1).describe('Rises with each edit');
@@ -11,11 +11,8 @@ export const editedFrom = { version: version.optional() };
 /** A console table's query. Each list extends it with its `sort`, a field of its rows. */
 export const tableQuery = pageQuery.extend({
   q: text(0, 100).optional(),
-  descending: z.stringbool('Use true or false').optional(),
+  descending: queryFlag.optional(),
 });
 export type TableQuery<Sort> = z.infer<typeof tableQuery> & { sort: Sort };
 
-export const archivedOnly = z
-  .stringbool('Use true or false')
-  .optional()
-  .describe('`true` lists the archived ones instead');
+export const archivedOnly = queryFlag.optional().describe('`true` lists the archived ones instead');

@@ -22,7 +22,7 @@ const editable = restaurantFields
   .extend(adminRestaurant.pick({ lat: true, lng: true, archived: true }).shape)
   .partial();
 
-export const restaurantPatch = editable.extend(editedFrom);
+const restaurantPatch = editable.extend(editedFrom);
 export type RestaurantPatch = z.infer<typeof restaurantPatch>;
 
 export const newRestaurant = editable.extend(

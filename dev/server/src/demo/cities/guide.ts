@@ -2,7 +2,7 @@ import { type NewCity } from '@aaiye/schemas/admin/city';
 
 import { type Kitchen } from '../kitchens';
 
-export type Locality = [name: string, lat: number, lng: number, street: string, pinCode: string];
+type Locality = [name: string, lat: number, lng: number, street: string, pinCode: string];
 
 /** With no cuisines of its own, a restaurant takes its kitchen's. */
 export type Listing = [name: string, kitchen: Kitchen, cuisines?: string[]];

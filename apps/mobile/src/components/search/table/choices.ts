@@ -1,7 +1,7 @@
 import { formatTime } from '@aaiye/rules/format';
-import { NIGHT_ENDS, wantedAt, type WantedTable } from '@aaiye/rules/free-table';
-import { bookableDates } from '@aaiye/rules/slots';
-import { type Day, dayOf, later, MINUTE_MS, minutesOf, type Time, timeAt } from '@aaiye/rules/time';
+import { wantedAt, type WantedTable } from '@aaiye/rules/free-table';
+import { bookableDates, tradingDay } from '@aaiye/rules/slots';
+import { type Day, dayOf, NIGHT_ENDS, type Time, timeAt } from '@aaiye/rules/time';
 import { t } from 'i18next';
 
 import { dayLabel } from '@/lib/dates';
@@ -32,7 +32,7 @@ export function stillToCome(table: WantedTable, now: Date): WantedTable {
 /** "Tonight, 8 pm, 4 guests" */
 export function tableLabel(table: WantedTable, now: Date): string {
   const { date, time, partySize } = table;
-  const thisNight = dayOf(later(now, -minutesOf(NIGHT_ENDS) * MINUTE_MS));
+  const thisNight = tradingDay(now);
   const isTonight = date === thisNight && (time >= EVENING || time < NIGHT_ENDS);
   return t('search.table.wanted', {
     day: isTonight ? t('search.table.tonight') : dayLabel(dayOf(wantedAt(table)), now),

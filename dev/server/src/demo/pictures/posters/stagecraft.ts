@@ -13,7 +13,7 @@ export const STAGE_PAINTS = layers(
   radial('vignette', { 55: '#0A020800', 100: '#0A0208A6' }),
 );
 
-export const wash = (paint: string): string => slab(WIDTH, HEIGHT, 0, paint);
+const wash = (paint: string): string => slab(WIDTH, HEIGHT, 0, paint);
 
 export const VIGNETTE = slab(WIDTH * 1.4, HEIGHT * 1.5, 0, 'url(#vignette)');
 
