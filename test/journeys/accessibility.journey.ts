@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { addDemoContent } from '@aaiye/dev-server/demo/index';
 
 import { ROOT } from '../support/expo-export';
-import { axeFindings, controlFindings } from './support/access';
+import { findingsOn } from './support/access';
 import { expect, test } from './support/fixtures';
 import { tourOf } from './support/tour';
 
@@ -32,7 +32,7 @@ test('every screen passes axe, and each control has a label and room for a thumb
       await phone.goto(path);
       await expect(phone.getByText(content).first(), path).toBeVisible();
       await expect(phone.getByRole('progressbar', { name: 'Loading' }), path).toHaveCount(0);
-      const found = [...(await axeFindings(phone)), ...(await controlFindings(phone))];
+      const found = await findingsOn(phone);
       findings.push(...found.map((finding) => `${routeOf(phone)} ${finding}`));
       visited.add(routeOf(phone));
     }

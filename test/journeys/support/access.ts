@@ -33,3 +33,8 @@ export const controlFindings = (page) =>
           }),
       TARGET,
     );
+
+/** Both kinds, for the phone app as it stands. */
+export async function findingsOn(page) {
+  return [...(await axeFindings(page)), ...(await controlFindings(page))];
+}
