@@ -41,7 +41,7 @@ test('the door admits a single ticket at once, and says why it refuses any other
   await expect(shown(door, '1 of 1 in')).toBeVisible();
 
   for (const [code, words] of [
-    [ticket.qrCode, /Already used.*Today, 12:00 pm/],
+    [ticket.qrCode, /Already used.*Today, 12:00\spm/],
     [formatShortCode(refunded.shortCode), 'Refunded'],
     ['x'.repeat(300), 'Unknown code'],
     [elsewhere.shortCode, 'Wrong event'],

@@ -92,7 +92,7 @@ test('a new booking arrives with no pull and no push, above the slots that are o
 
   const diner = await world.signIn(undefined, 'Farhan Qureshi');
   await ok(book(diner, restaurant, { date: TODAY, note: 'A high chair' }));
-  await expect(card(desk, 'Farhan Qureshi')).toContainText(/2 guests.*Pending.*A high chair/);
+  await expect(card(desk, 'Farhan Qureshi')).toContainText(/2\sguests.*Pending.*A high chair/);
   await expect(shown(desk, '2 bookings · 6 guests')).toBeVisible();
   const topOf = async (name) => (await card(desk, name).boundingBox()).y;
   expect(await topOf('Farhan Qureshi')).toBeLessThan(await topOf('Nisha Menon'));
@@ -182,7 +182,7 @@ test('the editor shows an affected booking before saving, and keeps it', async (
   await tap(desk, 'Save changes');
 
   await expect(desk.getByRole('dialog')).toContainText(
-    /It stays booked.*Nisha Menon.*Slot removed.*Today, 8:00 pm · 4 guests/,
+    /It stays booked.*Nisha Menon.*Slot removed.*Today, 8:00\spm · 4\sguests/,
   );
   expect((await saved()).slots).toEqual(restaurant.slots);
   await tap(desk, 'Save and keep bookings');

@@ -1,6 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { withUnitsAttached } from '@/lib/text';
 import { type ColorName, type TypeName, typeScale, useColors } from '@/theme';
 
 import { TextGrowth } from './text-growth';
@@ -28,6 +29,7 @@ export function Text({
   centered,
   grow,
   style,
+  children,
   ...rest
 }: Props): ReactNode {
   const colors = useColors();
@@ -45,6 +47,8 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? withUnitsAttached(children) : children}
+    </NativeText>
   );
 }
