@@ -94,8 +94,10 @@ export function openDatabase(
   log: Logger,
   timeouts: Timeouts = REQUEST_TIMEOUTS,
 ): Database {
-  // Compiling a plan takes longer than running any of ours.
-  const setUp = sql`${setTimeouts(timeouts, 'connection')}, set_config('jit', 'off', false)`;
+  // Compiling a plan takes longer than running any of ours. The default page cost is a spinning
+  // disk's, and trades a short walk of an index for a sort of all that matches.
+  const setUp = sql`${setTimeouts(timeouts, 'connection')},
+    set_config('jit', 'off', false), set_config('random_page_cost', '1.1', false)`;
   const pool = new pg.Pool({
     ...connectionTo(url),
     types,

@@ -1,8 +1,8 @@
 import { homeApi } from '@aaiye/schemas/home';
 import { searchApi } from '@aaiye/schemas/search';
 
-import { getHome } from '../../services/home';
-import { listCuisines, searchRestaurants } from '../../services/search';
+import { getHome } from '../../services/search/home';
+import { listCuisines, searchRestaurants } from '../../services/search/restaurants';
 import { type Route, route } from '../route';
 
 export const searchRoutes: Route[] = [

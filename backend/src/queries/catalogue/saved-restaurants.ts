@@ -5,7 +5,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { type Db } from '../../core/database';
 import { type Window } from '../../core/paging';
 import { pageBy } from '../keyset';
-import { cardColumns, offerColumn } from '../search';
+import { cardColumns, offerColumn } from '../search/restaurants';
 
 const savedBy = (userId: string): Sql => sql`
   saved_restaurants s join restaurants r on r.id = s.restaurant_id

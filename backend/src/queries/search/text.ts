@@ -1,7 +1,7 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 
-import { type Db } from '../core/database';
-import { unseen } from './search-filters';
+import { type Db } from '../../core/database';
+import { given, unseen } from './planning';
 
 export interface Word {
   spelling: string;
@@ -50,8 +50,8 @@ export function listTerms(db: Db, cityId: string, text: string): Promise<Term[]>
     from terms order by first, last`);
 }
 
-export function matches(query: string): Sql {
-  return sql`r.search_terms @@ ${query}::tsquery`;
+export function matches(query: string, reusesPlan?: boolean): Sql {
+  return sql`r.search_terms @@ ${given(sql`${query}::tsquery`, reusesPlan)}`;
 }
 
 /** The place of the first query that a restaurant matches. */

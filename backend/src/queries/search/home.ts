@@ -3,11 +3,11 @@ import { festival } from '@aaiye/schemas/festival';
 import { type Home } from '@aaiye/schemas/home';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { type Db } from '../core/database';
+import { type Db } from '../../core/database';
+import { comingEvents } from '../events/events';
+import { selectFields } from '../fields';
 import { cuisinesOf } from './cuisines';
-import { comingEvents } from './events/events';
-import { selectFields } from './fields';
-import { unseen } from './search-filters';
+import { unseen } from './planning';
 
 const festivalColumns = selectFields('f', festival.keyof().options);
 

@@ -3,10 +3,10 @@ import { type Home } from '@aaiye/schemas/home';
 import { type RestaurantCard } from '@aaiye/schemas/restaurant';
 import { type Whereabouts } from '@aaiye/schemas/search';
 
-import { type Context } from '../core/context';
-import { costsAtLeast, describeCity } from '../queries/home';
-import { listDiscounted, type Search } from '../queries/search';
-import { cardsOf, searchRestaurants } from './search';
+import { type Context } from '../../core/context';
+import { costsAtLeast, describeCity } from '../../queries/search/home';
+import { listDiscounted, type Search } from '../../queries/search/restaurants';
+import { cardsOf, searchRestaurants } from './restaurants';
 
 const CUISINE_CHIPS = 10;
 const SHELF_SIZE = 10;
@@ -15,8 +15,8 @@ export async function getHome(ctx: Context, whereabouts: Whereabouts): Promise<H
   const { cityId } = whereabouts;
   const now = ctx.clock.now();
   const today = dayOf(now);
-  async function largestDiscounts(...conditions: Search['conditions']): Promise<RestaurantCard[]> {
-    const search = { cityId, day: today, conditions, reusesPlan: true };
+  async function largestDiscounts(condition?: Search['condition']): Promise<RestaurantCard[]> {
+    const search = { cityId, day: today, condition, reusesPlan: true };
     return cardsOf(await listDiscounted(ctx.db, search, { limit: SHELF_SIZE }), whereabouts);
   }
 

@@ -1,8 +1,8 @@
 import { type Cuisine } from '@aaiye/schemas/search';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { type Db } from '../core/database';
-import { unseen } from './search-filters';
+import { type Db } from '../../core/database';
+import { unseen } from './planning';
 
 /** Spellings that differ only in case are one cuisine, named by the commonest. */
 export function cuisinesOf(cityId: string): Sql {

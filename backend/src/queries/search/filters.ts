@@ -4,6 +4,8 @@ import { type Day, dayOf, MINUTES_PER_DAY, minutesOf, timeOf, weekdayOf } from '
 import { type SearchFilters } from '@aaiye/schemas/search';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
+import { given, unseen } from './planning';
+
 const FLAGS = {
   paysInApp: sql`r.pays_in_app`,
   supersaver: sql`r.supersaver`,
@@ -14,16 +16,10 @@ const FLAGS = {
   halal: sql`r.halal`,
 };
 
-/** A value that the planner can't look at, so it settles on one plan and stops replanning. */
-export function unseen(value: string | number, type: 'uuid' | 'date' | 'integer'): Sql {
-  return sql`(select ${value}::${raw(type)})`;
-}
-
 /** Picks the day's row of `best_offers b`. */
-export function runsOn(day: Day, reusesPlan: boolean = false): Sql {
-  const [date, weekday] = reusesPlan
-    ? [unseen(day, 'date'), unseen(weekdayOf(day), 'integer')]
-    : [day, weekdayOf(day)];
+export function runsOn(day: Day, reusesPlan?: boolean): Sql {
+  const date = given(sql`${day}::date`, reusesPlan);
+  const weekday = given(sql`${weekdayOf(day)}::integer`, reusesPlan);
   // The planner would guess that `= any` keeps hardly a row, and give up the ordered index.
   return sql`${date} between b.first_day and b.last_day
     and array_position(b.weekdays, ${weekday}) is not null`;
@@ -35,8 +31,8 @@ export function bestOffer(fact: 'offer' | 'percent > 0' | 'has_buffet', day: Day
 }
 
 // Distances are compared as straight lines through the unit sphere: see `globe_point`.
-export const chordTo = ({ lat, lng }: Position): Sql =>
-  sql`r.point <-> globe_point(${lat}, ${lng})`;
+export const chordTo = ({ lat, lng }: Position, reusesPlan?: boolean): Sql =>
+  sql`r.point <-> ${given(sql`globe_point(${lat}, ${lng})`, reusesPlan)}`;
 export const chordOf = (km: number): number => 2 * Math.sin((km * 1000) / EARTH_RADIUS_M / 2);
 
 /** A box that holds the whole circle, with a little to spare. */
@@ -57,26 +53,32 @@ function openAt(now: Date): Sql {
 }
 
 function notClosedOn(day: Day): Sql {
-  return sql`r.id not in (select restaurant_id from closures where date = ${day} and slot is null)`;
+  return sql`r.id not in (
+    select restaurant_id from closures where date = ${unseen(day, 'date')} and slot is null)`;
 }
 
 function servesBuffet(day: Day): Sql {
   return sql`(r.five_star_buffet or ${bestOffer('has_buffet', day)})`;
 }
 
-/** Each is on `restaurants r`, and works under any sort. The distance is a search's `area`. */
-export function conditionsOf(filters: SearchFilters, now: Date, day: Day): Sql[] {
-  const { cuisine = '', minRating, minCost, maxCost } = filters;
-  const cuisines = cuisine.split(',').flatMap((name) => name.trim() || []);
-  const conditions = Object.entries(FLAGS).flatMap(([flag, condition]) =>
-    filters[flag as keyof typeof FLAGS] ? condition : [],
-  );
-  if (cuisines.length) conditions.push(sql`r.cuisine_keys && lower_each(${cuisines})`);
-  if (minRating) conditions.push(sql`r.rating_avg >= ${minRating}`);
-  if (minCost) conditions.push(sql`r.cost_for_two >= ${minCost}`);
-  // A cost of 0 is unknown, so it is within no budget.
-  if (maxCost !== undefined) conditions.push(sql`r.cost_for_two between 1 and ${maxCost}`);
-  if (filters.openNow) conditions.push(openAt(now), notClosedOn(tradingDay(now)));
-  if (filters.buffet) conditions.push(servesBuffet(day));
-  return conditions;
+export const servesAny = (cuisines: string[], reusesPlan?: boolean): Sql =>
+  sql`r.cuisine_keys && ${given(sql`lower_each(${cuisines})`, reusesPlan)}`;
+
+export type Filter = [isOn: unknown, condition: Sql];
+
+/** Every filter that is checked row by row, on `restaurants r`, whether or not it was asked for. */
+export function filtersOf(asked: SearchFilters, now: Date, day: Day): Filter[] {
+  const { minRating, minCost, maxCost } = asked;
+  return [
+    ...Object.entries(FLAGS).map(([flag, condition]): Filter => [
+      asked[flag as keyof typeof FLAGS],
+      condition,
+    ]),
+    [minRating, sql`r.rating_avg >= ${minRating}`],
+    [minCost, sql`r.cost_for_two >= ${minCost}`],
+    // A cost of 0 is unknown, so it is within no budget.
+    [maxCost !== undefined, sql`r.cost_for_two between 1 and ${maxCost}`],
+    [asked.openNow, sql`${openAt(now)} and ${notClosedOn(tradingDay(now))}`],
+    [asked.buffet, servesBuffet(day)],
+  ];
 }

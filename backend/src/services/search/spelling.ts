@@ -1,6 +1,6 @@
 import editDistance from 'damerau-levenshtein';
 
-import { type Term } from '../queries/search-text';
+import { type Term } from '../../queries/search/text';
 
 // In letters. The shorter a word, the more other words lie one slip from it.
 const SHORTEST_WITH_A_SLIP = 3;

@@ -1,7 +1,7 @@
 import { id } from '@aaiye/schemas/fields';
 import { z } from 'zod';
 
-import { type Result, type SortKey } from '../queries/search';
+import { type Result, type SortKey } from '../../queries/search/restaurants';
 
 /** It starts with its order's name, so that a cursor from another order is refused. */
 type Cursor = [order: string, key: SortKey];

@@ -9,7 +9,7 @@ import {
 } from '@aaiye/rules/time';
 import sql, { join, type Sql } from 'sql-template-tag';
 
-import { openIn } from './search-filters';
+import { openIn } from './filters';
 
 // Paging needs the database to choose the rows, so this says in SQL what `sittingsOn` and the
 // slots route say. A property test holds them together. All of it is on `restaurants r`.

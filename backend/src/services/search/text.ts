@@ -1,5 +1,5 @@
-import { type Term, type TextMatch } from '../queries/search-text';
-import { type Guesses, guessesFor, isWithin } from './search-spelling';
+import { type Term, type TextMatch } from '../../queries/search/text';
+import { type Guesses, guessesFor, isWithin } from './spelling';
 
 const FILLERS = (
   'and around at best food for good in me near nearby nearest of place places restaurant ' +
@@ -66,6 +66,9 @@ function isCommon({ spelling, sound, isLast, corrections, lookalikes }: GuessedT
   return meant.reduce((total, { uses }) => total + uses, 0) >= USES_OF_A_COMMON_WORD;
 }
 
+const isHeard = ({ sound, lookalikes }: Term): boolean =>
+  lookalikes.some((known) => known.sound === sound);
+
 function isMisspelt({ spelling, sound, corrections, lookalikes }: GuessedTerm): boolean {
   return (
     !lookalikes.some((known) => known.spelling.startsWith(spelling)) &&
@@ -111,12 +114,14 @@ export function textMatchOf(typed: Term[]): TextMatch {
       isBroad: true,
     };
   }
+  // Hardly anything has a lone misspelt word as typed, so one rank does for all that have. And if
+  // no word sounds like it, its sound needs no ranks apart from its corrections.
+  const isSlip = count === 1 && words.every(isMisspelt);
+  const onlyCorrected = isSlip && !words.some(isHeard);
+  const nearTiers = NEAR_TIERS.filter((tier) => !onlyCorrected || tier.includes(corrected));
   const ranks = [
-    // Hardly anything has a lone misspelt word as typed, so one rank does for all that have.
-    ...(count === 1 && words.every(isMisspelt)
-      ? exactly(words).slice(-1)
-      : [...exactly(words), ...exactly(needed)]),
-    ...NEAR_TIERS.map((tier) => findAll(needed, tier)),
+    ...(isSlip ? exactly(words).slice(-1) : [...exactly(words), ...exactly(needed)]),
+    ...nearTiers.map((tier) => findAll(needed, tier)),
   ];
   const required = `${findAll(needed, LOOSEST)}|${named(needed)}`;
   return { required, ranks: [...new Set(ranks)], isBroad: needed.every(isCommon) };

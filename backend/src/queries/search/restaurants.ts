@@ -5,11 +5,13 @@ import { restaurantCard } from '@aaiye/schemas/restaurant';
 import { type SearchResult } from '@aaiye/schemas/search';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 
-import { type Db } from '../core/database';
-import { type Window } from '../core/paging';
-import { selectFields } from './fields';
-import { bestOffer, chordOf, chordTo, inBox, runsOn, unseen } from './search-filters';
-import { freeSlotsColumn, hasFreeSlot } from './search-tables';
+import { type Db } from '../../core/database';
+import { type Window } from '../../core/paging';
+import { selectFields } from '../fields';
+import { bestOffer, chordOf, chordTo, type Filter, inBox, runsOn, servesAny } from './filters';
+import { given, unseen } from './planning';
+import { freeSlotsColumn, hasFreeSlot } from './tables';
+import { matches } from './text';
 
 const plainFields = restaurantCard
   .omit({ distanceM: true, offer: true, cuisines: true, photos: true })
@@ -28,30 +30,50 @@ export interface Search {
   cityId: string;
   /** The day whose offers count. */
   day: Day;
-  /** Each on `restaurants r`. */
-  conditions: Sql[];
+  /** A tsquery. */
+  text?: string;
+  cuisines?: string[];
+  /** On `restaurants r`. */
+  condition?: Sql;
+  filters?: Filter[];
   area?: { centre: Position; km: number };
   /** If given, only places with a free slot in it are kept. */
   reach?: Reach;
   /** If given, lower ranks come first, and the sort orders each rank. */
   rank?: Sql;
-  /** Set when one plan suits any values. Most filters need their own: a cuisine may be rare. */
+  /** Set when one plan suits any values, since planning costs as much as a search. */
   reusesPlan?: boolean;
 }
 
 export type Result = SearchResult & { rank?: number; chord?: number };
 export type SortKey = [...values: number[], id: string];
 
+/**
+ * For a reused plan, every choice of filters is one statement. Inside a `case` the planner can't
+ * judge them, so it never gives up an index for a guess that few rows will pass.
+ */
+function sieve({ filters = [], reach, reusesPlan }: Search): Sql[] {
+  const chosen = filters.flatMap(([isOn, condition]) => (isOn ? condition : []));
+  const hasRoom = reach ? [hasFreeSlot(reach)] : [];
+  if (!reusesPlan || !(chosen.length || reach)) return [...chosen, ...hasRoom];
+  const all = filters.map(
+    ([isOn, condition]) => sql`(${unseen(!isOn, 'boolean')} or ${condition})`,
+  );
+  return [sql`case when ${join([...all, ...hasRoom], ' and ')} then true end`];
+}
+
 /** `table` is the one whose index is walked. It checks the box, so far rows are never fetched. */
 function where(search: Search, table: 'r' | 'b', isNext: Sql | undefined): Sql {
-  const { cityId, conditions, area, reach, rank, reusesPlan } = search;
+  const { cityId, text, cuisines, condition, area, rank, reusesPlan } = search;
   const all = [
-    sql`${raw(table)}.city_id = ${reusesPlan ? unseen(cityId, 'uuid') : cityId} and r.listed`,
+    sql`${raw(table)}.city_id = ${given(sql`${cityId}::uuid`, reusesPlan)} and r.listed`,
     area && !rank && inBox(table, area),
-    area && sql`${chordTo(area.centre)} <= ${chordOf(area.km)}`,
+    area && sql`${chordTo(area.centre, reusesPlan)} <= ${chordOf(area.km)}`,
     isNext,
-    ...conditions,
-    reach && hasFreeSlot(reach),
+    cuisines?.length && servesAny(cuisines, reusesPlan),
+    text && matches(text, reusesPlan),
+    condition,
+    ...sieve(search),
   ];
   return join(all.filter(Boolean), ' and ');
 }
@@ -74,18 +96,19 @@ export function listByDistance(
   { after, limit }: Window<SortKey>,
 ): Promise<Result[]> {
   const { rank, area } = search;
-  const key = rank ? sql`${rank}, ${chordTo(from)}` : chordTo(from);
+  const chord = chordTo(from, search.reusesPlan);
+  const key = rank ? sql`${rank}, ${chord}` : chord;
   const isNext = after && sql`(${key}, r.id) > (${join(after)})`;
   // The index gives rows nearest first but can't break ties, as between a mall's restaurants.
   // So this takes every row tied with the last, and the outer query orders them. That one also
   // applies the area, which would only tempt the planner away from this index.
   const nearest = rank
     ? sql`
-      select r.*, ${rank} as rank, ${chordTo(from)} as chord from restaurants r
+      select r.*, ${rank} as rank, ${chord} as chord from restaurants r
       where ${where(search, 'r', isNext)}
       order by rank, chord, id ${first(limit)} only`
     : sql`
-      select r.*, 0 as rank, ${chordTo(from)} as chord from restaurants r
+      select r.*, 0 as rank, ${chord} as chord from restaurants r
       where ${where({ ...search, area: undefined }, 'r', isNext)}
       order by chord ${first(limit)} with ties`;
   const query = sql`
@@ -139,13 +162,10 @@ export async function listByDiscount(
   const discounted = isPastDiscounts ? [] : await listDiscounted(db, search, { after, limit });
   if (discounted.length === limit) return discounted;
 
-  const conditions = [
-    ...search.conditions,
-    sql`${bestOffer('percent > 0', search.day)} is not true`,
-  ];
+  const condition = sql`${bestOffer('percent > 0', search.day)} is not true`;
   const window = {
     after: isPastDiscounts ? (after.slice(1) as SortKey) : undefined,
     limit: limit - discounted.length,
   };
-  return [...discounted, ...(await listByRating(db, { ...search, conditions }, window))];
+  return [...discounted, ...(await listByRating(db, { ...search, condition }, window))];
 }

@@ -9,10 +9,11 @@ import {
   type Whereabouts,
 } from '@aaiye/schemas/search';
 
-import { type Context } from '../core/context';
-import { paginate, wholeList, type Window } from '../core/paging';
-import { findCity } from '../queries/catalogue/cities';
-import { listCityCuisines } from '../queries/cuisines';
+import { type Context } from '../../core/context';
+import { paginate, wholeList, type Window } from '../../core/paging';
+import { findCity } from '../../queries/catalogue/cities';
+import { listCityCuisines } from '../../queries/search/cuisines';
+import { filtersOf } from '../../queries/search/filters';
 import {
   listByDiscount,
   listByDistance,
@@ -20,11 +21,10 @@ import {
   type Result,
   type Search,
   type SortKey,
-} from '../queries/search';
-import { conditionsOf } from '../queries/search-filters';
-import { listTerms, matches, rankBy, type TextMatch } from '../queries/search-text';
-import { RANKED, SORTED } from './search-orders';
-import { textMatchOf } from './search-text';
+} from '../../queries/search/restaurants';
+import { listTerms, rankBy, type TextMatch } from '../../queries/search/text';
+import { RANKED, SORTED } from './orders';
+import { textMatchOf } from './text';
 
 function positionOf({ lat, lng }: Whereabouts): Position | undefined {
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
@@ -32,10 +32,6 @@ function positionOf({ lat, lng }: Whereabouts): Position | undefined {
 
 function usualSortOf(whereabouts: Whereabouts): 'distance' | 'rating' {
   return positionOf(whereabouts) ? 'distance' : 'rating';
-}
-
-function narrowed(search: Search, text: string | undefined): Search {
-  return text ? { ...search, conditions: [...search.conditions, matches(text)] } : search;
 }
 
 /** Ranking all that a common word matches is slow, and its best ranks soon fill a first page. */
@@ -70,20 +66,23 @@ async function listResults(
 
   const now = clock.now();
   const day = date ?? dayOf(now);
-  const conditions = conditionsOf(query, now, day);
+  const cuisines = query.cuisine?.split(',').flatMap((name) => name.trim() || []);
   const area = centre && km ? { centre, km } : undefined;
   const reach = date && time && partySize ? reachOf({ date, time, partySize }, now) : undefined;
   if (reach?.stretches.length === 0) return [];
-  const search = { cityId, day, conditions, area, reach };
-  const isPlain = !conditions.length && !area && !reach && !query.limit;
-  if (!q) return list({ ...search, reusesPlan: isPlain });
+  const search = { cityId, day, cuisines, filters: filtersOf(query, now, day), area, reach };
+  // The best index depends on how rare a cuisine is, and out of distance order on an area's size.
+  const walksItsSort = !cuisines?.length && (!area || sort === 'distance');
+  if (!q) return list({ ...search, reusesPlan: walksItsSort && !query.limit });
 
   const match = textMatchOf(await listTerms(db, cityId, q));
-  if (query.sort) return list(narrowed(search, match.required));
+  if (query.sort) return list({ ...search, text: match.required });
   if (match.isBroad && !window.after) {
-    return listRankByRank(match, window.limit, (text) => list(narrowed(search, text)));
+    return listRankByRank(match, window.limit, (text) => list({ ...search, text }));
   }
-  return list({ ...narrowed(search, match.required), rank: rankBy(match.ranks) });
+  // Only the commonest forms keep a plan, since every connection holds each one.
+  const reusesPlan = !reach && !window.after && !query.limit;
+  return list({ ...search, text: match.required, rank: rankBy(match.ranks), reusesPlan });
 }
 
 /** Changes the results in place, to save copying every card. */
