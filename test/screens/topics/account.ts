@@ -2,9 +2,10 @@ import { authApi } from '@aaiye/schemas/auth';
 import { bookingApi } from '@aaiye/schemas/booking';
 import { meApi } from '@aaiye/schemas/user';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/query-client';
+import { awaitOutcome } from '@/store/unseen-payments';
 
 import { meera, TOKEN } from '../samples/accounts';
 import { aBooking, serveBookings } from '../samples/bookings';
@@ -54,12 +55,14 @@ describe('an account', () => {
     ['is out of reach', NO_ANSWER],
   ])('leaves nothing on the phone at sign-out, when the server %s', async (_, answer) => {
     const booking = aBooking();
-    const traces = [TOKEN, meera.id, meera.name, meera.phone, booking.id];
+    const traces = [TOKEN, meera.id, meera.name, meera.phone, booking.id, 'an-unseen-payment'];
     serveBookings({ upcoming: [booking] });
     server.on(authApi.signOut, answer);
     const phone = await launch('/bookings');
     await tap('Sign in');
     await signIn();
+    act(() => awaitOutcome('an-unseen-payment'));
+    await settle();
     const before = await everythingKeptOn(phone);
     expect(traces.filter((trace) => before.includes(trace))).toEqual(traces);
 

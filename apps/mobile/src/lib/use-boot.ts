@@ -14,6 +14,7 @@ import { followNetwork } from '@/store/network';
 import { locate, locateAtLaunch } from '@/store/position';
 import { forgetAllSearches } from '@/store/search';
 import { useSessionStore } from '@/store/session';
+import { forgetUnseenPayments } from '@/store/unseen-payments';
 import { FONT_FILES } from '@/theme/fonts';
 
 async function restoreSession(tokenStore: TokenStore): Promise<void> {
@@ -30,6 +31,7 @@ function followSession(tokenStore: TokenStore): () => void {
     queryClient.getMutationCache().clear();
     forgetUnansweredWrites();
     forgetAllSearches();
+    forgetUnseenPayments();
   });
 }
 

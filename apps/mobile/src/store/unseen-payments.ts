@@ -14,6 +14,10 @@ export function awaitOutcome(id: string): void {
   useUnseenPayments.setState(({ ids }) => ({ ids: [...ids, id] }));
 }
 
+export function forgetUnseenPayments(): void {
+  useUnseenPayments.setState({ ids: [] });
+}
+
 export function markOutcomeSeen(id: string): void {
   useUnseenPayments.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
 }
