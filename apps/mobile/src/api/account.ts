@@ -1,3 +1,4 @@
+import { DEFAULT_PARTY_SIZE } from '@aaiye/rules/booking';
 import { authApi, type CodeAttempt, type CodeRequest } from '@aaiye/schemas/auth';
 import { meApi, type ProfilePatch, type User } from '@aaiye/schemas/user';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -16,6 +17,10 @@ export function useMe(): UseQueryResult<User> {
     enabled: useIsSignedIn(),
     ...keptOffline,
   });
+}
+
+export function useUsualPartySize(): number {
+  return useMe().data?.usualPartySize ?? DEFAULT_PARTY_SIZE;
 }
 
 export function useUpdateMe(): Mutation<ProfilePatch, User> {

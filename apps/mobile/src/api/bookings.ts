@@ -15,7 +15,7 @@ import { useIsSignedIn } from '@/store/session';
 
 import { call, forgetUnansweredWrites } from './client';
 import { type ApiError } from './error';
-import { byCursor, fromLists, type PagedOptions, type PagedResult } from './paging';
+import { byCursor, fromLists, itemsUnder, type PagedOptions, type PagedResult } from './paging';
 import { ACCOUNT, keptOffline, type Mutation, queryClient, useLive } from './query-client';
 import { SLOTS } from './slots';
 
@@ -45,7 +45,7 @@ export function useBooking(id: string): UseQueryResult<Booking> {
   return useQuery({
     queryKey: bookingKey(id),
     queryFn: () => call(bookingApi.get, { params: { id } }),
-    ...fromLists<Booking>([ACCOUNT, 'bookings'], id),
+    ...fromLists(id, () => itemsUnder<Booking>([ACCOUNT, 'bookings'])),
     ...keptOffline,
     enabled: useIsSignedIn(),
     ...useLive(),

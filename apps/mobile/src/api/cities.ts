@@ -1,11 +1,13 @@
 import { type City, cityApi } from '@aaiye/schemas/city';
+import { MAX_PAGE_SIZE } from '@aaiye/schemas/page';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { call } from './client';
 import { keptOffline } from './query-client';
 
 async function fetchCities(cursor?: string): Promise<City[]> {
-  const { items, nextCursor } = await call(cityApi.list, { query: { cursor } });
+  const query = { cursor, limit: MAX_PAGE_SIZE };
+  const { items, nextCursor } = await call(cityApi.list, { query });
   return nextCursor ? [...items, ...(await fetchCities(nextCursor))] : items;
 }
 

@@ -10,6 +10,7 @@ import { useState } from 'react';
 
 import { call, forgetUnansweredWrites } from './client';
 import { ApiError } from './error';
+import { fromLists } from './paging';
 import { ACCOUNT, type Mutation, queryClient, useLive } from './query-client';
 
 const DOORS = [ACCOUNT, 'doors'];
@@ -22,6 +23,7 @@ export function useDoor(id: string): UseQueryResult<DoorEvent> {
   return useQuery({
     queryKey: [...DOORS, id],
     queryFn: () => call(doorApi.event, { params: { id } }),
+    ...fromLists(id, () => queryClient.getQueryData<DoorEvent[]>(DOORS) ?? []),
     ...useLive(),
   });
 }

@@ -5,7 +5,8 @@ import { useCityStore } from '@/store/city';
 import { useIsSignedIn } from '@/store/session';
 
 import { call } from './client';
-import { byCursor, fromLists, type PagedResult } from './paging';
+import { seenHighlights } from './home';
+import { byCursor, fromLists, itemsUnder, type PagedResult } from './paging';
 import { ACCOUNT, keptOffline, useLive } from './query-client';
 
 /** Members see events that others don't, so events are refreshed and forgotten with the account. */
@@ -28,11 +29,15 @@ export function useEvents(filter: EventFilter): PagedResult<Event> {
   });
 }
 
+function listedEvents(): Event[] {
+  return [...itemsUnder<Event>(LISTS), ...seenHighlights().flatMap(({ events }) => events)];
+}
+
 export function useEvent(id: string): UseQueryResult<Event> {
   return useQuery({
     queryKey: [...EVENTS, id],
     queryFn: () => call(eventApi.get, { params: { id } }),
-    ...fromLists<Event>(LISTS, id),
+    ...fromLists(id, listedEvents),
     ...keptOffline,
     ...useLive(SEATS_REFRESH_MS),
   });

@@ -9,7 +9,7 @@ import {
 import { useIsPositionAwaited } from '@/store/position';
 
 import { call } from './client';
-import { byCursor } from './paging';
+import { byCursor, pagesUnder } from './paging';
 import { positioned } from './positioned';
 
 export type Highlights = Omit<Home, 'nearYou'>;
@@ -21,6 +21,10 @@ async function fetchPage(query: Whereabouts, cursor: string | undefined): Promis
   if (cursor) return call(searchApi.restaurants, { query: { ...query, cursor } });
   const { nearYou, ...highlights } = await call(homeApi.get, { query });
   return { ...nearYou, highlights };
+}
+
+export function seenHighlights(): Highlights[] {
+  return pagesUnder<HomePage>(['home']).flatMap(({ highlights }) => highlights ?? []);
 }
 
 export function useHome(whereabouts: Whereabouts): HomeResult {

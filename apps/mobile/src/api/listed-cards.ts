@@ -1,15 +1,17 @@
-import { type RestaurantCard } from '@aaiye/schemas/restaurant';
-import { type InfiniteData } from '@tanstack/react-query';
+import { type FestivalDeal } from '@aaiye/schemas/festival';
 
-import { type HomePage } from './home';
-import { queryClient } from './query-client';
+import { seenHighlights } from './home';
+import { itemsUnder } from './paging';
 import { SAVED_CARDS } from './saved-restaurants';
+import { SLOTS } from './slots';
 
-/** A restaurant's card, from Home, the saved list or any search that has shown it. */
-export function findListedCard(id: string): RestaurantCard | undefined {
-  return [['home'], ['restaurants'], SAVED_CARDS]
-    .flatMap((queryKey) => queryClient.getQueriesData<InfiniteData<HomePage>>({ queryKey }))
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap(({ items, highlights }) => [items, highlights?.offers, highlights?.luxury].flat())
-    .find((card) => card?.id === id);
+type Card = FestivalDeal['restaurant'];
+
+/** A restaurant's card, from Home, the saved list, a festival or any search that has shown it. */
+export function findListedCard(id: string): Card | undefined {
+  return [
+    ...itemsUnder<Card>(['home'], ['restaurants'], [SLOTS], SAVED_CARDS),
+    ...seenHighlights().flatMap(({ offers, luxury }) => [...offers, ...luxury]),
+    ...itemsUnder<FestivalDeal>(['festival']).map(({ restaurant }) => restaurant),
+  ].find((card) => card.id === id);
 }

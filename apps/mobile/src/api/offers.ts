@@ -4,7 +4,8 @@ import { type Offer, offerApi } from '@aaiye/schemas/offer';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { call } from './client';
-import { byCursor, type PagedResult } from './paging';
+import { seenHighlights } from './home';
+import { byCursor, fromLists, type PagedResult } from './paging';
 import { keptOffline } from './query-client';
 
 export function useOffers(id: string, date: Day): UseQueryResult<Offer[]> {
@@ -18,6 +19,7 @@ export function useFestival(id: string): UseQueryResult<Festival> {
   return useQuery({
     queryKey: ['festival', id],
     queryFn: () => call(festivalApi.get, { params: { id } }),
+    ...fromLists(id, () => seenHighlights().flatMap(({ festival }) => festival ?? [])),
     ...keptOffline,
   });
 }

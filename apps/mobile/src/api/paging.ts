@@ -28,15 +28,21 @@ export function itemsOf<Item>(data: InfiniteData<Page<Item>> | undefined): Item[
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
+/** Every page that the phone holds of the lists under these keys. */
+export function pagesUnder<Listed>(...keys: QueryKey[]): Listed[] {
+  return keys
+    .flatMap((queryKey) => queryClient.getQueriesData<InfiniteData<Listed>>({ queryKey }))
+    .flatMap(([, list]) => list?.pages ?? []);
+}
+
+export function itemsUnder<Item>(...keys: QueryKey[]): Item[] {
+  return pagesUnder<Page<Item>>(...keys).flatMap(({ items }) => items);
+}
+
 /** Options for one record's query, so that it opens at once, and offline, from a list that has it. */
 export function fromLists<Item extends { id: string }>(
-  queryKey: QueryKey,
   id: string,
+  listed: () => Item[],
 ): { initialData: () => Item | undefined; initialDataUpdatedAt: number } {
-  const initialData = (): Item | undefined =>
-    queryClient
-      .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
-      .flatMap(([, list]) => itemsOf(list))
-      .find((item) => item.id === id);
-  return { initialData, initialDataUpdatedAt: 0 };
+  return { initialData: () => listed().find((item) => item.id === id), initialDataUpdatedAt: 0 };
 }

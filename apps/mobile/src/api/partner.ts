@@ -1,5 +1,6 @@
 import { type StaffStatus } from '@aaiye/rules/booking';
 import { type Day } from '@aaiye/rules/time';
+import { MAX_PAGE_SIZE } from '@aaiye/schemas/page';
 import {
   partnerApi,
   type PartnerBooking,
@@ -8,10 +9,15 @@ import {
   type ScheduleImpact,
 } from '@aaiye/schemas/partner';
 import { type Schedule } from '@aaiye/schemas/schedule';
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { call } from './client';
-import { ACCOUNT, type Mutation, queryClient, useLive } from './query-client';
+import { ACCOUNT, keptOffline, type Mutation, queryClient, useLive } from './query-client';
 
 const WORKPLACES = [ACCOUNT, 'workplaces'];
 const WORKPLACES_REFRESH_MS = 30_000;
@@ -19,12 +25,18 @@ const WORKPLACES_REFRESH_MS = 30_000;
 export const deskKey = (restaurantId: string): string[] => [ACCOUNT, 'partner', restaurantId];
 const dayKey = (restaurantId: string, date: Day): string[] => [...deskKey(restaurantId), date];
 
+const workplacesQuery: UseQueryOptions<PartnerRestaurant[]> = {
+  queryKey: WORKPLACES,
+  queryFn: async () => (await call(partnerApi.restaurants, {})).items,
+  ...keptOffline,
+};
+
 export function useWorkplaces(): UseQueryResult<PartnerRestaurant[]> {
-  return useQuery({
-    queryKey: WORKPLACES,
-    queryFn: async () => (await call(partnerApi.restaurants, {})).items,
-    ...useLive(WORKPLACES_REFRESH_MS),
-  });
+  return useQuery({ ...workplacesQuery, ...useLive(WORKPLACES_REFRESH_MS) });
+}
+
+export function useKeptWorkplaces(isStaff: boolean): void {
+  useQuery({ ...workplacesQuery, enabled: isStaff });
 }
 
 export function usePartnerDays(id: string): UseQueryResult<PartnerDay[]> {
@@ -40,7 +52,8 @@ async function fetchDay(restaurantId: string, date: Day): Promise<PartnerBooking
   const bookings: PartnerBooking[] = [];
   let cursor: string | undefined;
   do {
-    const page = await call(partnerApi.bookings, { query: { restaurantId, date, cursor } });
+    const query = { restaurantId, date, cursor, limit: MAX_PAGE_SIZE };
+    const page = await call(partnerApi.bookings, { query });
     bookings.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

@@ -13,11 +13,12 @@ import { call } from './client';
 import { byCursor, type PagedResult } from './paging';
 import { ACCOUNT, keptOffline, useLive } from './query-client';
 
+export const PAYMENT_HISTORY = [ACCOUNT, 'payment-history'];
 const HISTORY_REFRESH_MS = 15_000;
 
 export function usePaymentHistory(): PagedResult<Payment> {
   return useInfiniteQuery({
-    queryKey: [ACCOUNT, 'payment-history'],
+    queryKey: PAYMENT_HISTORY,
     queryFn: ({ pageParam: cursor }) => call(paymentApi.list, { query: { cursor } }),
     ...byCursor,
     ...keptOffline,

@@ -1,4 +1,5 @@
 import { billApi, type DinerBillTerms } from '@aaiye/schemas/bill';
+import { type Page } from '@aaiye/schemas/page';
 import { type Payment, paymentApi, type PaymentRequest } from '@aaiye/schemas/payment';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
@@ -9,8 +10,11 @@ import { awaitOutcome, useUnseenPayments } from '@/store/unseen-payments';
 import { call, forgetUnansweredWrites } from './client';
 import { type ApiError } from './error';
 import { useFeatures } from './features';
+import { fromLists, itemsUnder } from './paging';
+import { PAYMENT_HISTORY } from './payment-history';
 import { ACCOUNT, keptOffline, type Mutation, queryClient, useLive } from './query-client';
 
+const RECENT = [ACCOUNT, 'recent-payments'];
 const paymentKey = (id: string): string[] => [ACCOUNT, 'payment', id];
 
 export function useBillTerms(id: string): UseQueryResult<DinerBillTerms> {
@@ -22,27 +26,34 @@ export function useBillTerms(id: string): UseQueryResult<DinerBillTerms> {
   });
 }
 
+const isOpen = ({ status }: Payment): boolean => status === 'created';
+
+/** One that a list shows as open may have been paid since, and must not offer to pay again. */
+function listedReceipts(): Payment[] {
+  const recent = queryClient.getQueryData<Page<Payment>>(RECENT)?.items ?? [];
+  return [...recent, ...itemsUnder<Payment>(PAYMENT_HISTORY)].filter((each) => !isOpen(each));
+}
+
 export function usePayment(id: string): UseQueryResult<Payment> {
   return useQuery({
     queryKey: paymentKey(id),
     queryFn: () => call(paymentApi.get, { params: { id } }),
+    ...fromLists(id, listedReceipts),
     ...keptOffline,
     enabled: useIsSignedIn(),
     ...useLive(),
   });
 }
 
-const isOpen = ({ status }: Payment): boolean => status === 'created';
-
 /** Recent payments that are still open, or that ended without this phone showing how. */
 export function useUnfinishedPayments(): Payment[] {
   const { ids } = useUnseenPayments();
-  const { payments } = useFeatures();
+  const { paymentsOff } = useFeatures();
   const live = useLive();
   const { data } = useQuery({
-    queryKey: [ACCOUNT, 'recent-payments'],
+    queryKey: RECENT,
     queryFn: () => call(paymentApi.list, { query: {} }),
-    enabled: useIsSignedIn() && payments,
+    enabled: useIsSignedIn() && !paymentsOff,
     ...live,
     refetchInterval: ({ state }) => state.data?.items.some(isOpen) && live.refetchInterval,
   });

@@ -17,7 +17,7 @@ export function useRestaurant(id: string): UseQueryResult<RestaurantDetail> {
   return useQuery(restaurantQuery(id));
 }
 
-/** For the restaurant's page, which opens at once, and offline, from the card that was tapped. */
+/** Gives the card that was tapped at once, and offline. A card has no hours, slots or offers. */
 export function useRestaurantOrItsCard(id: string): UseQueryResult<RestaurantDetail> {
   const fromCard = (): RestaurantDetail | undefined => {
     const card = findListedCard(id);

@@ -92,6 +92,8 @@ export function keepSavingQueries(): () => void {
   return queryClient.getQueryCache().subscribe(async ({ type, query }) => {
     if (!isKept(query) || (type !== 'removed' && lastSaved.get(query) === query.state.data)) return;
     lastSaved.set(query, query.state.data);
+    // One that arrives with data has just been read from the phone.
+    if (type === 'added') return;
     // Sign-out removes an account's queries one by one, and none may be saved as the guest's.
     await Promise.resolve();
     await persistQueryClientSave({

@@ -11,7 +11,7 @@ import { useEffect } from 'react';
 import { useIsSignedIn } from '@/store/session';
 
 import { call } from './client';
-import { byCursor, fromLists, type PagedOptions, type PagedResult } from './paging';
+import { byCursor, fromLists, itemsUnder, type PagedOptions, type PagedResult } from './paging';
 import { refreshAfterChange } from './payments';
 import { ACCOUNT, keptOffline, type Mutation, queryClient, useLive } from './query-client';
 
@@ -56,7 +56,7 @@ export function useTicket(id: string): UseQueryResult<Ticket> {
   const query = useQuery({
     queryKey: [ACCOUNT, 'ticket', id],
     queryFn: () => call(ticketApi.get, { params: { id } }),
-    ...fromLists<Ticket>(TICKETS, id),
+    ...fromLists(id, () => itemsUnder<Ticket>(TICKETS)),
     // The lists are what is kept fresh and saved. A copy of its own would outlive a refund.
     gcTime: 0,
     enabled: useIsSignedIn(),

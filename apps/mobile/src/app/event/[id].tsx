@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 import { z } from 'zod';
 
+import { EventAhead } from '@/api/ahead';
 import { useEvent } from '@/api/events';
 import { EventPage } from '@/components/event/event-page';
 import { RestaurantCardsSkeleton } from '@/components/restaurant/restaurant-card';
@@ -17,7 +18,11 @@ const presetParams = z.object({
 export default function EventRoute(): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen query={useEvent(params.id)} skeleton={<RestaurantCardsSkeleton />}>
+    <QueryScreen
+      query={useEvent(params.id)}
+      ahead={<EventAhead />}
+      skeleton={<RestaurantCardsSkeleton />}
+    >
       {(event) => <EventPage key={event.id} event={event} preset={presetParams.parse(params)} />}
     </QueryScreen>
   );

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 
+import { FestivalAhead } from '@/api/ahead';
 import { useFestival } from '@/api/offers';
 import { Welcome } from '@/components/city/welcome';
 import { FestivalPage } from '@/components/festival/festival-page';
@@ -14,6 +15,8 @@ export default function FestivalRoute(): ReactNode {
   // A link can arrive on the first launch, and the deals are a city's.
   if (!city) return <Welcome />;
   return (
-    <QueryScreen query={query}>{(festival) => <FestivalPage festival={festival} />}</QueryScreen>
+    <QueryScreen query={query} ahead={<FestivalAhead id={id} cityId={city.id} />}>
+      {(festival) => <FestivalPage festival={festival} />}
+    </QueryScreen>
   );
 }

@@ -2,6 +2,7 @@ import { type Restaurant } from '@aaiye/schemas/restaurant';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BillAhead } from '@/api/ahead';
 import { useFeatures } from '@/api/features';
 import { useBillTerms } from '@/api/payments';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -29,7 +30,11 @@ export function BillPage({
         <BillForm restaurant={restaurant} terms={terms.data} preset={preset} />
       ) : (
         <Body>
-          <QueryView query={terms} skeleton={<RowsSkeleton rows={2} />}>
+          <QueryView
+            query={terms}
+            ahead={<BillAhead id={restaurant.id} />}
+            skeleton={<RowsSkeleton rows={2} />}
+          >
             {() => (
               <EmptyState
                 icon="cash-outline"

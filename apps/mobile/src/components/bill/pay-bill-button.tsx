@@ -3,11 +3,11 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeatures } from '@/api/features';
-import { useRestaurant } from '@/api/restaurants';
+import { useRestaurantOrItsCard } from '@/api/restaurants';
 import { Button, type ButtonProps } from '@/components/ui/button';
 
 export function useTakesPayment(restaurantId: string): boolean {
-  const { data } = useRestaurant(restaurantId);
+  const { data } = useRestaurantOrItsCard(restaurantId);
   return useFeatures().payments && Boolean(data?.paysInApp);
 }
 

@@ -6,6 +6,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeatures } from '@/api/features';
+import { useRestaurant } from '@/api/restaurants';
 import { PayBillButton } from '@/components/bill/pay-bill-button';
 import { MemberBuffet } from '@/components/membership/member-buffet';
 import { KeptOffer } from '@/components/offer/kept-offer';
@@ -34,6 +35,8 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
   const { payments } = useFeatures();
   const now = useNow();
   const { status, restaurant, restaurantId, date, partySize, offer, note } = booking;
+  // Fetched ahead, since every way on from here is about the restaurant.
+  useRestaurant(restaurantId);
 
   return (
     <>

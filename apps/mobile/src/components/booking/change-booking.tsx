@@ -1,6 +1,7 @@
 import { type Booking, bookingRequest } from '@aaiye/schemas/booking';
 import { type ReactNode } from 'react';
 
+import { BookingFormAhead } from '@/api/ahead';
 import { useBooking } from '@/api/bookings';
 import { useRestaurant } from '@/api/restaurants';
 import { QueryScreen } from '@/components/ui/query-screen';
@@ -10,7 +11,10 @@ import { BookingForm } from './booking-form';
 function FilledForm({ booking }: { booking: Booking }): ReactNode {
   const preset = bookingRequest.parse(booking);
   return (
-    <QueryScreen query={useRestaurant(booking.restaurantId)}>
+    <QueryScreen
+      query={useRestaurant(booking.restaurantId)}
+      ahead={<BookingFormAhead id={booking.restaurantId} date={booking.date} />}
+    >
       {(restaurant) => <BookingForm restaurant={restaurant} preset={preset} changing={booking} />}
     </QueryScreen>
   );

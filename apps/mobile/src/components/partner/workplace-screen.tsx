@@ -8,6 +8,7 @@ import { SignedInOnly } from '@/components/account/signed-in-only';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { Body, Header, Screen } from '@/components/ui/screen';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 
 interface Props {
   /** Left out, it is the first of the person's restaurants. */
@@ -41,6 +42,8 @@ function NoAccess({ worksElsewhere }: { worksElsewhere?: boolean }): ReactNode {
 
 function Workplace({ restaurantId, children }: Props): ReactNode {
   const query = useWorkplaces();
+  // The list that was saved on the phone may be older than the person's job.
+  const mayBeNewThere = query.isFetching && !query.isFetchedAfterMount;
   if (query.error?.status === 403) {
     return (
       <Screen>
@@ -52,8 +55,16 @@ function Workplace({ restaurantId, children }: Props): ReactNode {
     <QueryScreen query={query}>
       {(workplaces) => {
         const restaurant = workplaces.find(({ id }) => !restaurantId || id === restaurantId);
-        if (!restaurant) return <NoAccess worksElsewhere={workplaces.length > 0} />;
-        return children(restaurant, workplaces);
+        if (restaurant) return children(restaurant, workplaces);
+        if (!mayBeNewThere) return <NoAccess worksElsewhere={workplaces.length > 0} />;
+        return (
+          <>
+            <Header />
+            <Body>
+              <RowsSkeleton />
+            </Body>
+          </>
+        );
       }}
     </QueryScreen>
   );

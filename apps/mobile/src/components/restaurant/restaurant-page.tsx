@@ -1,10 +1,9 @@
-import { DEFAULT_PARTY_SIZE } from '@aaiye/rules/booking';
 import { type RestaurantDetail } from '@aaiye/schemas/restaurant';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMe } from '@/api/account';
+import { useUsualPartySize } from '@/api/account';
 import { PayBillButton, useTakesPayment } from '@/components/bill/pay-bill-button';
 import { QuickBook } from '@/components/booking/quick-book';
 import { MenuEntry } from '@/components/menu/menu-entry';
@@ -12,6 +11,7 @@ import { OffersSection } from '@/components/offer/offers-section';
 import { ReviewsSection } from '@/components/review/reviews-section';
 import { Button } from '@/components/ui/button';
 import { CoverPage } from '@/components/ui/cover-page';
+import { Deferred } from '@/components/ui/deferred';
 import { Notice } from '@/components/ui/notice';
 import { ActionBar } from '@/components/ui/screen';
 import { Row } from '@/components/ui/stack';
@@ -25,9 +25,9 @@ import { WeekHours } from './week-hours';
 
 export function RestaurantPage({ restaurant }: { restaurant: RestaurantDetail }): ReactNode {
   const { t } = useTranslation();
-  const { data: me } = useMe();
+  const usualSize = useUsualPartySize();
   const [chosenSize, setChosenSize] = useState<number>();
-  const partySize = chosenSize ?? me?.usualPartySize ?? DEFAULT_PARTY_SIZE;
+  const partySize = chosenSize ?? usualSize;
   const { id, name, hours, takesBookings } = restaurant;
   const takesPayment = useTakesPayment(id);
 
@@ -48,12 +48,14 @@ export function RestaurantPage({ restaurant }: { restaurant: RestaurantDetail })
             message={t('restaurant.noBookingsHint')}
           />
         )}
-        <MenuEntry restaurant={restaurant} />
-        <OffersSection offers={restaurant.offers} />
-        <Perks restaurant={restaurant} />
-        <ReviewsSection restaurant={restaurant} />
-        <LocationCard place={restaurant} />
-        <WeekHours hours={hours} />
+        <Deferred>
+          <MenuEntry restaurant={restaurant} />
+          <OffersSection offers={restaurant.offers} />
+          <Perks restaurant={restaurant} />
+          <ReviewsSection restaurant={restaurant} />
+          <LocationCard place={restaurant} />
+          <WeekHours hours={hours} />
+        </Deferred>
       </CoverPage>
       {(takesBookings || takesPayment) && (
         <ActionBar>

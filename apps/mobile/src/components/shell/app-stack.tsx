@@ -3,8 +3,7 @@ import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
-import { useKeptBookings } from '@/api/bookings';
-import { useKeptTickets } from '@/api/tickets';
+import { useEssentials } from '@/api/ahead';
 import { useLinksCloseSheets } from '@/lib/open-sheets';
 import { usePushes } from '@/lib/use-pushes';
 import { useColors, useIsDark } from '@/theme';
@@ -16,8 +15,7 @@ export function AppStack(): ReactNode {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   usePushes();
   useLinksCloseSheets();
-  useKeptBookings();
-  useKeptTickets();
+  useEssentials();
   useEffect(() => hide(), []);
 
   return (

@@ -25,10 +25,10 @@ export function Notice({
   message,
   tone = 'neutral',
   icon = 'information-circle',
-  isNews = tone === 'bad',
+  isNews,
   children,
 }: Props): ReactNode {
-  useAnnouncement(isNews ? title : undefined);
+  useAnnouncement((isNews ?? tone === 'bad') ? title : undefined);
   const { ink, wash } = TONES[tone];
   const look = { borderRadius: radii.field, backgroundColor: useColors()[wash] };
   return (

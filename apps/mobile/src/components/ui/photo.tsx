@@ -16,6 +16,9 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Where each picture last loaded from. A cover shows that copy while its own is on the way. */
+const loadedUrls = new Map<string, string>();
+
 export function Photo({ picture, size, fallback, style }: Props): ReactNode {
   const { serverUrl } = useServices();
   const colors = useColors();
@@ -28,9 +31,12 @@ export function Photo({ picture, size, fallback, style }: Props): ReactNode {
       {picture && picture !== failedPicture ? (
         <Image
           source={photoUrl(serverUrl, picture, size)}
+          placeholder={size === 'full' ? loadedUrls.get(picture) : undefined}
+          placeholderContentFit="cover"
           recyclingKey={picture}
           accessibilityLabel=""
           transition={motion.fadeMs}
+          onLoad={() => loadedUrls.set(picture, photoUrl(serverUrl, picture, size))}
           onError={() => setFailedPicture(picture)}
           style={StyleSheet.absoluteFill}
         />

@@ -8,19 +8,20 @@ import { RowsSkeleton } from './skeleton';
 interface Props<Data> {
   query: UseQueryResult<Data>;
   skeleton?: ReactNode;
+  ahead?: ReactNode;
   /** The whole screen, header included. */
   children: (data: Data) => ReactNode;
 }
 
 /** A screen about one record. Until that has loaded it offers a way back. */
-export function QueryScreen<Data>({ query, skeleton, children }: Props<Data>): ReactNode {
+export function QueryScreen<Data>({ query, skeleton, ahead, children }: Props<Data>): ReactNode {
   if (query.data !== undefined && !isGone(query.error))
     return <Screen>{children(query.data)}</Screen>;
   return (
     <Screen>
       <Header />
       <Body>
-        <QueryView query={query} skeleton={skeleton ?? <RowsSkeleton />}>
+        <QueryView query={query} skeleton={skeleton ?? <RowsSkeleton />} ahead={ahead}>
           {children}
         </QueryView>
       </Body>

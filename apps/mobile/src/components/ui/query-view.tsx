@@ -15,6 +15,8 @@ type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error'> & {
 interface Props<Data> {
   query: Query<Data>;
   skeleton: ReactNode;
+  /** One of `api/ahead`, so that the children's own requests don't wait for this one. */
+  ahead?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -24,7 +26,7 @@ export function isGone(error: ApiError | null): boolean {
 }
 
 /** A query's data, or its skeleton, or its error with a retry. Data outlasts a failed refresh. */
-export function QueryView<Data>({ query, skeleton, children }: Props<Data>): ReactNode {
+export function QueryView<Data>({ query, skeleton, ahead, children }: Props<Data>): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { data, error } = query;
@@ -43,7 +45,13 @@ export function QueryView<Data>({ query, skeleton, children }: Props<Data>): Rea
         message={t('common.needsNetworkHint')}
       />
     );
-  if (!error) return skeleton;
+  if (!error)
+    return (
+      <>
+        {skeleton}
+        {ahead}
+      </>
+    );
   return (
     <EmptyState
       icon="cloud-offline-outline"

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 import { z } from 'zod';
 
+import { BookingFormAhead } from '@/api/ahead';
 import { useRestaurant } from '@/api/restaurants';
 import { BookingForm } from '@/components/booking/booking-form';
 import { QueryScreen } from '@/components/ui/query-screen';
@@ -17,7 +18,10 @@ export default function BookRoute(): ReactNode {
   // A link can say anything, and a bad one just opens an empty form.
   const preset = presetParams.safeParse(params).data ?? {};
   return (
-    <QueryScreen query={useRestaurant(params.id)}>
+    <QueryScreen
+      query={useRestaurant(params.id)}
+      ahead={<BookingFormAhead id={params.id} date={preset.date} />}
+    >
       {(restaurant) => <BookingForm restaurant={restaurant} preset={preset} />}
     </QueryScreen>
   );

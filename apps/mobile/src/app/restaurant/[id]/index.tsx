@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 
+import { RestaurantAhead } from '@/api/ahead';
 import { useRestaurantOrItsCard } from '@/api/restaurants';
 import { RestaurantCardsSkeleton } from '@/components/restaurant/restaurant-card';
 import { RestaurantPage } from '@/components/restaurant/restaurant-page';
@@ -9,7 +10,11 @@ import { QueryScreen } from '@/components/ui/query-screen';
 export default function RestaurantRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen query={useRestaurantOrItsCard(id)} skeleton={<RestaurantCardsSkeleton />}>
+    <QueryScreen
+      query={useRestaurantOrItsCard(id)}
+      ahead={<RestaurantAhead id={id} />}
+      skeleton={<RestaurantCardsSkeleton />}
+    >
       {(restaurant) => <RestaurantPage key={id} restaurant={restaurant} />}
     </QueryScreen>
   );

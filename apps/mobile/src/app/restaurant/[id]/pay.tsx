@@ -3,7 +3,8 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useRestaurant } from '@/api/restaurants';
+import { BillAhead } from '@/api/ahead';
+import { useRestaurantOrItsCard } from '@/api/restaurants';
 import { SignedInOnly } from '@/components/account/signed-in-only';
 import { BillPage } from '@/components/bill/bill-page';
 import { QueryScreen } from '@/components/ui/query-screen';
@@ -20,7 +21,7 @@ export default function BillRoute(): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
   return (
     <SignedInOnly isScreen icon="receipt-outline" message={t('bill.guestHint')}>
-      <QueryScreen query={useRestaurant(params.id)}>
+      <QueryScreen query={useRestaurantOrItsCard(params.id)} ahead={<BillAhead id={params.id} />}>
         {(restaurant) => <BillPage restaurant={restaurant} preset={presetParams.parse(params)} />}
       </QueryScreen>
     </SignedInOnly>

@@ -1,14 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 
-import { useRestaurant } from '@/api/restaurants';
+import { ReviewsAhead } from '@/api/ahead';
+import { useRestaurantOrItsCard } from '@/api/restaurants';
 import { ReviewList } from '@/components/review/review-list';
 import { QueryScreen } from '@/components/ui/query-screen';
 
 export default function ReviewsRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen query={useRestaurant(id)}>
+    <QueryScreen query={useRestaurantOrItsCard(id)} ahead={<ReviewsAhead id={id} />}>
       {(restaurant) => <ReviewList restaurant={restaurant} />}
     </QueryScreen>
   );

@@ -5,6 +5,7 @@ import { type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeskDayAhead } from '@/api/ahead';
 import { usePartnerBookings, usePartnerDays } from '@/api/partner';
 import { DateRail } from '@/components/booking/date-rail';
 import { Button } from '@/components/ui/button';
@@ -86,7 +87,11 @@ export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Pro
         rows={rows}
         capacity={restaurant.capacityPerSlot}
         placeholder={
-          <QueryView query={query} skeleton={<RowsSkeleton />}>
+          <QueryView
+            query={query}
+            ahead={<DeskDayAhead id={restaurant.id} date={date} />}
+            skeleton={<RowsSkeleton />}
+          >
             {() => <NoBookings restaurant={restaurant} date={date} />}
           </QueryView>
         }

@@ -2,6 +2,7 @@ import { bookableDates } from '@aaiye/rules/slots';
 import { type Day, dayOf } from '@aaiye/rules/time';
 import { type ReactNode } from 'react';
 
+import { DeskDayAhead } from '@/api/ahead';
 import { useDayCovers } from '@/api/desk';
 import { usePartnerDays } from '@/api/partner';
 import { DateRail } from '@/components/booking/date-rail';
@@ -44,7 +45,11 @@ export function CoversView(props: Props): ReactNode {
       </LimitedText>
       <Divider />
       <Body key={`${restaurantId} ${date}`}>
-        <QueryView query={query} skeleton={<RowsSkeleton height={sizes.target} />}>
+        <QueryView
+          query={query}
+          ahead={<DeskDayAhead id={restaurantId} date={date} />}
+          skeleton={<RowsSkeleton height={sizes.target} />}
+        >
           {(day) => <DayChart restaurantId={restaurantId} date={date} day={day} />}
         </QueryView>
       </Body>
