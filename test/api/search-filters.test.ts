@@ -106,7 +106,8 @@ const filters = fc.record({
   minCost: sometimes(oneOf(0, 300, 800)),
   maxCost: sometimes(oneOf(800, 2499)),
   sort: oneOf(undefined, 'distance', 'rating', 'discount'),
-  limit: oneOf(3, 7, 100),
+  // Only the usual page size runs on the shared plans.
+  limit: oneOf(3, 7, 100, undefined, undefined),
 });
 
 /** The best percent off the whole bill, when paid in the app and when not. */
@@ -190,7 +191,7 @@ test('any mix of filters, sort and paging gives just what a plain filter over al
       const found = await allItems(world.guest, '/restaurants', query);
 
       expect(plainSearch(query, now)).toMatchObject(dealsFound(found));
-      if (found.length > query.limit) pagedRuns += 1;
+      if (found.length > (query.limit ?? 20)) pagedRuns += 1;
     }),
     { numRuns: 200, unbiased: true },
   );
