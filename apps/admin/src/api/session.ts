@@ -2,10 +2,10 @@ import { type SignIn } from '@aaiye/schemas/auth';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-interface SessionState {
+interface SavedSignIn {
   session: SignIn | null;
 }
 
-export const useSession = create<SessionState>()(
-  persist((): SessionState => ({ session: null }), { name: 'aaiye.console' }),
+export const useSession = create<SavedSignIn>()(
+  persist((): SavedSignIn => ({ session: null }), { name: 'aaiye.console' }),
 );

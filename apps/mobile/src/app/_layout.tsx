@@ -11,7 +11,7 @@ import { queryClient } from '@/api/query-client';
 import { AppStack } from '@/components/shell/app-stack';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header, Screen } from '@/components/ui/screen';
-import { useBoot } from '@/lib/use-boot';
+import { useLaunch } from '@/lib/use-launch';
 
 void preventAutoHideAsync();
 
@@ -31,7 +31,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 }
 
 export default function RootLayout(): ReactNode {
-  const isReady = useBoot();
+  const isReady = useLaunch();
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>{isReady && <AppStack />}</QueryClientProvider>

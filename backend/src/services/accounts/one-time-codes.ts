@@ -29,7 +29,7 @@ interface Code {
   code: string;
 }
 
-function hashCode(ctx: Context, { proves, code }: Code): Buffer {
+function keyedHashOf(ctx: Context, { proves, code }: Code): Buffer {
   return createHmac('sha256', ctx.secretKey).update(`${proves}:${code}`).digest();
 }
 
@@ -42,7 +42,7 @@ export function codeExpiry(ctx: Context): Date {
 }
 
 export function saveCode(ctx: Context, code: Code): Promise<void> {
-  return replaceCode(ctx.db, code.owner, hashCode(ctx, code), codeExpiry(ctx));
+  return replaceCode(ctx.db, code.owner, keyedHashOf(ctx, code), codeExpiry(ctx));
 }
 
 // Codes are sent at once and not queued, since a queue would store them in the clear.
@@ -89,7 +89,7 @@ async function faultOf(ctx: Context, tx: Db, attempt: Code): Promise<Refusal | n
   if (!liveHash && !msUntil(stored?.feignedUntil)) {
     return invalid({ code: 'That code has expired. Ask for a new one' }, 'code_expired');
   }
-  if (liveHash && timingSafeEqual(liveHash, hashCode(ctx, attempt))) return null;
+  if (liveHash && timingSafeEqual(liveHash, keyedHashOf(ctx, attempt))) return null;
   await setWrongTries(tx, attempt.owner, wrongTries + 1, later(now, TRIES_RESET_MS));
   return invalid({ code: "That code isn't right. Check it and try again" }, 'wrong_code');
 }

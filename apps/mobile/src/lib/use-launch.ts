@@ -36,7 +36,7 @@ function followSession(tokenStore: TokenStore): () => void {
 }
 
 /** Loads what the first screen needs from the phone itself, and says when it has. */
-export function useBoot(): boolean {
+export function useLaunch(): boolean {
   const { serverUrl, tokenStore } = useServices();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const [isRestored, setIsRestored] = useState(false);
