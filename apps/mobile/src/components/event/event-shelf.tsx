@@ -24,6 +24,7 @@ export function EventShelf({ events }: { events: Event[] }): ReactNode {
       aside={
         <Button
           compact
+          flush
           look="link"
           label={t('home.seeAll')}
           spokenLabel={t('event.seeAll')}

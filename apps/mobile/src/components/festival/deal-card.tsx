@@ -11,6 +11,7 @@ import { offerHeadline } from '@/components/offer/offer-headline';
 import { termsOf } from '@/components/offer/offer-terms';
 import { RatedName } from '@/components/restaurant/rated-name';
 import { RestaurantPhoto } from '@/components/restaurant/restaurant-photo';
+import { Beside } from '@/components/ui/beside';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
@@ -54,25 +55,28 @@ export function DealCard({ deal }: { deal: FestivalDeal }): ReactNode {
           </Column>
         </Row>
       </Touchable>
-      <Row gap="md" pad="md" style={{ backgroundColor: colors.goodWash }}>
-        <Column grow gap="xxs">
-          <Text type="rounded" color="good">
-            {offerHeadline(deal)}
-          </Text>
-          <Text type="small">{deal.description}</Text>
-          <Text type="small" color="inkSoft">
-            {termsOf(deal, dayOf(now), payments)}
-          </Text>
-        </Column>
-        {date && (
-          <Button
-            compact
-            label={t('festival.book')}
-            spokenLabel={t('festival.bookAt', { name, offer: offerHeadline(deal) })}
-            onPress={() => router.push(`/restaurant/${id}/book?date=${date}&offerId=${deal.id}`)}
-          />
-        )}
-      </Row>
+      <Beside
+        pad="md"
+        style={{ backgroundColor: colors.goodWash }}
+        aside={
+          date && (
+            <Button
+              compact
+              label={t('festival.book')}
+              spokenLabel={t('festival.bookAt', { name, offer: offerHeadline(deal) })}
+              onPress={() => router.push(`/restaurant/${id}/book?date=${date}&offerId=${deal.id}`)}
+            />
+          )
+        }
+      >
+        <Text type="rounded" color="good">
+          {offerHeadline(deal)}
+        </Text>
+        <Text type="small">{deal.description}</Text>
+        <Text type="small" color="inkSoft">
+          {termsOf(deal, dayOf(now), payments)}
+        </Text>
+      </Beside>
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type HomeResult } from '@/api/home';
 import { EventShelf } from '@/components/event/event-shelf';
 import { UnfinishedPayments } from '@/components/payment/unfinished-payments';
-import { RestaurantCard, RestaurantCardsSkeleton } from '@/components/restaurant/restaurant-card';
+import { RestaurantCard } from '@/components/restaurant/restaurant-card';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
@@ -14,6 +14,7 @@ import { startSearch } from '@/store/search';
 import { space } from '@/theme';
 
 import { FestivalBanner } from './festival-banner';
+import { HomeSkeleton } from './home-skeleton';
 import { NearYouHeading } from './near-you-heading';
 import { RestaurantShelf } from './restaurant-shelf';
 
@@ -40,6 +41,7 @@ export function HomeFeed({ query }: { query: HomeResult }): ReactNode {
             aside={
               <Button
                 compact
+                flush
                 look="link"
                 label={t('home.seeAll')}
                 spokenLabel={t('home.seeAllOffers')}
@@ -72,7 +74,7 @@ export function HomeFeed({ query }: { query: HomeResult }): ReactNode {
           {restaurant === beforeEvents && events}
         </Column>
       )}
-      skeleton={<RestaurantCardsSkeleton />}
+      skeleton={<HomeSkeleton />}
       empty={
         <>
           <EmptyState

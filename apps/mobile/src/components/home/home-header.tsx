@@ -12,6 +12,7 @@ import { NightHeader } from '@/components/ui/night-header';
 import { Rail } from '@/components/ui/rail';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-growth';
 import { Touchable } from '@/components/ui/touchable';
 import { useCity } from '@/store/city';
 import { startSearch } from '@/store/search';
@@ -23,6 +24,7 @@ export function HomeHeader({ cuisines }: { cuisines: string[] }): ReactNode {
   const { payments } = useFeatures();
   const city = useCity();
   const partnerPath = usePartnerPath();
+  const isCramped = useIsCramped();
   return (
     <NightHeader>
       <Row gap="md">
@@ -62,7 +64,7 @@ export function HomeHeader({ cuisines }: { cuisines: string[] }): ReactNode {
         {payments && (
           <Button
             compact
-            icon="receipt-outline"
+            icon={isCramped ? undefined : 'receipt-outline'}
             label={t('bill.title')}
             onPress={() => router.push('/pay')}
           />

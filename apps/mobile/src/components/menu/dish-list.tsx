@@ -4,6 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Beside } from '@/components/ui/beside';
 import { Card, Divider } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
@@ -19,12 +20,9 @@ function DishRow({ dish: { name, description, price, mark } }: { dish: Dish }): 
         <VegSymbol mark={mark} />
       </View>
       <Column grow gap="xxs">
-        <Row gap="md" align="flex-start">
-          <Text type="strong" grow>
-            {name}
-          </Text>
-          <Text type="rounded">{formatPaise(price)}</Text>
-        </Row>
+        <Beside align="flex-start" aside={<Text type="rounded">{formatPaise(price)}</Text>}>
+          <Text type="strong">{name}</Text>
+        </Beside>
         {Boolean(description) && (
           <Text type="small" color="inkSoft">
             {description}

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
+import { LimitedText } from '@/components/ui/text-growth';
 import { ToggleRow } from '@/components/ui/toggle-row';
 import { sizes, space, themedStyles } from '@/theme';
 
@@ -61,16 +62,18 @@ export function MenuPage({ menu }: { menu: Menu }): ReactNode {
         )}
       </MenuHeader>
       <View style={styles.veg}>
-        {menu.sections.every(({ dishes }) => dishes.every(isVeg)) ? (
-          <ListRow icon="leaf-outline" title={t('menu.allVeg')} />
-        ) : (
-          <ToggleRow
-            icon="leaf-outline"
-            title={t('menu.vegOnly')}
-            value={isVegOnly}
-            onChange={showVegOnly}
-          />
-        )}
+        <LimitedText>
+          {menu.sections.every(({ dishes }) => dishes.every(isVeg)) ? (
+            <ListRow icon="leaf-outline" title={t('menu.allVeg')} />
+          ) : (
+            <ToggleRow
+              icon="leaf-outline"
+              title={t('menu.vegOnly')}
+              value={isVegOnly}
+              onChange={showVegOnly}
+            />
+          )}
+        </LimitedText>
       </View>
       <ScrollView
         ref={list}

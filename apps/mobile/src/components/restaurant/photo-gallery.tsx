@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 import { Touchable } from '@/components/ui/touchable';
 import { PHOTO_ASPECT, radii, sizes, space, themedStyles } from '@/theme';
 
@@ -57,7 +58,9 @@ export function PhotoGallery({
       >
         <Row gap="xs" style={styles.pill}>
           <Icon name="images-outline" size="sm" color="onNight" />
-          <Text type="smallStrong" color="onNight">{`${current + 1} / ${count}`}</Text>
+          <LimitedText>
+            <Text type="smallStrong" color="onNight">{`${current + 1} / ${count}`}</Text>
+          </LimitedText>
         </Row>
       </Touchable>
     </View>

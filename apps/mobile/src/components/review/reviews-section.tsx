@@ -28,6 +28,7 @@ export function ReviewsSection({ restaurant }: { restaurant: Restaurant }): Reac
         ratingCount > 0 && (
           <Button
             compact
+            flush
             look="link"
             label={t('review.seeAll')}
             spokenLabel={t('review.seeAllSpoken')}

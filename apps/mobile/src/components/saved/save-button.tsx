@@ -51,6 +51,7 @@ export function SaveButton({ restaurantId, look }: Props): ReactNode {
       <FailureSheet
         title={t(wanted === false ? 'saved.notRemoved' : 'saved.notSaved')}
         error={error}
+        onRetry={error?.status ? undefined : toggle}
         onClose={reset}
       />
     </>

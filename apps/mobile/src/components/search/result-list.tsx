@@ -14,6 +14,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Rail } from '@/components/ui/rail';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-growth';
 import { dotted } from '@/lib/text';
 import { openResult, useSearchStore } from '@/store/search';
 import { space } from '@/theme';
@@ -33,6 +34,7 @@ export function ResultList({ query, results, onTake }: Props): ReactNode {
   const { t } = useTranslation();
   const table = useSearchStore((search) => search.table);
   const needsSignIn = useNeedsSignIn();
+  const mostTimes = useIsCramped() ? 3 : 5;
   const hint = dotted(
     table && !needsSignIn && t('booking.quick.hint'),
     table && table.partySize !== 2 && t('search.table.pricesForTwo'),
@@ -68,7 +70,7 @@ export function ResultList({ query, results, onTake }: Props): ReactNode {
           />
           {table && restaurant.freeSlots && (
             <Rail key={restaurant.id}>
-              <FreeTimes restaurant={restaurant} table={table} most={5} onTake={onTake} />
+              <FreeTimes restaurant={restaurant} table={table} most={mostTimes} onTake={onTake} />
             </Rail>
           )}
         </Column>

@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
+import { useTextScale } from '@/components/ui/text-growth';
 import { type MapProps } from '@/services/map';
 import { openResult, useSearchStore } from '@/store/search';
 import { sizes, space } from '@/theme';
@@ -30,8 +31,8 @@ interface Props {
 export function ResultMap({ MapView, results, onTake }: Props): ReactNode {
   const { t } = useTranslation();
   const table = useSearchStore((search) => search.table);
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth);
+  const textScale = useTextScale();
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const cards = useRef<FlatList<SearchResult>>(null);
   const [cardInView, setCardInView] = useState(0);
 
@@ -42,7 +43,7 @@ export function ResultMap({ MapView, results, onTake }: Props): ReactNode {
   const count = { place: selected + 1, total: pins.length };
   // The next card peeps in, to show that there is one.
   const stride = width - space.xxl;
-  const timesAcross = Math.max(1, Math.floor(stride / (TIME_WIDTH * fontScale)));
+  const timesAcross = Math.max(1, Math.floor(stride / (TIME_WIDTH * textScale)));
 
   function select(id: string): void {
     const index = pins.findIndex((pin) => pin.id === id);
@@ -56,7 +57,7 @@ export function ResultMap({ MapView, results, onTake }: Props): ReactNode {
         pins={pins}
         selectedId={pins[selected]?.id}
         onSelect={select}
-        coveredBelow={(sizes.emblem + (table ? sizes.control : 0)) * fontScale + space.xxxl}
+        coveredBelow={(sizes.emblem + (table ? sizes.control : 0)) * textScale + space.xxxl}
       />
       <Row gap="sm" pad="md" align="flex-start" justify="space-between" wrap style={styles.top}>
         <Badge solid label={t(hasMore ? 'search.map.placeOfFirst' : 'search.map.place', count)} />

@@ -1,12 +1,13 @@
 import { MAX_QUERY_LENGTH } from '@aaiye/schemas/search';
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/stack';
+import { TextGrowth } from '@/components/ui/text-growth';
 import { searchFor, typeQuery, useSearchStore } from '@/store/search';
 import { radii, sizes, space, themedStyles, typeScale, useColors } from '@/theme';
 
@@ -14,6 +15,7 @@ export function SearchField({ isBusy }: { isBusy: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const growth = use(TextGrowth);
   const input = useRef<TextInput>(null);
   const [isEditing, setIsEditing] = useState(false);
   const { typed, focus } = useSearchStore();
@@ -54,7 +56,7 @@ export function SearchField({ isBusy }: { isBusy: boolean }): ReactNode {
         autoComplete="off"
         placeholderTextColor={colors.inkSoft}
         selectionColor={colors.action}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={growth}
         style={styles.input}
       />
       {typed !== '' && (

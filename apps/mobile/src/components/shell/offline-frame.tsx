@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 import { useAnnouncement } from '@/lib/use-announcement';
 import { useIsOffline } from '@/store/network';
 import { space, useColors } from '@/theme';
@@ -28,12 +29,14 @@ export function OfflineFrame({ children }: { children: ReactNode }): ReactNode {
       {isOffline && (
         <Row role="status" aria-live="polite" gap="sm" pad="sm" justify="center" style={strip}>
           <Icon name="cloud-offline" size="sm" color="onNight" />
-          <Text type="smallStrong" color="onNight" style={{ flexShrink: 0 }}>
-            {t('common.offline')}
-          </Text>
-          <Text type="small" color="onNightSoft" numberOfLines={1}>
-            {t('common.offlineHint')}
-          </Text>
+          <LimitedText>
+            <Text type="smallStrong" color="onNight">
+              {t('common.offline')}
+            </Text>
+            <Text type="small" color="onNightSoft">
+              {t('common.offlineHint')}
+            </Text>
+          </LimitedText>
         </Row>
       )}
     </Column>

@@ -33,6 +33,8 @@ export interface ButtonProps {
   compact?: boolean;
   /** Takes the room left in a row. */
   grow?: boolean;
+  /** For a link whose words, and not its padding, should line up with the margin. */
+  flush?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** Disabled, and labelled so, while the phone is offline. */
@@ -66,6 +68,7 @@ export function Button(props: ButtonProps): ReactNode {
         styles.pill,
         compact && styles.compact,
         grow && styles.grow,
+        props.flush && styles.flush,
         ground && { backgroundColor: colors[ground] },
       ]}
     >
@@ -91,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   compact: { minHeight: sizes.target, paddingHorizontal: space.lg },
+  flush: { minWidth: sizes.target, paddingHorizontal: 0 },
   // The row sets its width, so wide padding would only wrap the label on a small phone.
   grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
 });

@@ -1,7 +1,8 @@
-import { type ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 
 import { type ColorName, radii, sizes, space, themedStyles } from '@/theme';
 
+import { IsInCell } from './grid';
 import { Icon, type IconName } from './icon';
 import { Column } from './stack';
 import { Text } from './text';
@@ -33,6 +34,7 @@ interface Props {
 export function Chip(props: Props): ReactNode {
   const { label, detail, icon, onPress, selected, multiple, disabled, spokenLabel } = props;
   const styles = useStyles();
+  const isInCell = use(IsInCell);
   const look = (disabled && 'disabled') || (selected && 'selected') || (props.look ?? 'plain');
   const choiceRole = multiple ? 'checkbox' : 'radio';
 
@@ -43,11 +45,11 @@ export function Chip(props: Props): ReactNode {
       aria-label={spokenLabel ?? (detail ? `${label}, ${detail}` : label)}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.chip, styles[look]]}
+      style={[styles.chip, isInCell && styles.inCell, styles[look]]}
     >
       {icon && <Icon name={icon} size="sm" color={INKS[look]} />}
       <Column align="center" style={styles.words}>
-        <Text type="strong" color={INKS[look]}>
+        <Text type="strong" color={INKS[look]} centered>
           {label}
         </Text>
         {detail && (
@@ -75,6 +77,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  inCell: { paddingHorizontal: 0 },
   words: { flexShrink: 1 },
   plain: { backgroundColor: colors.panel, borderColor: colors.line },
   faint: { borderColor: colors.outline, borderStyle: 'dashed' },

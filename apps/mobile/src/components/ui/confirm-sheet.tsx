@@ -26,8 +26,8 @@ export function ConfirmSheet(props: Props): ReactNode {
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       <Text color="inkSoft">{message}</Text>
+      <ErrorNotice error={progress?.error} />
       <Column gap="sm">
-        <ErrorNotice error={progress?.error} />
         <Button
           look="danger"
           label={confirmLabel}

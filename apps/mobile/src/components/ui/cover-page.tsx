@@ -10,6 +10,7 @@ import { BackButton } from './back-button';
 import { type IconButtonLook } from './icon-button';
 import { Column, Row } from './stack';
 import { Text } from './text';
+import { LimitedText } from './text-growth';
 
 interface Props {
   /** Shown in the bar once the cover has scrolled away. */
@@ -37,9 +38,11 @@ export function CoverPage({ title, cover, actions, children }: Props): ReactNode
         style={[styles.bar, isPastCover && styles.solidBar, { paddingTop: top + space.md }]}
       >
         <BackButton look={look} />
-        <Text type="heading" numberOfLines={1} grow aria-hidden>
-          {isPastCover && title}
-        </Text>
+        <LimitedText>
+          <Text type="heading" numberOfLines={1} grow aria-hidden>
+            {isPastCover && title}
+          </Text>
+        </LimitedText>
         {actions?.(look)}
       </Row>
       <ScrollView

@@ -8,6 +8,7 @@ import { Emblem } from './emblem';
 import { type IconName } from './icon';
 import { Column } from './stack';
 import { Text } from './text';
+import { useIsCramped } from './text-growth';
 
 interface Props {
   icon: IconName;
@@ -19,9 +20,10 @@ interface Props {
 }
 
 export function EmptyState({ icon, tone, title, message, action }: Props): ReactNode {
+  const isCramped = useIsCramped();
   return (
-    <Column align="center" gap="lg" pad="lg" style={{ paddingVertical: space.xxxl }}>
-      <Emblem icon={icon} tone={tone} />
+    <Column align="center" gap="lg" pad="lg" style={!isCramped && { paddingVertical: space.xxxl }}>
+      {!isCramped && <Emblem icon={icon} tone={tone} />}
       <Column gap="xs">
         <Text type="heading" role="heading" centered>
           {title}

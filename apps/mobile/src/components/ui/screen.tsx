@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '@/theme';
 
 import { BackButton } from './back-button';
+import { Scroller } from './scrolled-to';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { FULL_GROWTH, LimitedText, TextGrowth } from './text-growth';
@@ -62,16 +63,19 @@ export function Header({ title, subtitle, isRoot, onBack, children }: HeaderProp
 
 export function Body({ children }: { children: ReactNode }): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
-  const fieldInView = useFieldInView(paddingBottom);
+  const { ref, ...fieldInView } = useFieldInView(paddingBottom);
   return (
     <ScrollView
+      ref={ref}
       {...fieldInView}
       keyboardShouldPersistTaps="handled"
       // A number pad on iOS has no key that puts it away.
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[useStyles().body, { paddingBottom }]}
     >
-      <TextGrowth value={FULL_GROWTH}>{children}</TextGrowth>
+      <Scroller value={ref}>
+        <TextGrowth value={FULL_GROWTH}>{children}</TextGrowth>
+      </Scroller>
     </ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode } from 'react';
 
-import { Column, Row } from './stack';
+import { Beside } from './beside';
+import { Column } from './stack';
 import { Text } from './text';
 
 interface Props {
@@ -16,23 +17,16 @@ interface Props {
 export function Section({ title, subtitle, minor, aside, children }: Props): ReactNode {
   return (
     <Column gap={minor ? 'sm' : 'md'}>
-      <Row gap="md">
-        <Column grow>
-          <Text
-            role="heading"
-            type={minor ? 'eyebrow' : 'heading'}
-            color={minor ? 'inkSoft' : 'ink'}
-          >
-            {title}
+      <Beside aside={aside}>
+        <Text role="heading" type={minor ? 'eyebrow' : 'heading'} color={minor ? 'inkSoft' : 'ink'}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text type="small" color="inkSoft">
+            {subtitle}
           </Text>
-          {subtitle && (
-            <Text type="small" color="inkSoft">
-              {subtitle}
-            </Text>
-          )}
-        </Column>
-        {aside}
-      </Row>
+        )}
+      </Beside>
       {children}
     </Column>
   );

@@ -19,9 +19,22 @@ interface Props {
   children: ReactNode;
 }
 
+export function SheetTitle({ title, onClose }: Pick<Props, 'title' | 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <LimitedText>
+      <Row gap="md">
+        <Text type="heading" role="heading" grow>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </Row>
+    </LimitedText>
+  );
+}
+
 /** A question or a short form over the screen. Back, Escape and the backdrop all close it. */
 export function Sheet({ isOpen, title, onClose, children }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   useOpenSheet(isOpen, onClose);
@@ -43,14 +56,9 @@ export function Sheet({ isOpen, title, onClose, children }: Props): ReactNode {
           style={{ flex: 1, minHeight: top + space.xl }}
         />
         <View style={styles.sheet}>
-          <LimitedText>
-            <Row gap="md" pad="lg" style={styles.title}>
-              <Text type="heading" role="heading" grow>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </Row>
-          </LimitedText>
+          <View style={styles.title}>
+            <SheetTitle title={title} onClose={onClose} />
+          </View>
           <Body>{children}</Body>
         </View>
       </KeyboardAvoidingView>
@@ -66,5 +74,5 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.panel,
   },
-  title: { paddingBottom: 0 },
+  title: { padding: space.lg, paddingBottom: 0 },
 }));

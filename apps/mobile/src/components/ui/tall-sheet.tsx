@@ -4,7 +4,6 @@ import BottomSheet, {
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,9 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenSheet } from '@/lib/open-sheets';
 import { radii, sizes, space, themedStyles } from '@/theme';
 
-import { IconButton } from './icon-button';
-import { Row } from './stack';
-import { Text } from './text';
+import { SheetTitle } from './sheet';
 
 const HEIGHTS = ['94%'];
 
@@ -46,7 +43,6 @@ function Content({ children }: Pick<Props, 'children'>): ReactNode {
 
 /** A long form that slides up. Pulling its title down, Back, Escape and the backdrop close it. */
 export function TallSheet({ title, onClosed, children }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
@@ -82,12 +78,7 @@ export function TallSheet({ title, onClosed, children }: Props): ReactNode {
           handleComponent={() => (
             <View style={styles.handle}>
               <View style={styles.grip} />
-              <Row gap="md">
-                <Text type="heading" role="heading" grow>
-                  {title}
-                </Text>
-                <IconButton icon="close" label={t('common.close')} onPress={close} />
-              </Row>
+              <SheetTitle title={title} onClose={close} />
             </View>
           )}
           style={styles.sheet}

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 export const FULL_GROWTH = 2;
@@ -11,6 +11,11 @@ export const TextGrowth = createContext(FULL_GROWTH);
 /** For a bar that never scrolls away, where large text would leave no room for the content. */
 export function LimitedText({ children }: { children: ReactNode }): ReactNode {
   return <TextGrowth value={LIMITED_GROWTH}>{children}</TextGrowth>;
+}
+
+/** How many times larger body text is here than it was designed. */
+export function useTextScale(): number {
+  return Math.min(useWindowDimensions().fontScale, use(TextGrowth));
 }
 
 /** Whether text is so large for this phone that decoration should give way to it. */

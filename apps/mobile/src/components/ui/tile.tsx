@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, space } from '@/theme';
 
 import { Text } from './text';
+import { useTextScale } from './text-growth';
 import { Touchable } from './touchable';
+
+/** Any wider, and the next tile would no longer peep in on a narrow phone. */
+const MOST_GROWTH = 1.35;
 
 interface Props {
   title: string;
@@ -18,8 +22,9 @@ interface Props {
 
 /** A small card in a Rail. */
 export function Tile({ title, detail, footer, onPress, children }: Props): ReactNode {
+  const width = sizes.tile * Math.min(useTextScale(), MOST_GROWTH);
   return (
-    <Touchable role="link" onPress={onPress} style={styles.tile}>
+    <Touchable role="link" onPress={onPress} style={[styles.tile, { width }]}>
       <View style={styles.picture}>{children}</View>
       <Text type="strong" numberOfLines={1}>
         {title}
@@ -33,6 +38,6 @@ export function Tile({ title, detail, footer, onPress, children }: Props): React
 }
 
 const styles = StyleSheet.create({
-  tile: { width: sizes.tile, marginRight: space.xs },
+  tile: { marginRight: space.xs },
   picture: { overflow: 'hidden', borderRadius: radii.field, marginBottom: space.sm },
 });

@@ -3,7 +3,7 @@ export const common = {
   close: 'Close',
   loading: 'Loading',
   offline: 'Offline',
-  offlineHint: 'Showing what was saved',
+  offlineHint: 'Waiting for a connection',
   needsNetwork: 'This needs a connection',
   needsNetworkHint: "It will load by itself when you're back online.",
   retry: 'Try again',

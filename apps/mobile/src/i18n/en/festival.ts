@@ -5,7 +5,7 @@ export const festival = {
   coming: 'The deals begin on {{day}}',
   comingHint: 'They count for tables on the days of the festival.',
   deals: 'Deals in {{city}}',
-  dealsHint: 'Largest first',
+  dealsHint: 'Biggest discount first',
   book: 'Book',
   bookAt: 'Book {{name}} with {{offer}}',
   noDeals: 'No deals in {{city}} right now',

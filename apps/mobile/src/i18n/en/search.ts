@@ -1,7 +1,7 @@
 export const search = {
   tab: 'Search',
   field: 'Search restaurants',
-  placeholder: 'Restaurant, cuisine or area',
+  placeholder: 'Name, cuisine, area',
   clearText: 'Clear search',
   showMap: 'Show map',
   showList: 'Show list',
