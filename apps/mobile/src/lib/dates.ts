@@ -3,6 +3,8 @@ import { type OpeningSpan } from '@aaiye/rules/hours';
 import { type Day, dayOf, daysBetween, type Time, timeOf } from '@aaiye/rules/time';
 import { t } from 'i18next';
 
+import { dotted } from './text';
+
 /** "Today", "Tomorrow", "Yesterday" or, for any other day, `pattern`. */
 export function dayLabel(day: Day, now: Date, pattern?: string): string {
   const today = dayOf(now);
@@ -34,6 +36,11 @@ export function arrivalDay({ startsAt }: Dated): Day {
 /** "Today, 8:30 pm" */
 export function sittingLabel(sitting: Dated, now: Date): string {
   return `${dayLabel(arrivalDay(sitting), now)}, ${formatTime(sitting.slot)}`;
+}
+
+/** "Today, 8:30 pm · 2 guests" */
+export function visitLabel(visit: Dated & { partySize: number }, now: Date): string {
+  return dotted(sittingLabel(visit, now), t('common.guests', { count: visit.partySize }));
 }
 
 /** For Friday's 00:30 slot, a line saying that it is early on Saturday. */

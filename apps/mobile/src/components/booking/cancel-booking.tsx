@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useCancelBooking } from '@/api/bookings';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { sittingLabel } from '@/lib/dates';
+import { visitLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 
 /** The cancel button and its question, for as long as the booking can be cancelled. */
@@ -35,8 +35,7 @@ export function CancelBooking({ booking }: { booking: Booking }): ReactNode {
         title={t('booking.cancel.title')}
         message={t('booking.cancel.message', {
           restaurant: booking.restaurant.name,
-          when: sittingLabel(booking, now),
-          guests: t('common.guests', { count: booking.partySize }),
+          visit: visitLabel(booking, now),
         })}
         confirmLabel={t('booking.cancel.confirm')}
         keepLabel={t('booking.cancel.keep')}

@@ -4,8 +4,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/text';
-import { sittingLabel } from '@/lib/dates';
-import { dotted } from '@/lib/text';
+import { visitLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 
 interface Props {
@@ -19,10 +18,7 @@ export function ChangeHint({ booking, isRefused }: Props): ReactNode {
   const now = useNow();
   if (!dinerCanCancel(booking, now)) return null;
 
-  const table = dotted(
-    sittingLabel(booking, now),
-    t('common.guests', { count: booking.partySize }),
-  );
+  const table = visitLabel(booking, now);
   return (
     <Text type="small" color="inkSoft" centered>
       {isRefused ? t('booking.change.kept', { table }) : t('booking.change.confirmAgain')}

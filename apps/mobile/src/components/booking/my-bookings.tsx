@@ -14,8 +14,7 @@ import { Segments } from '@/components/ui/segments';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { sittingLabel } from '@/lib/dates';
-import { dotted } from '@/lib/text';
+import { visitLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 
 import { StatusBadge } from './status-badge';
@@ -24,7 +23,6 @@ import { WaitingList } from './waiting-list';
 const VIEWS: BookingsWhen[] = ['upcoming', 'past'];
 
 function BookingRow({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation();
   const now = useNow();
   return (
     <RestaurantRow
@@ -32,7 +30,7 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
       onPress={() => router.push(`/booking/${booking.id}`)}
     >
       <Text type="small" color="inkSoft">
-        {dotted(sittingLabel(booking, now), t('common.guests', { count: booking.partySize }))}
+        {visitLabel(booking, now)}
       </Text>
       <Row>
         <StatusBadge status={booking.status} />

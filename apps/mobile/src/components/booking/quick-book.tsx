@@ -16,15 +16,14 @@ import { Chip } from '@/components/ui/chip';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Rail } from '@/components/ui/rail';
-import { RowsSkeleton } from '@/components/ui/skeleton';
 import { arrivalDay, dayLabel, sittingLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 import { useIsOffline } from '@/store/network';
-import { sizes } from '@/theme';
 
 import { HeldTable } from './held-table';
 import { PartySize } from './party-size';
 import { showWait } from './show-wait';
+import { TimesSkeleton } from './skeletons';
 
 interface Props {
   restaurantId: string;
@@ -58,14 +57,15 @@ export function QuickBook({ restaurantId, partySize, onPartySizeChange }: Props)
     else book.mutate({ restaurantId, date, slot, partySize });
   };
 
+  const hint = needsSignIn ? 'guestHint' : 'hint';
   const times = !isOffline && (
     <PartySize
       title={t('booking.quick.title', { count: partySize })}
-      subtitle={t(needsSignIn ? 'booking.quick.guestHint' : 'booking.quick.hint')}
+      subtitle={t(`booking.quick.${book.isPending ? 'taking' : hint}`)}
       value={partySize}
       onChange={onPartySizeChange}
     >
-      <QueryView query={freeSlots} skeleton={<RowsSkeleton rows={1} height={sizes.control} />}>
+      <QueryView query={freeSlots} skeleton={<TimesSkeleton count={3} />}>
         {(slots) =>
           slots.length === 0 ? (
             <Notice

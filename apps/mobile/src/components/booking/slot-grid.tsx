@@ -6,6 +6,7 @@ import { type ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/chip';
 import { Grid } from '@/components/ui/grid';
+import { ScrolledTo } from '@/components/ui/scrolled-to';
 import { Section } from '@/components/ui/section';
 import { Column } from '@/components/ui/stack';
 import { afterMidnightNote } from '@/lib/dates';
@@ -34,11 +35,26 @@ interface Props {
   partySize: number;
   canChoose: (slot: Slot) => boolean;
   value: Time | undefined;
+  /** A time chosen before this screen, which may be far down the day. */
+  opensOn?: Time;
   onChange: (slot: Time) => void;
 }
 
 /** A day's slots, meal by meal. Those short of seats say so. */
-export function SlotGrid({ slots, partySize, canChoose, value, onChange }: Props): ReactNode {
+export function SlotGrid(props: Props): ReactNode {
+  const { slots, partySize, canChoose, value, opensOn, onChange } = props;
+  const chipFor = (slot: Slot): ReactNode => (
+    <Chip
+      key={slot.slot}
+      label={formatTime(slot.slot)}
+      detail={scarcityOf(slot, partySize)}
+      selected={slot.slot === value}
+      look={slot.seatsLeft < partySize ? 'faint' : 'plain'}
+      disabled={!canChoose(slot)}
+      onPress={() => onChange(slot.slot)}
+    />
+  );
+
   return (
     <Column gap="lg" role="radiogroup" aria-label={t('booking.form.time')}>
       {[...new Set(slots.map(headingOf))].map((heading) => (
@@ -46,17 +62,13 @@ export function SlotGrid({ slots, partySize, canChoose, value, onChange }: Props
           <Grid columns={3}>
             {slots
               .filter((slot) => headingOf(slot) === heading)
-              .map((slot) => (
-                <Chip
-                  key={slot.slot}
-                  label={formatTime(slot.slot)}
-                  detail={scarcityOf(slot, partySize)}
-                  selected={slot.slot === value}
-                  look={slot.seatsLeft < partySize ? 'faint' : 'plain'}
-                  disabled={!canChoose(slot)}
-                  onPress={() => onChange(slot.slot)}
-                />
-              ))}
+              .map((slot) =>
+                slot.slot === opensOn ? (
+                  <ScrolledTo key={slot.slot}>{chipFor(slot)}</ScrolledTo>
+                ) : (
+                  chipFor(slot)
+                ),
+              )}
           </Grid>
         </Section>
       ))}

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import { RowsSkeleton } from '@/components/ui/skeleton';
-import { sizes } from '@/theme';
 
+import { TimesSkeleton } from './skeletons';
 import { SlotGrid } from './slot-grid';
 
 interface Props extends ComponentProps<typeof SlotGrid> {
@@ -21,7 +20,7 @@ export function SlotPicker({ query, isDateClosed, ...grid }: Props): ReactNode {
   const { t } = useTranslation();
   const whyNone = isDateClosed ? 'closed.date' : 'booking.form.noSlots';
   return (
-    <QueryView query={query} skeleton={<RowsSkeleton height={sizes.target} />}>
+    <QueryView query={query} skeleton={<TimesSkeleton count={12} />}>
       {() =>
         grid.slots.length > 0 ? (
           <SlotGrid {...grid} />

@@ -7,7 +7,7 @@ import { useJoinWaitlist } from '@/api/waitlist';
 
 import { showWait } from './show-wait';
 
-interface TableRequest {
+export interface TableRequest {
   error: ApiError | null;
   isPending: boolean;
   /** A booking got no answer, so the seats that are missing may be the diner's own. */

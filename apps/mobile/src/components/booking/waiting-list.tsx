@@ -13,7 +13,7 @@ import { isGone } from '@/components/ui/query-view';
 import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { sittingLabel } from '@/lib/dates';
+import { visitLabel } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
 
@@ -23,12 +23,10 @@ export function WaitingList({ entries }: { entries: WaitlistEntry[] }): ReactNod
   const now = useNow();
   const leave = useLeaveWaitlist();
   const [leavingId, setLeavingId] = useState<string>();
-  const tableOf = (entry: WaitlistEntry): string =>
-    dotted(sittingLabel(entry, now), t('common.guests', { count: entry.partySize }));
 
   const cards = entries.map((entry) => {
     const { id, restaurant, place } = entry;
-    const table = dotted(restaurant.name, tableOf(entry));
+    const table = dotted(restaurant.name, visitLabel(entry, now));
     return (
       <Card key={id} flush>
         <Row gap="md" pad="md">
@@ -38,7 +36,7 @@ export function WaitingList({ entries }: { entries: WaitlistEntry[] }): ReactNod
               {restaurant.name}
             </Text>
             <Text type="small" color="inkSoft">
-              {tableOf(entry)}
+              {visitLabel(entry, now)}
             </Text>
             <Row wrap justify="space-between">
               <Badge

@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRestaurants } from '@/api/search';
 import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
 import { Column, Row } from '@/components/ui/stack';
+import { LimitedText } from '@/components/ui/text-growth';
 import { useServices } from '@/services';
 import { useSearchQuery, useSearchStore } from '@/store/search';
 import { space } from '@/theme';
@@ -27,38 +29,50 @@ export function SearchPage(): ReactNode {
   const query = useSearchQuery();
   const results = useRestaurants(query);
   const first = results.data?.pages[0]?.items[0];
-  const { take, refusal } = useTakeTable(query);
+  const { take, isTaking, refusal } = useTakeTable(query);
   // Until the new results come, the times on screen are for the last search's day and party.
   const onTake = results.isPlaceholderData ? undefined : take;
 
   return (
     <>
-      <Column gap="sm" pad="lg" style={{ paddingTop: top + space.md, paddingBottom: space.sm }}>
-        <Row gap="sm">
-          <SearchField isBusy={results.isPlaceholderData} />
-          {MapView && (
-            <IconButton
-              icon={isOnMap ? 'list' : 'map-outline'}
-              label={t(isOnMap ? 'search.showList' : 'search.showMap')}
-              onPress={() => useSearchStore.setState({ isOnMap: !isOnMap })}
-            />
-          )}
-        </Row>
-        <TableControl />
-        <FilterBar query={query} />
-      </Column>
+      <LimitedText>
+        <Column gap="sm" pad="lg" style={{ paddingTop: top + space.md, paddingBottom: space.sm }}>
+          <Row gap="sm">
+            <SearchField isBusy={results.isPlaceholderData} />
+            {MapView && (
+              <IconButton
+                icon={isOnMap ? 'list' : 'map-outline'}
+                label={t(isOnMap ? 'search.showList' : 'search.showMap')}
+                onPress={() => useSearchStore.setState({ isOnMap: !isOnMap })}
+              />
+            )}
+          </Row>
+          <TableControl />
+          <FilterBar query={query} />
+        </Column>
+      </LimitedText>
       {/* With nothing to pin, the list tells why: loading, failed or empty. */}
       {isOnMap && MapView && first ? (
-        <>
+        <LimitedText>
           <Column style={styles.note}>
             <CentreNote />
           </Column>
           <ResultMap key={first.id} MapView={MapView} results={results} onTake={onTake} />
-        </>
+        </LimitedText>
       ) : (
         <ResultList query={query} results={results} onTake={onTake} />
       )}
-      {refusal && <Refusal error={refusal} />}
+      {(refusal || isTaking) && (
+        <LimitedText>
+          <Column pad="md">
+            {refusal ? (
+              <Refusal error={refusal} />
+            ) : (
+              <Notice icon="hourglass-outline" title={t('booking.quick.taking')} />
+            )}
+          </Column>
+        </LimitedText>
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ export const booking = {
     hint: 'Tap a time to book it',
     guestHint: 'Next free times',
     bookAt: 'Book {{when}}',
+    taking: 'Booking your table…',
     none: 'No free tables for {{count}} just now',
     noneHint: 'Try a smaller party, or look again later.',
     view: 'View booking',
@@ -32,7 +33,7 @@ export const booking = {
   },
   full: {
     title: 'Slot full',
-    nearest: 'Those seats have just gone. The nearest free times are:',
+    nearest: 'Those seats have just gone. These are still free:',
     otherTimes: 'Those seats have just gone. The times above are still free.',
     otherDay: 'Those seats have just gone, and no other time that day has room. Try another date.',
   },
@@ -72,7 +73,7 @@ export const booking = {
   cancel: {
     action: 'Cancel booking',
     title: 'Cancel this booking?',
-    message: '{{restaurant}} · {{when}} · {{guests}}. Your seats will go to someone else.',
+    message: '{{restaurant}} · {{visit}}. Your seats will go to someone else.',
     confirm: 'Yes, cancel it',
     keep: 'Keep my table',
   },

@@ -4,7 +4,7 @@ export const waitlist = {
   offer:
     "There's no room just now. We'll keep trying until an hour before, and tell you either way.",
   title: 'Waiting for seats',
-  hint: 'We keep trying until an hour before.',
+  hint: 'We book for you if seats free up, until an hour before.',
   booked: 'Booked',
   first: 'First in line',
   place: 'No. {{place}} in line',

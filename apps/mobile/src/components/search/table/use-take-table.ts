@@ -11,8 +11,14 @@ import { useIsOffline } from '@/store/network';
 
 import { type TakeTable } from './free-times';
 
+interface Taking {
+  take: TakeTable;
+  isTaking: boolean;
+  refusal: ApiError | null;
+}
+
 /** Books a result's free time. A refusal is shown for as long as the search stays the same. */
-export function useTakeTable(query: SearchQuery): { take: TakeTable; refusal: ApiError | null } {
+export function useTakeTable(query: SearchQuery): Taking {
   const needsSignIn = useNeedsSignIn();
   const isOffline = useIsOffline();
   const book = useBookTable();
@@ -31,6 +37,7 @@ export function useTakeTable(query: SearchQuery): { take: TakeTable; refusal: Ap
 
   return {
     take: isOffline || book.isPending ? undefined : take,
+    isTaking: book.isPending,
     refusal: triedIn === search ? book.error : null,
   };
 }

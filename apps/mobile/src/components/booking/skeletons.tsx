@@ -1,0 +1,36 @@
+import { type ReactNode } from 'react';
+
+import { Grid } from '@/components/ui/grid';
+import { Bone, Skeleton } from '@/components/ui/skeleton';
+import { Column } from '@/components/ui/stack';
+import { sizes, space } from '@/theme';
+
+function TimeBones({ count }: { count: number }): ReactNode {
+  return (
+    <Grid columns={3}>
+      {Array.from({ length: count }, (_, at) => (
+        <Bone key={at} height={sizes.target} />
+      ))}
+    </Grid>
+  );
+}
+
+export function TimesSkeleton({ count }: { count: number }): ReactNode {
+  return (
+    <Skeleton>
+      <TimeBones count={count} />
+    </Skeleton>
+  );
+}
+
+export function BookingFormSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Column gap="xxl">
+        <Bone width="35%" height={space.xl} />
+        <TimeBones count={3} />
+        <TimeBones count={12} />
+      </Column>
+    </Skeleton>
+  );
+}
