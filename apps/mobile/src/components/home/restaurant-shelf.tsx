@@ -5,6 +5,7 @@ import { type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfferBadge } from '@/components/restaurant/offer-badge';
+import { OfferLine } from '@/components/restaurant/offer-line';
 import { OwnPriceLine } from '@/components/restaurant/own-price-line';
 import { RestaurantPhoto } from '@/components/restaurant/restaurant-photo';
 import { useDeal } from '@/components/restaurant/use-deal';
@@ -16,7 +17,8 @@ import { dotted } from '@/lib/text';
 function RestaurantTile({ restaurant }: { restaurant: RestaurantCard }): ReactNode {
   const { t } = useTranslation();
   const { id, name, costForTwo, locality } = restaurant;
-  const { offer, price } = useDeal(restaurant);
+  const deal = useDeal(restaurant);
+  const { price } = deal;
   return (
     <Tile
       title={name}
@@ -24,11 +26,16 @@ function RestaurantTile({ restaurant }: { restaurant: RestaurantCard }): ReactNo
         !price && costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
         locality,
       )}
-      footer={price && <OwnPriceLine price={price} usual={costForTwo} />}
+      footer={
+        <>
+          {price && <OwnPriceLine price={price} usual={costForTwo} />}
+          {deal.isInstead && <OfferLine deal={deal} />}
+        </>
+      }
       onPress={() => router.push(`/restaurant/${id}`)}
     >
       <RestaurantPhoto restaurant={restaurant} size="card" small />
-      <OfferBadge offer={offer} inset="sm" />
+      <OfferBadge deal={deal} inset="sm" />
     </Tile>
   );
 }

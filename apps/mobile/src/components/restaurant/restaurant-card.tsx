@@ -13,6 +13,7 @@ import { dotted } from '@/lib/text';
 import { PHOTO_ASPECT } from '@/theme';
 
 import { OfferBadge } from './offer-badge';
+import { OfferLine } from './offer-line';
 import { OwnPriceLine } from './own-price-line';
 import { RatingBadge } from './rating-badge';
 import { RestaurantPhoto } from './restaurant-photo';
@@ -21,12 +22,13 @@ import { useDeal } from './use-deal';
 export function RestaurantCard({ restaurant }: { restaurant: CardData }): ReactNode {
   const { t } = useTranslation();
   const { id, name, cuisines, locality, distanceM, costForTwo } = restaurant;
-  const { offer, price } = useDeal(restaurant);
+  const deal = useDeal(restaurant);
+  const { price } = deal;
   return (
     <Card flush onPress={() => router.push(`/restaurant/${id}`)}>
       <View>
         <RestaurantPhoto restaurant={restaurant} size="card" />
-        <OfferBadge offer={offer} inset="md" />
+        <OfferBadge deal={deal} inset="md" />
       </View>
       <Column gap="xs" pad="lg">
         <Row gap="md" align="flex-start">
@@ -51,6 +53,7 @@ export function RestaurantCard({ restaurant }: { restaurant: CardData }): ReactN
             </Text>
           )}
         </Row>
+        {deal.isInstead && <OfferLine deal={deal} />}
       </Column>
     </Card>
   );

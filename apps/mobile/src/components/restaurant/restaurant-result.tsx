@@ -4,8 +4,6 @@ import { type RestaurantCard } from '@aaiye/schemas/restaurant';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { offerHeadline } from '@/components/offer/offer-headline';
-import { Icon } from '@/components/ui/icon';
 import { Bone, Skeleton } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -13,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { dotted } from '@/lib/text';
 import { sizes } from '@/theme';
 
+import { OfferLine } from './offer-line';
 import { OwnPriceLine } from './own-price-line';
 import { RatedName } from './rated-name';
 import { RestaurantPhoto } from './restaurant-photo';
@@ -29,9 +28,8 @@ interface Props {
 export function RestaurantResult({ restaurant, day, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { cuisines, locality, distanceM, costForTwo } = restaurant;
-  const { offer, price } = useDeal(restaurant, day);
-  // Discounts don't stack, so one that didn't give the price mustn't read as coming on top of it.
-  const isInstead = price && offer?.percent && offer.id !== price.offerId;
+  const deal = useDeal(restaurant, day);
+  const { price } = deal;
   const lines = [
     dotted(
       !price && costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
@@ -51,16 +49,7 @@ export function RestaurantResult({ restaurant, day, onPress }: Props): ReactNode
             </Text>
           ))}
           {price && <OwnPriceLine price={price} usual={costForTwo} />}
-          {offer && (
-            <Row gap="xs">
-              <Icon name="pricetag" size="sm" color="good" />
-              <Text type="smallStrong" color="good">
-                {isInstead
-                  ? t('offer.instead', { offer: offerHeadline(offer) })
-                  : offerHeadline(offer)}
-              </Text>
-            </Row>
-          )}
+          <OfferLine deal={deal} />
         </Column>
       </Row>
     </Touchable>

@@ -12,6 +12,10 @@ export interface Deal {
   /** The best that can be had. */
   offer?: OfferSummary;
   price?: OwnPrice;
+  /** The offer that gives the price, unless the membership does. */
+  priceOffer?: OfferSummary;
+  /** Discounts don't stack, so an `offer` that didn't give the price can only be had instead. */
+  isInstead: boolean;
 }
 
 export function useOwnPrice(
@@ -31,8 +35,12 @@ export function useDeal(card: SearchResult, day?: Day): Deal {
   // Where a place is open round the clock, a time past midnight has the next day's offers.
   const runsAtEveryTime = freeSlots?.every(({ date }) => date === day) ?? true;
   const offers = best && runsAtEveryTime ? [best, ...(best.billOffers ?? [])] : [];
+  const offer = offers.find((each) => howGiven(each, canPayInApp) !== 'unavailable');
+  const price = useOwnPrice(card, offers, day);
   return {
-    offer: offers.find((offer) => howGiven(offer, canPayInApp) !== 'unavailable'),
-    price: useOwnPrice(card, offers, day),
+    offer,
+    price,
+    priceOffer: offers.find(({ id }) => id === price?.offerId),
+    isInstead: Boolean(price && offer?.percent && offer.id !== price.offerId),
   };
 }

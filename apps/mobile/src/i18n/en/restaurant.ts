@@ -3,6 +3,7 @@ export const restaurant = {
   forTwo: '{{price}} for two',
   forYou: '{{price}} for you',
   usually: ', usually {{price}}',
+  memberPrice: 'Member price',
   reviews_one: '{{count}} review',
   reviews_other: '{{count}} reviews',
   openUntil: 'Open until {{when}}',
