@@ -1,5 +1,8 @@
+import { timeAt } from '@aaiye/rules/time';
+
 import { ok } from '../support/client';
-import { book, ist, TOMORROW } from '../support/world';
+import { book, everyDay, ist, TOMORROW } from '../support/world';
+import { expectAccessibleSheet } from './support/access';
 import { expect, test } from './support/fixtures';
 import { beforeNextWrite, shown, storedOn, tap } from './support/steps';
 
@@ -17,6 +20,7 @@ test('a signed-in diner books in two taps from Home, and can cancel right there'
   await expect(shown(phone, 'Pending · 4 guests')).toBeVisible();
 
   await tap(phone, 'Cancel booking');
+  await expectAccessibleSheet(phone);
   await tap(phone, 'Yes, cancel it');
   await expect(shown(phone, 'Cancelled · 4 guests')).toBeVisible();
   await expect(phone.getByRole('button', { name: 'Book Today, 7:30 pm' })).toBeEnabled();
@@ -99,6 +103,22 @@ test("Friday's slot past midnight says that it is on Saturday", async ({ world, 
   await expect(
     shown(phone, 'Pending · 2 guests · After midnight, so early on Saturday'),
   ).toBeVisible();
+});
+
+test('on a small phone the form opens on the chosen time, and no time is broken in two', async ({
+  world,
+  openApp,
+}) => {
+  const slots = Array.from({ length: 22 }, (_, step) => timeAt(12 * 60 + step * 30));
+  const { id } = await world.addRestaurant({ slots, hours: everyDay('12:00', '23:00') });
+  const phone = await openApp({
+    path: `/restaurant/${id}/book?date=${TOMORROW}&slot=22:00`,
+    viewport: { width: 320, height: 640 },
+  });
+  const chosen = phone.getByRole('radio', { name: '10:00 pm', checked: true });
+  await expect(chosen).toBeInViewport({ ratio: 1 });
+  await expect(chosen).toHaveJSProperty('offsetHeight', 44);
+  await expect(shown(phone, /10:00\u00A0pm · 2\u00A0guests/)).toBeVisible();
 });
 
 test('a link keeps its date on a phone whose clock is wrong', async ({ world, openApp }) => {

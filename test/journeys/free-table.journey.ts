@@ -3,6 +3,7 @@ import { newMember } from '../support/memberships';
 import { addOffer } from '../support/offers';
 import { payBill } from '../support/payments';
 import { book, TODAY, TOMORROW } from '../support/world';
+import { expectAccessibleSheet } from './support/access';
 import { expect, test } from './support/fixtures';
 import { beforeNextWrite, shown, tap } from './support/steps';
 
@@ -17,6 +18,7 @@ test('a search for a table shows free times, survives a full slot and books in a
   const diner = await world.signIn();
   const phone = await openApp({ as: diner, path: '/search' });
   await tap(phone, 'Find a free table');
+  await expectAccessibleSheet(phone);
   await tap(phone, 'More: Guests');
   await tap(phone, 'More: Guests');
   await tap(phone, 'Show free tables');
@@ -77,10 +79,9 @@ test("on a small phone, a card's price lasts through two taps to the host's desk
   const isCut = (text) => text.scrollWidth > text.clientWidth;
   await expect(phone.getByRole('button', { name: 'Pay bill' })).toBeVisible();
   expect(await shown(phone, 'Find a place').evaluate(isCut)).toBe(false);
-  await phone
-    .getByRole('link', { name: /Degchi/ })
-    .first()
-    .click();
+  const card = phone.getByRole('link', { name: /Degchi/ }).first();
+  await expect(card).toHaveText(/20% off the bill.*₹960 for you.*or 50% off drinks/);
+  await card.click();
   const time = phone.getByRole('button', { name: 'Book Today, 1:00 pm' });
   await expect(time).toBeInViewport({ ratio: 1 });
   await expect(shown(phone, '₹960 for you, usually ₹1,200')).toBeVisible();
@@ -105,6 +106,7 @@ test('a member sees their price on Home, and another diner what they would have 
   await addOffer(world, partner, { percent: 10 });
   const members = await openApp({ as: await newMember(world) });
   await expect(shown(members, '₹1,500 for you, usually ₹2,000').first()).toBeVisible();
+  await expect(members.getByRole('link').first()).toHaveText(/Member price.*or 10% off the bill/);
 
   const diner = await world.signIn();
   await payBill(world, diner, partner);

@@ -1,6 +1,7 @@
 import { allItems } from '../support/answers';
 import { ok } from '../support/client';
 import { pastDiner, writeReview } from '../support/reviews';
+import { expectAccessibleSheet } from './support/access';
 import { expect, test } from './support/fixtures';
 import { shown, signInAs, tap } from './support/steps';
 
@@ -47,6 +48,7 @@ test('a diner reviews a completed visit, edits and deletes it, and the rating fo
   await tap(phone, '5 stars', 'radio');
   await field.fill('Superb dal, and kind staff.');
   await tap(phone, 'Back');
+  await expectAccessibleSheet(phone);
   await tap(phone, 'Keep editing');
   await tap(phone, 'Post review');
   await expectRating('4.5');
@@ -76,6 +78,7 @@ test('a guest who flags a review signs in, and comes back to give a reason', asy
 
   await tap(phone, 'Report the review by Rohan Das');
   await signInAs(phone, '9876543210', 'Nisha Menon');
+  await expectAccessibleSheet(phone);
   await tap(phone, 'Spam or advertising', 'radio');
   await tap(phone, 'Send report');
   await expect(shown(phone, 'Thank you for telling us')).toBeVisible();

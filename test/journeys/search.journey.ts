@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 
 import { ok } from '../support/client';
 import { everyDay, TODAY } from '../support/world';
+import { expectAccessibleSheet } from './support/access';
 import { expect, test } from './support/fixtures';
 import { shown, storedOn, tap } from './support/steps';
 
@@ -84,7 +85,9 @@ test('with location denied, sorts, filters and the map work from the centre', as
   const phone = await openApp({ path: '/search' });
   await expect(shown(phone, 'Searching from the centre of Mumbai')).toBeVisible();
   await expectRows(phone, 'Degchi', 'Tandoor', 'Wok');
-  await sortBy(phone, 'Biggest discount');
+  await tap(phone, 'Sort by: Top rated');
+  await expectAccessibleSheet(phone);
+  await tap(phone, 'Biggest discount', 'radio');
   await expectRows(phone, 'Tandoor', 'Degchi', 'Wok');
   await sortBy(phone, 'Nearest');
   await expectRows(phone, 'Wok', 'Degchi', 'Tandoor');
@@ -97,6 +100,7 @@ test('with location denied, sorts, filters and the map work from the centre', as
   await tap(phone, 'Show list');
 
   await tap(phone, 'Filters');
+  await expectAccessibleSheet(phone);
   await tap(phone, 'North Indian', 'checkbox');
   await phone.keyboard.press('Escape');
   await expect(phone.getByRole('dialog')).toBeHidden();

@@ -2,6 +2,7 @@ import { cancel, mark } from '../support/bookings';
 import { ok } from '../support/client';
 import { wait } from '../support/waitlist';
 import { book, ist, TOMORROW } from '../support/world';
+import { expectAccessibleSheet } from './support/access';
 import { expect, test } from './support/fixtures';
 import { beforeNextWrite, notification, shown, tap } from './support/steps';
 
@@ -33,6 +34,7 @@ test('a diner leaves the waitlist', async ({ world, openApp }) => {
   const phone = await openApp({ as: diner, path: '/bookings' });
 
   await tap(phone, /^Leave the waitlist:/);
+  await expectAccessibleSheet(phone);
   await tap(phone, 'Yes, leave it');
   await expect(shown(phone, 'No tables booked')).toBeVisible();
 });

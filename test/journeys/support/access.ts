@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
 
 const TARGET = 44;
 const ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider'];
@@ -37,4 +38,10 @@ export const controlFindings = (page) =>
 /** Both kinds, for the phone app as it stands. */
 export async function findingsOn(page) {
   return [...(await axeFindings(page)), ...(await controlFindings(page))];
+}
+
+/** The tour opens no sheet, so a journey that does checks it, once it has faded in. */
+export async function expectAccessibleSheet(page) {
+  await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
+  expect(await findingsOn(page)).toEqual([]);
 }
