@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CityPicker } from '@/components/city/city-picker';
 import { Body, Header, Screen } from '@/components/ui/screen';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 
 export default function CityRoute(): ReactNode {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export default function CityRoute(): ReactNode {
     <Screen>
       <Header title={t('city.title')} />
       <Body>
-        <CityPicker onChosen={goBack} />
+        <CityPicker onChosen={leaveScreen} />
       </Body>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { NameStep } from '@/components/account/name-step';
 import { PhoneCodeStep } from '@/components/account/phone-code-step';
 import { PhoneStep } from '@/components/account/phone-step';
 import { Screen } from '@/components/ui/screen';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 
 function Steps(): ReactNode {
   const { data: me } = useMe();
@@ -15,7 +15,7 @@ function Steps(): ReactNode {
   const isDone = Boolean(me?.name);
 
   useEffect(() => {
-    if (isDone) goBack();
+    if (isDone) leaveScreen();
   }, [isDone]);
 
   const onSent = (sent: CodeRequest): void => {

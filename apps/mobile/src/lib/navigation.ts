@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
 /** A screen opened from a link has nothing behind it, so it leads Home. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
+export function leaveScreen(): void {
+  const isFirstScreen = !router.canGoBack();
+  if (isFirstScreen) return router.replace('/');
+  router.back();
 }

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '@/api/account';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
+import { QuestionSheet } from '@/components/ui/question-sheet';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function SignOutRow(): ReactNode {
         title={t('profile.signOut')}
         onPress={() => setIsAsking(true)}
       />
-      <ConfirmSheet
+      <QuestionSheet
         isOpen={isAsking}
         title={t('profile.signOutTitle')}
         message={t('profile.signOutHint')}

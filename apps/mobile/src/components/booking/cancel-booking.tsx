@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCancelBooking } from '@/api/bookings';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { QuestionSheet } from '@/components/ui/question-sheet';
 import { visitLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 
@@ -30,7 +30,7 @@ export function CancelBooking({ booking }: { booking: Booking }): ReactNode {
           setIsAsking(true);
         }}
       />
-      <ConfirmSheet
+      <QuestionSheet
         isOpen={isAsking}
         title={t('booking.cancel.title')}
         message={t('booking.cancel.message', {

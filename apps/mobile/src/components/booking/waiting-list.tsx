@@ -7,9 +7,9 @@ import { RestaurantPhoto } from '@/components/restaurant/restaurant-photo';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { isGone } from '@/components/ui/query-view';
+import { QuestionSheet } from '@/components/ui/question-sheet';
 import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -57,7 +57,7 @@ export function WaitingList({ entries }: { entries: WaitlistEntry[] }): ReactNod
             </Row>
           </Column>
         </Row>
-        <ConfirmSheet
+        <QuestionSheet
           isOpen={leavingId === id && !leave.isSuccess}
           title={t('waitlist.leave.title')}
           message={t('waitlist.leave.message', { table })}

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 
 import { VegSymbol } from './veg-symbol';
 
-function DishRow({ dish: { name, description, price, mark } }: { dish: Dish }): ReactNode {
+function MenuLine({ dish: { name, description, price, mark } }: { dish: Dish }): ReactNode {
   const { t } = useTranslation();
   return (
     <Row accessible gap="md" align="flex-start">
@@ -48,7 +48,7 @@ export function DishList({ section: { name, dishes } }: { section: MenuSection }
         {dishes.map((dish, at) => (
           <Fragment key={at}>
             {at > 0 && <Divider />}
-            <DishRow dish={dish} />
+            <MenuLine dish={dish} />
           </Fragment>
         ))}
       </Card>

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { ActionBar, Body, Header } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 import { markOutcomeSeen } from '@/store/unseen-payments';
 
 import { OpenActions } from './open-actions';
@@ -71,7 +71,7 @@ export function PaymentPage({ payment, onRetry, whileOpen, oncePaid, children }:
         {status === 'created' && <OpenActions payment={payment} payee={payee} />}
         {status === 'failed' && <Button label={t('common.retry')} onPress={onRetry} />}
         {(isPaid || status === 'refunded') && (
-          <Button label={t('payment.done')} onPress={goBack} {...(isPaid && oncePaid)} />
+          <Button label={t('payment.done')} onPress={leaveScreen} {...(isPaid && oncePaid)} />
         )}
       </ActionBar>
     </>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { type Mutation } from '@/api/query-client';
 import { ManageRenewal } from '@/components/membership/manage-renewal';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { QuestionSheet } from '@/components/ui/question-sheet';
 import { ActionBar, Body } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -59,7 +59,7 @@ export function DeletionForm({ losses, deletion }: Props): ReactNode {
           onPress={() => setIsAsking(true)}
         />
       </ActionBar>
-      <ConfirmSheet
+      <QuestionSheet
         isOpen={isAsking}
         title={say('askTitle')}
         message={say(isRenewing ? 'askRenewingHint' : 'askHint')}

@@ -2,7 +2,7 @@ import { type ReactNode } from 'react';
 
 import { useRequestEmailCode, useVerifyEmail } from '@/api/contact';
 import { CodeStep } from '@/components/account/code-step';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 
 export function EmailCodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
   return (
@@ -11,7 +11,7 @@ export function EmailCodeStep({ email, onBack }: { email: string; onBack: () => 
       request={{ email }}
       resend={useRequestEmailCode()}
       verify={useVerifyEmail()}
-      onVerified={goBack}
+      onVerified={leaveScreen}
       onBack={onBack}
     />
   );

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpdateMe } from '@/api/account';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
+import { QuestionSheet } from '@/components/ui/question-sheet';
 
 export function VerifiedEmail({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function VerifiedEmail({ email }: { email: string }): ReactNode {
           />
         }
       />
-      <ConfirmSheet
+      <QuestionSheet
         isOpen={isAsking}
         title={t('email.removeTitle')}
         message={t('email.removeHint')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteReview } from '@/api/reviews';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { QuestionSheet } from '@/components/ui/question-sheet';
 
 export function DeleteReview({ review }: { review: Review }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function DeleteReview({ review }: { review: Review }): ReactNode {
           setIsAsking(true);
         }}
       />
-      <ConfirmSheet
+      <QuestionSheet
         isOpen={isAsking}
         title={t('review.remove.title')}
         message={t('review.remove.message')}

@@ -12,7 +12,7 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { ActionBar, Header } from '@/components/ui/screen';
 import { UnsavedGuard } from '@/components/ui/unsaved-guard';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 
 import { ReviewGate } from './review-gate';
 import { ReviewInputs } from './review-inputs';
@@ -38,7 +38,7 @@ export function ReviewForm({ restaurantId, restaurant }: Props): ReactNode {
 
   // Leaves only once the guard below has stood down.
   useEffect(() => {
-    if (save.isSuccess) goBack();
+    if (save.isSuccess) leaveScreen();
   }, [save.isSuccess]);
 
   return (

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { type ButtonProps } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Body } from '@/components/ui/screen';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 
 interface Props {
   restaurant?: Restaurant;
@@ -25,7 +25,7 @@ export function ReviewGate({ restaurant, barrier: { code, message } }: Props): R
           needsNetwork: true,
           onPress: () => router.replace(`/restaurant/${restaurant.id}/book`),
         }
-      : { label: t('common.close'), look: 'quiet', onPress: goBack };
+      : { label: t('common.close'), look: 'quiet', onPress: leaveScreen };
 
   return (
     <Body>

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 
 import { IconButton, type IconButtonLook } from './icon-button';
 
@@ -16,7 +16,7 @@ interface Props {
  * The way back, which Android's own button takes too. Left alone, that would close the app from a
  * screen opened by a link, and leave a form of several steps instead of going back one.
  */
-export function BackButton({ look, onPress = goBack }: Props): ReactNode {
+export function BackButton({ look, onPress = leaveScreen }: Props): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
 

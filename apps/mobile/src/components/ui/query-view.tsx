@@ -3,7 +3,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ApiError } from '@/api/error';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 import { useIsOffline } from '@/store/network';
 
 import { EmptyState } from './empty-state';
@@ -32,7 +32,7 @@ export function QueryView<Data>({ query, skeleton, ahead, children }: Props<Data
   const { data, error } = query;
 
   if (error && isGone(error)) {
-    const action = { label: t('common.back'), onPress: goBack };
+    const action = { label: t('common.back'), onPress: leaveScreen };
     return <EmptyState icon="help" tone="neutral" title={error.message} action={action} />;
   }
   if (data !== undefined) return children(data);

@@ -3,7 +3,7 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './confirm-sheet';
+import { QuestionSheet } from './question-sheet';
 
 /** Asks before its screen is left by any way: the header, a swipe or Android's back button. */
 export function UnsavedGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
@@ -13,7 +13,7 @@ export function UnsavedGuard({ hasChanges }: { hasChanges: boolean }): ReactNode
   usePreventRemove(hasChanges, ({ data }) => setExit(data.action));
 
   return (
-    <ConfirmSheet
+    <QuestionSheet
       isOpen={exit !== undefined}
       title={t('unsaved.title')}
       message={t('unsaved.message')}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useMarkBooking } from '@/api/partner';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ErrorNotice } from '@/components/ui/notice';
+import { QuestionSheet } from '@/components/ui/question-sheet';
 import { Row } from '@/components/ui/stack';
 import { useNow } from '@/store/clock';
 
@@ -53,7 +53,7 @@ export function BookingActions({ booking }: { booking: PartnerBooking }): ReactN
           ))}
         </Row>
       )}
-      <ConfirmSheet
+      <QuestionSheet
         isOpen={isAsking}
         title={t('partner.reject.title')}
         message={t('partner.reject.message', { booking: partyLabel(booking, now) })}

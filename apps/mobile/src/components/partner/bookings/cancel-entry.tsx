@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCancelForGuest } from '@/api/desk';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
+import { QuestionSheet } from '@/components/ui/question-sheet';
 import { useNow } from '@/store/clock';
 
 import { guestName, partyLabel } from '../guest-name';
@@ -28,7 +28,7 @@ export function CancelEntry({ booking }: { booking: PartnerBooking }): ReactNode
         label={`${action} ${guestName(booking)}`}
         onPress={() => setIsAsking(true)}
       />
-      <ConfirmSheet
+      <QuestionSheet
         isOpen={isAsking}
         title={t(`desk.cancel.${source}.title`)}
         message={t(`desk.cancel.${source}.message`, { booking: partyLabel(booking, now) })}

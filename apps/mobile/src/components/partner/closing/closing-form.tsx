@@ -14,7 +14,7 @@ import { Section } from '@/components/ui/section';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { goBack } from '@/lib/navigation';
+import { leaveScreen } from '@/lib/navigation';
 import { dotted } from '@/lib/text';
 import { sizes } from '@/theme';
 
@@ -77,7 +77,7 @@ export function ClosingForm({ restaurantId, target }: Props): ReactNode {
           needsNetwork
           disabled={!request}
           busy={close.isPending || impact.isRefetching}
-          onPress={() => request && close.mutate(request, { onSuccess: goBack })}
+          onPress={() => request && close.mutate(request, { onSuccess: leaveScreen })}
         />
       </ActionBar>
     </>

@@ -3,7 +3,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRemoveReply } from '@/api/reviews';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { QuestionSheet } from '@/components/ui/question-sheet';
 
 export function RemoveReply({
   review,
@@ -15,7 +15,7 @@ export function RemoveReply({
   const { t } = useTranslation('translation', { keyPrefix: 'reply.remove' });
   const remove = useRemoveReply(review);
   return (
-    <ConfirmSheet
+    <QuestionSheet
       isOpen
       title={t('title')}
       message={t('message')}

@@ -21,7 +21,7 @@ interface Props {
 }
 
 /** Asks before something that can't be undone. */
-export function ConfirmSheet(props: Props): ReactNode {
+export function QuestionSheet(props: Props): ReactNode {
   const { isOpen, title, message, confirmLabel, keepLabel, progress, onConfirm, onClose } = props;
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
