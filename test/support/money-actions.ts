@@ -11,8 +11,8 @@ import { callBack, openBill, refund, report } from './payments';
 // is a list of what has been done to each payment.
 // To sell something else, add an action that opens its payment and hands it to `track`.
 
-export const index = fc.nat(999);
-export const pick = (list, at) => list[at % list.length];
+const index = fc.nat(999);
+const pick = (list, at) => list[at % list.length];
 
 /** The statuses that a payment may end in, given what was done to it. */
 export function endingsOf({ money, wasGivenUp, refunds, event }) {
@@ -31,7 +31,7 @@ async function takeMoney({ world }, entry, client, notify) {
 }
 
 /** Adds a new payment to the model and, as most diners do, may pay it at once. */
-export async function track(scene, diner, payment, paysAtOnce, known = {}) {
+async function track(scene, diner, payment, paysAtOnce, known = {}) {
   const entry = {
     ...known,
     diner,

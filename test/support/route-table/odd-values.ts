@@ -7,7 +7,7 @@ const DEEP = JSON.parse(`${'{"a":['.repeat(500)}${']}'.repeat(500)}`);
 const WRONG_TYPES = [undefined, null, true, false, 1, 'text', [], [null], {}, PROTOTYPE_KEYS, DEEP];
 
 export const NUMBERS = [0, -1, 0.5, 1e-320, 2 ** 31 - 1, -(2 ** 31), 2 ** 31, 2 ** 53 - 1, 1e308];
-export const TEXTS = [
+const TEXTS = [
   '',
   ' ',
   'A\0B',

@@ -1,11 +1,12 @@
 import { type Day } from '@aaiye/rules/time';
 import { type ClosureTarget } from '@aaiye/schemas/closure';
 import { type PartnerBooking, type PartnerDay } from '@aaiye/schemas/partner';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
 import { type Window } from '../../core/paging';
 import { bookingColumns, isUpcoming } from '../bookings/bookings';
+import { pageBy } from '../keyset';
 
 // A phone guest's past is that of their number's phone bookings, and never of an account.
 const partnerBookings = sql`
@@ -36,13 +37,12 @@ export function listBookingsOnDate(
   db: Db,
   restaurantId: string,
   date: Day,
-  { after, limit }: Window<[string, string, string]>,
+  window: Window<[string, string, string]>,
 ): Promise<PartnerBooking[]> {
   return db.rows(sql`
     ${partnerBookings}
     where restaurant_id = ${restaurantId} and date = ${date}
-      ${after ? sql`and (starts_at, created_at, id) > (${after[0]}, ${after[1]}, ${after[2]})` : empty}
-    order by starts_at, created_at, id limit ${limit}`);
+    ${pageBy([sql`starts_at`, sql`created_at`, sql`id`], 'asc', window)}`);
 }
 
 export function listBookingsHoldingSeats(
