@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { meera } from '../samples/accounts';
 import { serveWallet } from '../samples/wallet';
 import { launch } from '../support/launch';
-import { expectShown } from '../support/steps';
+import { expectShown, tap } from '../support/steps';
 
 const aLine = (kind, amount) => ({
   id: randomUUID(),
@@ -22,5 +22,12 @@ describe('Wallet', () => {
     await launch('/wallet', { user: meera });
     expectShown('₹60.01', 'Cashback taken back after a refund', '−₹40');
     expectShown('Returned after a refund', '+₹120', 'Expired unused', '−₹19.99');
+  });
+
+  test('with nothing in it, leads to paying a bill', async () => {
+    serveWallet([]);
+    await launch('/wallet', { user: meera });
+    await tap('Pay bill');
+    expectShown('Places where you can pay');
   });
 });

@@ -7,6 +7,8 @@ import { SignedInOnly } from '@/components/account/signed-in-only';
 import { BillPayment } from '@/components/bill/bill-payment';
 import { TicketPayment } from '@/components/ticket/ticket-payment';
 import { QueryScreen } from '@/components/ui/query-screen';
+import { SlipSkeleton } from '@/components/ui/skeleton';
+import { sizes } from '@/theme';
 
 export default function PaymentRoute(): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +19,11 @@ export default function PaymentRoute(): ReactNode {
   }>();
   return (
     <SignedInOnly isScreen icon="receipt-outline" message={t('paymentHistory.guestHint')}>
-      <QueryScreen query={usePayment(id)}>
+      <QueryScreen
+        query={usePayment(id)}
+        title={t('payment.title')}
+        skeleton={<SlipSkeleton mark={sizes.emblem} />}
+      >
         {(payment) =>
           payment.tickets ? (
             <TicketPayment payment={payment} tickets={payment.tickets} />

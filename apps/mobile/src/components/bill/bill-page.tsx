@@ -8,10 +8,15 @@ import { useBillTerms } from '@/api/payments';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Body, Header } from '@/components/ui/screen';
-import { RowsSkeleton } from '@/components/ui/skeleton';
+import { ListSkeleton } from '@/components/ui/skeleton';
+import { sizes } from '@/theme';
 
 import { BillForm } from './bill-form';
 import { type Draft } from './preview';
+
+export function BillSkeleton(): ReactNode {
+  return <ListSkeleton rows={2} lead={sizes.emblem} />;
+}
 
 export function BillPage({
   restaurant,
@@ -33,7 +38,7 @@ export function BillPage({
           <QueryView
             query={terms}
             ahead={<BillAhead id={restaurant.id} />}
-            skeleton={<RowsSkeleton rows={2} />}
+            skeleton={<BillSkeleton />}
           >
             {() => (
               <EmptyState

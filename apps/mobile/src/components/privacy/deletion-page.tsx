@@ -8,6 +8,7 @@ import { SignedInOnly } from '@/components/account/signed-in-only';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { Body, Header, Screen } from '@/components/ui/screen';
+import { ListSkeleton } from '@/components/ui/skeleton';
 
 import { DeletionForm } from './deletion-form';
 
@@ -16,7 +17,7 @@ const goHome = (): void => router.dismissTo('/');
 function Question({ deletion }: { deletion: Mutation<void> }): ReactNode {
   const { t } = useTranslation();
   return (
-    <QueryScreen query={useLosses()}>
+    <QueryScreen query={useLosses()} title={t('privacy.delete')} skeleton={<ListSkeleton />}>
       {(losses) => (
         <>
           <Header title={t('privacy.delete')} />

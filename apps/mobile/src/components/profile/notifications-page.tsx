@@ -10,10 +10,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Body, Header, Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { RowsSkeleton } from '@/components/ui/skeleton';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { sizes } from '@/theme';
 
 import { TopicSwitch } from './topic-switch';
 
@@ -65,7 +64,7 @@ export function NotificationsPage(): ReactNode {
       <Header title={t('notifications.title')} />
       <Body>
         <PushesOffBanner />
-        <QueryView query={query} skeleton={<RowsSkeleton height={sizes.control} />}>
+        <QueryView query={query} skeleton={<ListSkeleton />}>
           {(settings) => <Switches settings={settings} />}
         </QueryView>
       </Body>

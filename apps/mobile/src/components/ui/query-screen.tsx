@@ -7,6 +7,8 @@ import { RowsSkeleton } from './skeleton';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
+  /** Names the screen until the record has loaded. */
+  title?: string;
   skeleton?: ReactNode;
   ahead?: ReactNode;
   /** The whole screen, header included. */
@@ -14,12 +16,18 @@ interface Props<Data> {
 }
 
 /** A screen about one record. Until that has loaded it offers a way back. */
-export function QueryScreen<Data>({ query, skeleton, ahead, children }: Props<Data>): ReactNode {
+export function QueryScreen<Data>({
+  query,
+  title,
+  skeleton,
+  ahead,
+  children,
+}: Props<Data>): ReactNode {
   if (query.data !== undefined && !isGone(query.error))
     return <Screen>{children(query.data)}</Screen>;
   return (
     <Screen>
-      <Header />
+      <Header title={title} />
       <Body>
         <QueryView query={query} skeleton={skeleton ?? <RowsSkeleton />} ahead={ahead}>
           {children}

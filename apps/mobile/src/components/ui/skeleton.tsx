@@ -10,6 +10,9 @@ import Animated, {
 
 import { motion, radii, sizes, space, useColors } from '@/theme';
 
+import { Card } from './card';
+import { Column, Row } from './stack';
+
 /** The shape of what is loading, drawn with Bones. They pulse together. */
 export function Skeleton({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -43,18 +46,65 @@ export function Bone(
   );
 }
 
-export function RowsSkeleton({
-  rows = 4,
-  height = sizes.emblem,
-}: {
-  rows?: number;
-  height?: number;
-}): ReactNode {
+function TitleAndDetail(): ReactNode {
+  return (
+    <Column gap="sm">
+      <Bone width="55%" />
+      <Bone width="85%" height={space.md} />
+    </Column>
+  );
+}
+
+/** Cards of words or, given a height, plain controls. */
+export function RowsSkeleton({ rows = 4, height }: { rows?: number; height?: number }): ReactNode {
   return (
     <Skeleton>
-      {Array.from({ length: rows }, (_, row) => (
-        <Bone key={row} height={height} />
-      ))}
+      {Array.from({ length: rows }, (_, row) =>
+        height ? (
+          <Bone key={row} height={height} />
+        ) : (
+          <Card key={row}>
+            <TitleAndDetail />
+          </Card>
+        ),
+      )}
+    </Skeleton>
+  );
+}
+
+/** ListRows, under a block of the height `lead` if the screen opens with one. */
+export function ListSkeleton({ rows = 5, lead }: { rows?: number; lead?: number }): ReactNode {
+  return (
+    <Skeleton>
+      <Column gap="xl">
+        {lead !== undefined && <Bone height={lead} />}
+        {Array.from({ length: rows }, (_, row) => (
+          <Row key={row} gap="md">
+            <Bone width={space.xl} height={space.xl} />
+            <Column grow>
+              <TitleAndDetail />
+            </Column>
+          </Row>
+        ))}
+      </Column>
+    </Skeleton>
+  );
+}
+
+/** A receipt or a ticket, around a mark of the given size. */
+export function SlipSkeleton({ mark }: { mark: number }): ReactNode {
+  return (
+    <Skeleton>
+      <Card>
+        <Column align="center" gap="md" pad="lg">
+          <Bone width={mark} height={mark} />
+          <Bone width="55%" height={space.xxl} />
+          <Bone width="85%" />
+        </Column>
+      </Card>
+      <Card>
+        <TitleAndDetail />
+      </Card>
     </Skeleton>
   );
 }

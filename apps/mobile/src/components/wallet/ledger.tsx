@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +7,9 @@ import { useWallet } from '@/api/wallet';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { Section } from '@/components/ui/section';
-import { RowsSkeleton } from '@/components/ui/skeleton';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
+import { sizes } from '@/theme';
 
 import { BalanceCard } from './balance-card';
 import { CreditRules } from './credit-rules';
@@ -31,9 +33,16 @@ export function Ledger(): ReactNode {
           </Column>
         )
       }
-      skeleton={<RowsSkeleton />}
+      skeleton={<ListSkeleton lead={2 * sizes.thumb} />}
       empty={
-        <EmptyState icon="wallet-outline" title={t('wallet.none')} message={t('wallet.noneHint')} />
+        <EmptyState
+          icon="wallet-outline"
+          title={t('wallet.none')}
+          message={t('wallet.noneHint')}
+          action={
+            payments ? { label: t('bill.title'), onPress: () => router.push('/pay') } : undefined
+          }
+        />
       }
     />
   );

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { BillAhead } from '@/api/ahead';
 import { useRestaurantOrItsCard } from '@/api/restaurants';
 import { SignedInOnly } from '@/components/account/signed-in-only';
-import { BillPage } from '@/components/bill/bill-page';
+import { BillPage, BillSkeleton } from '@/components/bill/bill-page';
 import { QueryScreen } from '@/components/ui/query-screen';
 
 const presetParams = z.object({
@@ -21,7 +21,12 @@ export default function BillRoute(): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
   return (
     <SignedInOnly isScreen icon="receipt-outline" message={t('bill.guestHint')}>
-      <QueryScreen query={useRestaurantOrItsCard(params.id)} ahead={<BillAhead id={params.id} />}>
+      <QueryScreen
+        query={useRestaurantOrItsCard(params.id)}
+        title={t('bill.title')}
+        skeleton={<BillSkeleton />}
+        ahead={<BillAhead id={params.id} />}
+      >
         {(restaurant) => <BillPage restaurant={restaurant} preset={presetParams.parse(params)} />}
       </QueryScreen>
     </SignedInOnly>
