@@ -87,11 +87,12 @@ describe('paying a bill', () => {
     expectShown('Earn 20% back as promo credit, up to ₹250');
   });
 
-  test('starts from the restaurant where the diner is seated', async () => {
+  test('starts from the restaurant where the diner is seated, and lists it only once', async () => {
     serveRestaurants([{ ...kokum, paysInApp: true }]);
     serveBookings({ upcoming: [aBooking({ status: 'seated' })] });
     await launch('/pay', { user: meera });
-    expectShown(/seated/i);
+    expectShown(/seated/i, kokum.name);
+    expectGone('Places where you can pay', 'No restaurant found');
   });
 
   test('is offered on a seated booking', async () => {

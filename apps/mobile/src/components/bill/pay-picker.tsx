@@ -19,6 +19,7 @@ import { Header } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
+import { LimitedText } from '@/components/ui/text-growth';
 import { atTypingPause } from '@/lib/typing-pause';
 import { useCity } from '@/store/city';
 import { usePositionIn } from '@/store/position';
@@ -55,34 +56,40 @@ export function PayPicker(): ReactNode {
     sort: q ? undefined : nearest,
   });
   const seated = itemsOf(useBookings('upcoming').data).filter(({ status }) => status === 'seated');
+  const pinnedIds = q ? [] : seated.map(({ restaurantId }) => restaurantId);
+  const found = itemsOf(results.data);
+  const hasOthers = found.some(({ id }) => !pinnedIds.includes(id));
 
   return (
     <>
       <Header title={t('bill.title')} subtitle={city.name} />
       <Column pad="lg" style={{ paddingTop: space.sm }}>
-        <TextField
-          role="searchbox"
-          label={t('bill.where')}
-          placeholder={t('bill.wherePlaceholder')}
-          maxLength={MAX_QUERY_LENGTH}
-          autoCorrect={false}
-          enterKeyHint="search"
-          value={typed}
-          onChangeText={(text) => {
-            setTyped(text);
-            atTypingPause(() => setQ(text.trim() || undefined));
-          }}
-        />
+        <LimitedText>
+          <TextField
+            role="searchbox"
+            label={t('bill.where')}
+            placeholder={t('bill.wherePlaceholder')}
+            maxLength={MAX_QUERY_LENGTH}
+            autoCorrect={false}
+            enterKeyHint="search"
+            value={typed}
+            onChangeText={(text) => {
+              setTyped(text);
+              atTypingPause(() => setQ(text.trim() || undefined));
+            }}
+          />
+        </LimitedText>
       </Column>
       <PagedList
         query={results}
+        except={pinnedIds}
         header={
           !q && (
             <Column gap="lg">
               {seated.map((booking) => (
                 <SeatedAt key={booking.id} booking={booking} />
               ))}
-              <Section minor title={t('bill.nearby')} />
+              {hasOthers && <Section minor title={t('bill.nearby')} />}
             </Column>
           )
         }
@@ -91,11 +98,13 @@ export function PayPicker(): ReactNode {
         )}
         skeleton={<RestaurantResultsSkeleton />}
         empty={
-          <EmptyState
-            icon="receipt-outline"
-            title={t('bill.noPlaces')}
-            message={t('bill.noPlacesHint')}
-          />
+          found.length === 0 && (
+            <EmptyState
+              icon="receipt-outline"
+              title={t('bill.noPlaces')}
+              message={t('bill.noPlacesHint')}
+            />
+          )
         }
       />
     </>

@@ -15,6 +15,8 @@ import { Column } from './stack';
 interface Props<Item> {
   query: PagedResult<Item>;
   renderItem: (item: Item, previous: Item | undefined) => ReactElement;
+  /** The ids of rows to leave out, because the header shows them. */
+  except?: string[];
   /** Scrolls with the rows, and stays while they load. */
   header?: ReactNode;
   skeleton: ReactNode;
@@ -53,13 +55,14 @@ function ListEnd({ query }: { query: PagedResult<unknown> }): ReactNode {
 export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
+  except,
   header,
   skeleton,
   empty,
   ref,
 }: Props<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const items = itemsOf(query.data);
+  const items = itemsOf(query.data).filter(({ id }) => !except?.includes(id));
   // The query also refreshes by itself, which must not show the spinner.
   const [isPulled, setIsPulled] = useState(false);
 
