@@ -1,7 +1,9 @@
 import { featuresApi } from '@aaiye/schemas/features';
 import { membershipApi } from '@aaiye/schemas/membership';
+import { screen } from '@testing-library/react-native';
 
 import { meera } from '../samples/accounts';
+import { mumbai } from '../samples/cities';
 import { aMembership, serveMembership } from '../samples/membership';
 import { launch } from '../support/launch';
 import { NO_ANSWER, server } from '../support/server';
@@ -42,6 +44,12 @@ describe('the membership', () => {
     await open();
     expectShown(words);
     expectGone(/^Valid until/);
+  });
+
+  test("doesn't link a benefit to a search that would find nothing", async () => {
+    serveMembership({ cities: [{ cityId: mumbai.id, partnerCount: 3, buffetCount: 0 }] });
+    await open();
+    expect(screen.getByRole('link')).toHaveTextContent(/See the 3 in Mumbai/);
   });
 
   test('is not sold by a server with no store', async () => {

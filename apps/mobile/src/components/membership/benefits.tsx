@@ -32,13 +32,17 @@ export function Benefits({ overview }: { overview: MembershipOverview }): ReactN
           icon="diamond"
           title={t('discount')}
           detail={hintOf('discountHint', overview.partnerCount, here?.partnerCount)}
-          onPress={() => startSearch({ filters: { memberPartner: true } })}
+          onPress={
+            here?.partnerCount ? () => startSearch({ filters: { memberPartner: true } }) : undefined
+          }
         />
         <BenefitRow
           icon="sparkles"
           title={t('buffet')}
           detail={hintOf('buffetHint', overview.buffetCount, here?.buffetCount)}
-          onPress={() => startSearch({ filters: { fiveStarBuffet: true } })}
+          onPress={
+            here?.buffetCount ? () => startSearch({ filters: { fiveStarBuffet: true } }) : undefined
+          }
         />
         <BenefitRow
           icon="ticket"

@@ -33,7 +33,7 @@ const useStyles = themedStyles((colors) => ({
     alignSelf: 'flex-start',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
     backgroundColor: colors.nightRaised,
   },
   digits: { fontVariant: ['tabular-nums'] },

@@ -23,11 +23,19 @@ export function MembershipPage({ overview }: { overview: MembershipOverview }): 
   const isMember = useIsMember();
   const { membership, saved, missed } = overview;
   const status = membership?.status ?? 'expired';
+  // The button stays beside the status that it changes.
+  const standing = membership && (
+    <Column gap="sm">
+      <Notice {...standingOf(membership, isMember)} />
+      {isOnSale && status !== 'expired' && <ManageRenewal status={status} />}
+    </Column>
+  );
 
   return (
     <>
       <Header title={t('header')} />
       <Body>
+        {!isMember && standing}
         {membership && isMember ? (
           <MemberCard membership={membership} />
         ) : (
@@ -40,19 +48,13 @@ export function MembershipPage({ overview }: { overview: MembershipOverview }): 
             </Column>
           </NightCard>
         )}
-        {membership && (
-          <Column gap="sm">
-            <Notice {...standingOf(membership, isMember)} />
-            {isOnSale && status === 'pastDue' && <ManageRenewal status={status} />}
-            {saved > 0 && (
-              <Notice
-                tone="good"
-                icon="trending-up"
-                title={t('saved', { amount: formatPaise(saved) })}
-                message={t('savedHint')}
-              />
-            )}
-          </Column>
+        {membership && saved > 0 && (
+          <Notice
+            tone="good"
+            icon="trending-up"
+            title={t('saved', { amount: formatPaise(saved) })}
+            message={t('savedHint')}
+          />
         )}
         {!isMember && missed.amount > 0 && (
           <Notice
@@ -63,9 +65,7 @@ export function MembershipPage({ overview }: { overview: MembershipOverview }): 
           />
         )}
         <Benefits overview={overview} />
-        {isOnSale && (status === 'active' || status === 'cancelledPendingEnd') && (
-          <ManageRenewal status={status} />
-        )}
+        {isMember && standing}
         {membershipOff && !isMember && <Notice title={t('notOnSale')} />}
       </Body>
       {isOnSale && status === 'expired' && <SubscribeBar />}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 import { radii, shadows, sizes, space, themedStyles } from '@/theme';
 
 const ARCH_INSETS = [0, space.xl, space.xxxl];
@@ -24,13 +25,15 @@ export function NightCard({ children }: { children: ReactNode }): ReactNode {
           ]}
         />
       ))}
-      <Row gap="sm">
-        <Icon name="diamond" color="goldOnNight" />
-        <Text type="eyebrow" color="goldOnNight">
-          {t('membership.title')}
-        </Text>
-      </Row>
-      {children}
+      <LimitedText>
+        <Row gap="sm">
+          <Icon name="diamond" color="goldOnNight" />
+          <Text type="eyebrow" color="goldOnNight">
+            {t('membership.title')}
+          </Text>
+        </Row>
+        {children}
+      </LimitedText>
     </Column>
   );
 }

@@ -1,8 +1,8 @@
 export const membership = {
   title: '{{brand.membership}}',
   header: 'Membership',
-  pitch: 'A quarter off, every time you dine',
-  pitchHint: 'At every partner, on any day',
+  pitch: '25% off, every time you dine',
+  pitchHint: 'At every partner restaurant, on any day',
   rowHint: '25% off, 1+1 buffets and member events',
   yours: 'Yours as a member',
   card: {
@@ -17,14 +17,14 @@ export const membership = {
   missedHint_one: 'As a member, on a bill that you paid at a partner',
   missedHint_other: 'As a member, on {{count}} bills that you paid at partners',
   status: {
-    active: { title: 'Active', hint: 'Renews by itself after {{date}}' },
+    active: { title: 'Active', hint: 'Renews automatically after {{date}}' },
     cancelledPendingEnd: {
       title: 'Renewal cancelled',
       hint: 'Your benefits last through {{date}}',
     },
     pastDue: {
       title: 'Payment overdue',
-      hint: 'Your benefits are paused until the store can take the renewal',
+      hint: 'Your benefits are paused until your app store can take the payment',
     },
     expired: { title: 'Membership ended', hint: 'Subscribe again to get your benefits back' },
     unconfirmed: {
@@ -47,7 +47,7 @@ export const membership = {
     inCity_one: '{{hint}}. See the one in {{city}}',
     inCity_other: '{{hint}}. See the {{number}} in {{city}}',
     events: 'Member events',
-    eventsHint: 'Evenings for members alone',
+    eventsHint: 'Evenings for members only',
   },
   price_one: '{{price}} a month',
   price_other: '{{price}} for {{count}} months',
