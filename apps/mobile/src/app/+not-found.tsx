@@ -3,19 +3,21 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { Header, Screen } from '@/components/ui/screen';
+import { Body, Header, Screen } from '@/components/ui/screen';
 
 export default function NotFoundRoute(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen>
       <Header />
-      <EmptyState
-        icon="compass-outline"
-        title={t('common.noSuchPage')}
-        message={t('common.noSuchPageHint')}
-        action={{ label: t('common.goHome'), onPress: () => router.dismissTo('/') }}
-      />
+      <Body>
+        <EmptyState
+          icon="compass-outline"
+          title={t('common.noSuchPage')}
+          message={t('common.noSuchPageHint')}
+          action={{ label: t('common.goHome'), onPress: () => router.dismissTo('/') }}
+        />
+      </Body>
     </Screen>
   );
 }

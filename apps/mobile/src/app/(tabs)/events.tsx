@@ -12,7 +12,7 @@ export default function EventsRoute(): ReactNode {
   const city = useCity();
   return (
     <Screen>
-      <Header isRoot title={t('event.title')} subtitle={t('event.inCity', { city: city.name })}>
+      <Header isRoot title={t('event.title')} subtitle={city.name}>
         <Button
           compact
           look="quiet"

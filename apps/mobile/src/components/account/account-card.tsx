@@ -4,15 +4,19 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '@/api/account';
+import { Beside } from '@/components/ui/beside';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { RowsSkeleton } from '@/components/ui/skeleton';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useIsSignedIn } from '@/store/session';
+
+// A word this long needs the emblem's room on a narrow phone.
+const LONG_WORD = /\S{12}/;
 
 function Identity({
   name,
@@ -24,21 +28,21 @@ function Identity({
   prompt?: string;
 }): ReactNode {
   const { t } = useTranslation();
+  const edit = (
+    <IconButton
+      icon="pencil"
+      label={t('profile.editName')}
+      onPress={() => router.push('/settings/name')}
+    />
+  );
   return (
     <Card>
       <Row gap="md">
-        <Emblem small icon="person" />
-        <Column grow>
+        {!LONG_WORD.test(name) && <Emblem small icon="person" />}
+        <Beside grow aside={!prompt && edit}>
           <Text type="heading">{name}</Text>
           <Text color="inkSoft">{detail}</Text>
-        </Column>
-        {!prompt && (
-          <IconButton
-            icon="pencil"
-            label={t('profile.editName')}
-            onPress={() => router.push('/settings/name')}
-          />
-        )}
+        </Beside>
       </Row>
       {prompt && <Button label={prompt} onPress={() => router.push('/sign-in')} />}
     </Card>

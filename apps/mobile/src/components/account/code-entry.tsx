@@ -32,6 +32,7 @@ export function CodeEntry({ value, error, onChange }: Props): ReactNode {
         autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
         autoFocus
         rootStyle={styles.cells}
+        textInputStyle={styles.input}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
@@ -51,6 +52,8 @@ export function CodeEntry({ value, error, onChange }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   cells: { gap: space.sm },
+  // The cells draw the digits, over which the input lies unseen.
+  input: { color: 'transparent' },
   cell: {
     flex: 1,
     height: sizes.tabBar,

@@ -14,7 +14,6 @@ import { Button } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ActionBar, Body } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
-import { sizes, space, typeScale } from '@/theme';
 
 import { BillBreakdown } from './bill-breakdown';
 import { PartOffers, TableOffers } from './bill-offers';
@@ -65,6 +64,7 @@ export function BillForm({ restaurant, terms, preset }: Props): ReactNode {
       <Body>
         {!isPaying && <UnfinishedPayments restaurantId={restaurant.id} />}
         <TextField
+          large
           label={t('bill.amount')}
           hint={t('bill.amountHint')}
           prefix="₹"
@@ -74,7 +74,6 @@ export function BillForm({ restaurant, terms, preset }: Props): ReactNode {
           value={draft.amount}
           error={draft.amount ? errors?.amount : undefined}
           onChangeText={(amount) => change({ amount })}
-          style={[typeScale.hero, { minHeight: sizes.control + space.xl }]}
         />
         <PartOffers terms={terms} draft={draft} error={errors?.covered} onChange={change} />
         <PromoToggle

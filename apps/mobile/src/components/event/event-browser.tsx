@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/banner';
 import { Chip } from '@/components/ui/chip';
 import { Rail } from '@/components/ui/rail';
 import { Column } from '@/components/ui/stack';
+import { LimitedText } from '@/components/ui/text-growth';
 import { space } from '@/theme';
 
 import { EventList } from './event-list';
@@ -33,16 +34,18 @@ export function EventBrowser(): ReactNode {
   return (
     <>
       <Column style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>
-        <Rail role="radiogroup" aria-label={t('event.categories')}>
-          {TABS.map((name) => (
-            <Chip
-              key={name}
-              label={t(`event.tabs.${name}`)}
-              selected={name === tab}
-              onPress={() => setTab(name)}
-            />
-          ))}
-        </Rail>
+        <LimitedText>
+          <Rail role="radiogroup" aria-label={t('event.categories')}>
+            {TABS.map((name) => (
+              <Chip
+                key={name}
+                label={t(`event.tabs.${name}`)}
+                selected={name === tab}
+                onPress={() => setTab(name)}
+              />
+            ))}
+          </Rail>
+        </LimitedText>
       </Column>
       {tab === 'all' ? (
         <EventList

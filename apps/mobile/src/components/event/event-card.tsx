@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Beside } from '@/components/ui/beside';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 import { momentLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 
@@ -25,17 +27,22 @@ export function EventCard({ event }: { event: Event }): ReactNode {
         <Text type="heading" numberOfLines={2}>
           {event.title}
         </Text>
-        <Row gap="md">
-          <Text type="small" color="inkSoft" numberOfLines={1} grow>
+        <Beside
+          aside={
+            <Text type="rounded" color={whyClosed(event, now) ? 'bad' : 'ink'}>
+              {saleLabel(event, now)}
+            </Text>
+          }
+        >
+          <Text type="small" color="inkSoft" numberOfLines={1}>
             {placeLabel(event)}
           </Text>
-          <Text type="rounded" color={whyClosed(event, now) ? 'bad' : 'ink'}>
-            {saleLabel(event, now)}
-          </Text>
-        </Row>
+        </Beside>
       </Column>
       <Row wrap gap="xs" pad="md" style={styles.marks}>
-        <EventMarks event={event} />
+        <LimitedText>
+          <EventMarks event={event} />
+        </LimitedText>
       </Row>
     </Card>
   );

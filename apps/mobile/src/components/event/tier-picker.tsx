@@ -3,6 +3,7 @@ import { type Tier } from '@aaiye/schemas/event';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Beside } from '@/components/ui/beside';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -40,17 +41,21 @@ export function TierPicker({ tiers, value, onChange }: Props): ReactNode {
               size="lg"
               color={isChosen ? 'action' : 'outline'}
             />
-            <Column grow>
+            <Beside
+              grow
+              aside={
+                <Text type="rounded" color={ink}>
+                  {priceLabel(price)}
+                </Text>
+              }
+            >
               <Text type="strong" color={ink}>
                 {name}
               </Text>
               <Text type="small" color={seatsLeft > FEW_SEATS ? 'inkSoft' : 'caution'}>
                 {t('event.seatsLeft', { count: seatsLeft, number: formatCount(seatsLeft) })}
               </Text>
-            </Column>
-            <Text type="rounded" color={ink}>
-              {priceLabel(price)}
-            </Text>
+            </Beside>
           </Touchable>
         );
       })}

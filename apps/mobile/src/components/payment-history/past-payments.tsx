@@ -1,5 +1,4 @@
-import { formatPaise, formatTime } from '@aaiye/rules/format';
-import { dayOf, timeOf } from '@aaiye/rules/time';
+import { formatPaise } from '@aaiye/rules/format';
 import { type Payment } from '@aaiye/schemas/payment';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
@@ -7,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 
 import { usePaymentHistory } from '@/api/payment-history';
 import { payeeOf } from '@/components/payment/payee';
+import { Beside } from '@/components/ui/beside';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { RowsSkeleton } from '@/components/ui/skeleton';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { dayLabel } from '@/lib/dates';
-import { dotted } from '@/lib/text';
+import { momentLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 
 import { PaymentStatusBadge } from './status-badge';
@@ -22,19 +21,17 @@ import { PaymentStatusBadge } from './status-badge';
 function PastPayment({ payment }: { payment: Payment }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const at = new Date(payment.paidAt ?? payment.createdAt);
   const saved = payment.status === 'paid' ? payment.billAmount - payment.payable : 0;
   return (
     <Card onPress={() => router.push(`/payment/${payment.id}`)}>
-      <Row gap="md" align="flex-start">
-        <Column grow>
-          <Text type="lead">{payeeOf(payment)}</Text>
-          <Text type="small" color="inkSoft">
-            {dotted(dayLabel(dayOf(at), now), formatTime(timeOf(at)))}
-          </Text>
-        </Column>
-        <Text type="rounded">{formatPaise(payment.payable)}</Text>
-      </Row>
+      <Beside align="flex-start" aside={<Text type="rounded">{formatPaise(payment.payable)}</Text>}>
+        <Text type="strong" numberOfLines={2}>
+          {payeeOf(payment)}
+        </Text>
+        <Text type="small" color="inkSoft">
+          {momentLabel(payment.paidAt ?? payment.createdAt, now)}
+        </Text>
+      </Beside>
       <Row gap="sm" justify="space-between" wrap>
         <PaymentStatusBadge payment={payment} />
         {saved > 0 && (

@@ -10,6 +10,7 @@ import { Card, Divider } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 import { useStatusAnnouncement } from '@/lib/use-announcement';
 
 /** What the diner holds up for the staff. */
@@ -20,27 +21,30 @@ export function Receipt({ payment, payee }: { payment: Payment; payee: string })
   useStatusAnnouncement(`${t('payment.status.paid')} ${formatPaise(payment.payable)}. ${payee}`);
   return (
     <Card>
-      <Column align="center" gap="xs" role="status">
-        <Emblem small icon="checkmark" tone="good" />
-        <Text type="rounded" color="good" role="heading">
-          {t('payment.status.paid')}
-        </Text>
-        <Text type="hero">{formatPaise(payment.payable)}</Text>
-        <Text type="lead" centered>
-          {payee}
-        </Text>
-        <Text
-          color="inkSoft"
-          centered
-        >{`${formatDay(dayOf(paidAt), 'EEE, d MMM yyyy')}, ${formatTime(timeOf(paidAt))}`}</Text>
-        {saved > 0 && (
-          <Badge
-            tone="good"
-            icon="pricetag"
-            label={t('payment.saved', { amount: formatPaise(saved) })}
-          />
-        )}
-      </Column>
+      {/* The code must stay in sight, without scrolling. */}
+      <LimitedText>
+        <Column align="center" gap="xs" role="status">
+          <Emblem small icon="checkmark" tone="good" />
+          <Text type="rounded" color="good" role="heading">
+            {t('payment.status.paid')}
+          </Text>
+          <Text type="hero">{formatPaise(payment.payable)}</Text>
+          <Text type="lead" centered>
+            {payee}
+          </Text>
+          <Text
+            color="inkSoft"
+            centered
+          >{`${formatDay(dayOf(paidAt), 'EEE, d MMM yyyy')}, ${formatTime(timeOf(paidAt))}`}</Text>
+          {saved > 0 && (
+            <Badge
+              tone="good"
+              icon="pricetag"
+              label={t('payment.saved', { amount: formatPaise(saved) })}
+            />
+          )}
+        </Column>
+      </LimitedText>
       <Divider />
       <Column align="center" gap="xxs">
         <Text type="eyebrow" color="inkSoft">

@@ -2,6 +2,7 @@ import { formatPaise } from '@aaiye/rules/format';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Beside } from '@/components/ui/beside';
 import { Card, Divider } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -22,14 +23,17 @@ interface Props {
 
 function TotalsLine({ label, amount }: Line): ReactNode {
   return (
-    <Row accessible gap="md">
-      <Text color="inkSoft" grow>
-        {label}
-      </Text>
-      <Text type="strong" color={amount < 0 ? 'good' : 'ink'}>
-        {formatPaise(amount)}
-      </Text>
-    </Row>
+    <Beside
+      gap="xs"
+      accessible
+      aside={
+        <Text type="strong" color={amount < 0 ? 'good' : 'ink'}>
+          {formatPaise(amount)}
+        </Text>
+      }
+    >
+      <Text color="inkSoft">{label}</Text>
+    </Beside>
   );
 }
 
@@ -59,7 +63,7 @@ export function Totals({
         )}
         {promoUsed > 0 && <TotalsLine label={t('payment.totals.promo')} amount={-promoUsed} />}
         <Divider />
-        <Row accessible gap="md" wrap justify="space-between">
+        <Row accessible gap="xs" wrap justify="space-between">
           <Text type="lead">{t(isPaid ? 'payment.totals.paid' : 'payment.totals.payable')}</Text>
           <Text type="heading">{formatPaise(payable)}</Text>
         </Row>

@@ -3,13 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type TicketsWhen, useTickets } from '@/api/tickets';
+import { Beside } from '@/components/ui/beside';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
 import { PagedList } from '@/components/ui/paged-list';
 import { Segments } from '@/components/ui/segments';
 import { RowsSkeleton } from '@/components/ui/skeleton';
-import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { momentLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
@@ -43,13 +42,9 @@ export function MyTickets(): ReactNode {
             </Text>
           </TicketRow>
           <Perforation />
-          <Row gap="sm">
-            <Icon name="qr-code-outline" color="inkSoft" />
-            <Text type="strong" grow>
-              {t('ticket.line', { qty: ticket.qty, tier: ticket.tier })}
-            </Text>
-            <TicketBadge ticket={ticket} />
-          </Row>
+          <Beside aside={<TicketBadge ticket={ticket} />}>
+            <Text type="strong">{t('ticket.line', { qty: ticket.qty, tier: ticket.tier })}</Text>
+          </Beside>
         </Card>
       )}
       skeleton={<RowsSkeleton />}

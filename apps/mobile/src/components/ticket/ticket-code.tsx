@@ -30,7 +30,12 @@ export function TicketCode({ ticket }: { ticket: Ticket }): ReactNode {
 
   return (
     <Column align="center" gap="xs">
-      <View accessible role="img" aria-label={t('ticket.qrCode')} style={styles.paper}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('ticket.qrCode')}
+        style={[styles.paper, status === 'used' && styles.spent]}
+      >
         <QRCode
           value={qrCode}
           size={sizes.qrCode}
@@ -58,5 +63,6 @@ export function TicketCode({ ticket }: { ticket: Ticket }): ReactNode {
 const styles = StyleSheet.create({
   // Scanners need dark on white with a quiet margin, whatever the theme.
   paper: { padding: space.xxl, borderRadius: radii.field, backgroundColor: lightColors.page },
+  spent: { opacity: 0.25 },
   shortCode: { letterSpacing: space.xs, marginTop: space.xs },
 });

@@ -13,6 +13,7 @@ import { ActionBar, Body, Header } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 
 import { Perforation } from './perforation';
 import { TicketBadge } from './ticket-badge';
@@ -29,12 +30,15 @@ export function TicketPage({ ticket }: { ticket: Ticket }): ReactNode {
       <Body>
         {event.cancelledAt && <ClosedNotice why="cancelled" />}
         <Card>
-          <TicketRow event={event}>
-            <Row wrap gap="sm" style={{ alignSelf: 'stretch' }}>
-              <Text type="strong">{t('ticket.line', { qty, tier })}</Text>
-              <TicketBadge ticket={ticket} />
-            </Row>
-          </TicketRow>
+          {/* The code must be in sight at the door, without scrolling. */}
+          <LimitedText>
+            <TicketRow event={event}>
+              <Row wrap gap="sm" style={{ alignSelf: 'stretch' }}>
+                <Text type="strong">{t('ticket.line', { qty, tier })}</Text>
+                <TicketBadge ticket={ticket} />
+              </Row>
+            </TicketRow>
+          </LimitedText>
           <Perforation />
           <TicketCode ticket={ticket} />
           <Perforation />
@@ -48,7 +52,7 @@ export function TicketPage({ ticket }: { ticket: Ticket }): ReactNode {
           )}
           <ListRow
             icon="receipt-outline"
-            title={t('payment.viewReceipt')}
+            title={t(status === 'refunded' ? 'ticket.viewRefund' : 'payment.viewReceipt')}
             onPress={() => router.push(`/payment/${ticket.paymentId}`)}
           />
         </Column>

@@ -17,7 +17,9 @@ export function TicketRow({ event, children }: Props): ReactNode {
     <Row gap="md">
       <EventPhoto event={event} size="thumb" />
       <Column grow gap="xs" align="flex-start">
-        <Text type="lead">{event.title}</Text>
+        <Text type="lead" numberOfLines={3}>
+          {event.title}
+        </Text>
         {children}
       </Column>
     </Row>

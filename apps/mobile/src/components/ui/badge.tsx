@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.sm + space.xxs,
     paddingVertical: space.xs,
-    borderRadius: radii.pill,
+    // A pill on one line, whose ends don't cut into the words on two.
+    borderRadius: radii.card,
   },
 });

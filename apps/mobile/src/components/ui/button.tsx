@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
   },
   compact: { minHeight: sizes.target, paddingHorizontal: space.lg },
   flush: { minWidth: sizes.target, paddingHorizontal: 0 },

@@ -5,6 +5,7 @@ import { radii, sizes, useColors } from '@/theme';
 import { type Tone, TONES } from '@/theme/tones';
 
 import { Icon, type IconName } from './icon';
+import { useIsCramped } from './text-growth';
 
 interface Props {
   icon: IconName;
@@ -12,10 +13,12 @@ interface Props {
   small?: boolean;
 }
 
-/** An icon in the brand's arched doorway. */
+/** An icon in the brand's arched doorway. A small one gives way to large text. */
 export function Emblem({ icon, tone = 'action', small }: Props): ReactNode {
   const { ink, wash } = TONES[tone];
   const width = small ? sizes.target : sizes.emblem;
+  const colors = useColors();
+  if (useIsCramped() && small) return null;
   return (
     <View
       style={{
@@ -27,7 +30,7 @@ export function Emblem({ icon, tone = 'action', small }: Props): ReactNode {
         borderRadius: small ? radii.tag : radii.field,
         borderTopLeftRadius: width / 2,
         borderTopRightRadius: width / 2,
-        backgroundColor: useColors()[wash],
+        backgroundColor: colors[wash],
       }}
     >
       <Icon name={icon} size={small ? 'lg' : 'xl'} color={ink} />

@@ -7,6 +7,7 @@ import { type Tone, TONES } from '@/theme/tones';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
+import { useIsCramped } from './text-growth';
 
 interface Props {
   title: string;
@@ -29,6 +30,7 @@ export function Notice({
   children,
 }: Props): ReactNode {
   useAnnouncement((isNews ?? tone === 'bad') ? title : undefined);
+  const isCramped = useIsCramped();
   const { ink, wash } = TONES[tone];
   const look = { borderRadius: radii.field, backgroundColor: useColors()[wash] };
   return (
@@ -40,7 +42,7 @@ export function Notice({
       style={look}
     >
       <Row gap="sm" align="flex-start">
-        <Icon name={icon} color={ink} />
+        {!isCramped && <Icon name={icon} color={ink} />}
         <Column grow gap="xxs">
           <Text type="strong" color={tone === 'neutral' ? 'ink' : ink}>
             {title}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
@@ -7,6 +7,10 @@ import { radii, sizes, space, themedStyles, typeScale, useColors } from '@/theme
 
 import { Column, Row } from './stack';
 import { Text } from './text';
+import { TextGrowth } from './text-growth';
+
+// Any larger, and a mobile number wouldn't fit on the narrowest phone.
+const MOST_GROWTH = 1.75;
 
 interface Props extends TextInputProps {
   label: string;
@@ -14,12 +18,24 @@ interface Props extends TextInputProps {
   prefix?: string;
   hint?: string;
   error?: string;
+  /** For the one figure that a screen asks for. It is already as large as large text. */
+  large?: boolean;
 }
 
-export function TextField({ label, prefix, hint, error, onBlur, ...input }: Props): ReactNode {
+export function TextField({
+  label,
+  prefix,
+  hint,
+  error,
+  large,
+  onBlur,
+  ...input
+}: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const growth = use(TextGrowth);
+  const maxFontSizeMultiplier = large ? 1 : Math.min(growth, MOST_GROWTH);
 
   return (
     <Column gap="sm">
@@ -30,16 +46,20 @@ export function TextField({ label, prefix, hint, error, onBlur, ...input }: Prop
         gap="sm"
         style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.wrong]}
       >
-        {prefix && <Text type="lead">{prefix}</Text>}
+        {prefix && (
+          <Text type={large ? 'hero' : 'lead'} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+            {prefix}
+          </Text>
+        )}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.inkSoft}
           selectionColor={colors.action}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           // iOS then scrolls the form to follow the cursor as a long text grows.
           scrollEnabled={!input.multiline}
           {...input}
-          style={[styles.input, input.multiline && styles.tall, input.style]}
+          style={[styles.input, large && styles.large, input.multiline && styles.tall, input.style]}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
@@ -113,5 +133,7 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // Spaced out, so that a decimal point can't be missed.
+  large: { ...typeScale.hero, letterSpacing: 1, minHeight: sizes.control + space.xl },
   tall: { minHeight: sizes.emblem, paddingVertical: space.md, textAlignVertical: 'top' },
 }));

@@ -1,3 +1,4 @@
+import { fonts } from '@aaiye/design-tokens/type';
 import { type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
@@ -8,9 +9,10 @@ import { TextGrowth } from './text-growth';
 
 // As in the phone's own apps, type that is already large grows less.
 const MOST_GROWTH: Partial<Record<TypeName, number>> = {
-  hero: 1.25,
+  hero: 1.15,
   title: 1.45,
   heading: 1.65,
+  rounded: 1.65,
   lead: 1.8,
 };
 
@@ -21,6 +23,20 @@ interface Props extends TextProps {
   /** Takes the room left in a row. */
   grow?: boolean;
   'aria-live'?: 'polite';
+}
+
+/** Comfortaa tucks a point under a 7 or a 9, where ₹499.50 would read as ₹49950. */
+function withClearPoint(words: string, type: TypeName): ReactNode {
+  const { fontFamily, fontSize } = typeScale[type];
+  const at = fontFamily === fonts.rounded ? words.search(/\d\.\d\d/) : -1;
+  if (at < 0) return words;
+  return (
+    <>
+      {words.slice(0, at)}
+      <NativeText style={{ letterSpacing: fontSize / 24 }}>{words.slice(at, at + 2)}</NativeText>
+      {words.slice(at + 2)}
+    </>
+  );
 }
 
 export function Text({
@@ -48,7 +64,7 @@ export function Text({
       ]}
       {...rest}
     >
-      {typeof children === 'string' ? withUnitsAttached(children) : children}
+      {typeof children === 'string' ? withClearPoint(withUnitsAttached(children), type) : children}
     </NativeText>
   );
 }

@@ -6,11 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-growth';
 import { radii, sizes, themedStyles } from '@/theme';
 
 export function BalanceCard({ summary }: { summary: WalletSummary }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const { balance, held, nextExpiry } = summary;
   return (
     <Column gap="md" pad="xl" role="group" aria-label={t('wallet.balance')} style={styles.card}>
@@ -23,7 +25,7 @@ export function BalanceCard({ summary }: { summary: WalletSummary }): ReactNode 
             {formatPaise(balance)}
           </Text>
         </Column>
-        <BrandMark size={sizes.target} />
+        {!isCramped && <BrandMark size={sizes.target} />}
       </Row>
       {held > 0 && (
         <Text type="small" color="onNightSoft">

@@ -34,7 +34,7 @@ export function LedgerRow({ line }: { line: LedgerLine }): ReactNode {
       title={t(`wallet.lines.${kind === 'refund' && !isCredit ? 'takenBack' : kind}`)}
       detail={place ? `${place}\n${dates}` : dates}
       onPress={kind === 'expiry' ? undefined : () => router.push(`/payment/${refId}`)}
-      aside={
+      amount={
         <Text type="rounded" color={isCredit ? 'good' : 'ink'}>
           {(isCredit ? '+' : '') + formatPaise(amount)}
         </Text>

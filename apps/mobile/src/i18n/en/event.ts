@@ -1,6 +1,5 @@
 export const event = {
   title: 'Events',
-  inCity: "What's on in {{city}}",
   categories: 'Event categories',
   tabs: {
     all: 'All',
