@@ -17,7 +17,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/{api,commands,contracts,faults}/**/*.test.ts'],
-          globalSetup: 'test/support/template-database.ts',
+          globalSetup: ['test/support/template-database.ts', 'test/support/build-importer.ts'],
           setupFiles: 'test/support/seed-properties.ts',
           // Each file has a server and a database of its own, so modules can be shared.
           isolate: false,

@@ -5,13 +5,13 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { migrate } from '@aaiye/backend/core/migrate';
-import { addDemoContent } from '@aaiye/dev-server/demo/index';
 import { startDevServer } from '@aaiye/dev-server/dev-server';
 import { TEST_LOGINS } from '@aaiye/dev-server/test-logins';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { ok, outcome } from '../support/client';
 import { emptyDatabase } from '../support/databases';
+import { addPlainDemoContent } from '../support/demo';
 import { ROOT } from '../support/expo-export';
 import { book, startWorld } from '../support/world';
 
@@ -35,7 +35,7 @@ async function restoredCopyOf(databaseUrl) {
 }
 
 test('a backup restored into an empty database serves the same data, and takes more', async () => {
-  const world = await startWorld({ content: addDemoContent });
+  const world = await startWorld({ content: addPlainDemoContent });
   onTestFinished(() => world.stop());
   const diner = await world.signIn(TEST_LOGINS.diner);
   const restaurant = await world.addRestaurant({ capacityPerSlot: 3 });

@@ -1,20 +1,15 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
-import { bundle } from '@aaiye/backend/bundle';
-
+import { buildBackend } from '../support/build-importer';
 import { clientOf, ok } from '../support/client';
 
 /** Two server processes on one database. One that is killed is replaced by a new one. */
 export async function startFleet(databaseUrl, outsideUrl) {
-  // Inside the backend, where the bundle finds its libraries.
-  const dist = path.join(import.meta.dirname, '../../backend/dist');
-  await mkdir(dist, { recursive: true });
-  const folder = await mkdtemp(path.join(dist, 'faults-'));
-  await bundle([path.join(import.meta.dirname, 'server.ts')], folder);
+  const folder = await buildBackend(path.join(import.meta.dirname, 'server.ts'));
 
   const started = [];
   const crash = new AbortController();

@@ -1,13 +1,13 @@
 import { readdir } from 'node:fs/promises';
 
-import { addDemoContent } from '@aaiye/dev-server/demo/index';
-
+import { addPlainDemoContent } from '../support/demo';
 import { ROOT } from '../support/expo-export';
 import { findingsOn } from './support/access';
 import { expect, test } from './support/fixtures';
 import { tourOf } from './support/tour';
 
-test.use({ serverOptions: { content: addDemoContent } });
+test.use({ serverOptions: { content: addPlainDemoContent } });
+test.slow();
 
 async function everyRoute() {
   const files = await readdir(`${ROOT}/apps/mobile/src/app`, { recursive: true });
@@ -22,7 +22,6 @@ test('every screen passes axe, and each control has a label and room for a thumb
   world,
   openApp,
 }) => {
-  test.slow();
   const visited = new Set();
   const findings = [];
 

@@ -10,7 +10,8 @@ export default defineConfig({
     './support/build-console.ts',
   ],
   fullyParallel: true,
-  workers: 2,
+  // Journeys also wait, as for the app's next poll, so it takes three to keep two cores busy.
+  workers: 3,
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -22,7 +22,12 @@ export async function startWorld({ withCity = true, ...options } = {}) {
   const standIns = createStandIns();
   standIns.clock.set(ist(`${TODAY} 12:00`));
   const databaseUrl = options.databaseUrl ?? (await freshDatabase());
-  const serverOptions = { databaseUrl, standIns, ...options };
+  const serverOptions = {
+    databaseUrl,
+    standIns,
+    importerFile: process.env.TEST_IMPORTER,
+    ...options,
+  };
   const server = await startDevServer(serverOptions);
   const servers = [server];
   let serial = 0;

@@ -34,6 +34,8 @@ export interface DevServerOptions {
   limits?: Partial<Limits>;
   /** Served ahead of the API, as the browser journeys do with the built app. */
   pages?: RequestHandler;
+  /** A built importer, to run in place of its source. */
+  importerFile?: string;
   /** For the workbench to link to, if a console is running. */
   consoleUrl?: string;
 }
@@ -70,12 +72,13 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const log = createLog(options.logLevel ?? 'warn');
   const db = openDatabase(databaseUrl, log);
+  const importerProgram = options.importerFile ? [options.importerFile] : IMPORTER_FROM_SOURCE;
   const ctx: Context = {
     db,
     log,
     clock: standIns.clock,
     gateways: standIns.gateways,
-    importer: importerProcess(IMPORTER_FROM_SOURCE, databaseUrl),
+    importer: importerProcess(importerProgram, databaseUrl),
     limits: { ...WITHOUT_ADDRESS_LIMITS, ...options.limits },
     secretKey: 'a key for development only',
   };

@@ -18,9 +18,9 @@ import { addSavedRestaurants } from './saved';
 import { addWaitlist } from './waitlist';
 
 /** Invented content that is the same every time, dated from the clock's today. */
-export async function addDemoContent(ctx: Context): Promise<void> {
+export async function addDemoContent(ctx: Context, illustrate = addPictures): Promise<void> {
   const restaurants = await addRestaurants(ctx);
-  await addPictures(ctx, restaurants);
+  await illustrate(ctx, restaurants);
   await addMenus(ctx, restaurants);
   await addOffers(ctx, restaurants);
   await addYearlyFestival(ctx, restaurants);
