@@ -3,7 +3,7 @@ import { savedApi } from '@aaiye/schemas/saved';
 import { meera } from '../samples/accounts';
 import { kokum, tapri } from '../samples/restaurants';
 import { launch } from '../support/launch';
-import { refusal, server } from '../support/server';
+import { NO_ANSWER, refusal, server } from '../support/server';
 import { control, expectShown, settle, tap } from '../support/steps';
 
 describe('Saving and sharing', () => {
@@ -19,6 +19,16 @@ describe('Saving and sharing', () => {
     expectShown('You can save up to 200 restaurants');
     await tap('Close');
     expect(control('Save restaurant')).toBeVisible();
+  });
+
+  test('a save that got no answer can be tried again from its sheet', async () => {
+    server.on(savedApi.save, NO_ANSWER);
+    await launch(`/restaurant/${kokum.id}`, { user: meera });
+    await tap('Save restaurant');
+
+    server.on(savedApi.save, () => new Promise(() => {}));
+    await tap('Try again');
+    expect(control('Remove from saved')).toBeVisible();
   });
 
   test('an empty list says how to fill it', async () => {

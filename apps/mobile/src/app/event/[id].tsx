@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { EventAhead } from '@/api/ahead';
 import { useEvent } from '@/api/events';
 import { EventPage } from '@/components/event/event-page';
-import { RestaurantCardsSkeleton } from '@/components/restaurant/restaurant-card';
+import { CoverPageSkeleton } from '@/components/ui/cover-page';
 import { QueryScreen } from '@/components/ui/query-screen';
 
 const presetParams = z.object({
@@ -21,7 +21,7 @@ export default function EventRoute(): ReactNode {
     <QueryScreen
       query={useEvent(params.id)}
       ahead={<EventAhead />}
-      skeleton={<RestaurantCardsSkeleton />}
+      skeleton={<CoverPageSkeleton />}
     >
       {(event) => <EventPage key={event.id} event={event} preset={presetParams.parse(params)} />}
     </QueryScreen>

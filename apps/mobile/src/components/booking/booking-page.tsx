@@ -35,6 +35,7 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
   const { payments } = useFeatures();
   const now = useNow();
   const { status, restaurant, restaurantId, date, partySize, offer, note } = booking;
+  const isToCome = dinerCanCancel(booking, now);
   // Fetched ahead, since every way on from here is about the restaurant.
   useRestaurant(restaurantId);
 
@@ -85,6 +86,15 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
               </>
             )}
           </Card>
+          {isToCome && (
+            <Button
+              compact
+              look="quiet"
+              icon="navigate-outline"
+              label={t('restaurant.directions')}
+              onPress={() => openDirections(restaurant)}
+            />
+          )}
           <ShareBooking booking={booking} />
           <RestaurantRow
             restaurant={restaurant}
@@ -96,17 +106,9 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
           </RestaurantRow>
         </Column>
       </Body>
-      {dinerCanCancel(booking, now) && (
+      {isToCome && (
         <ActionBar>
           <Row gap="sm" wrap>
-            <Button
-              compact
-              grow
-              look="quiet"
-              icon="navigate-outline"
-              label={t('restaurant.directions')}
-              onPress={() => openDirections(restaurant)}
-            />
             <Button
               compact
               grow

@@ -20,7 +20,7 @@ export function SlotPicker({ query, isDateClosed, ...grid }: Props): ReactNode {
   const { t } = useTranslation();
   const whyNone = isDateClosed ? 'closed.date' : 'booking.form.noSlots';
   return (
-    <QueryView query={query} skeleton={<TimesSkeleton count={12} />}>
+    <QueryView isPart query={query} skeleton={<TimesSkeleton count={12} />}>
       {() =>
         grid.slots.length > 0 ? (
           <SlotGrid {...grid} />

@@ -21,6 +21,10 @@ import { DealCard } from './deal-card';
 import { FestivalHero } from './festival-hero';
 import { stageOf } from './festival-stage';
 
+export function DealsSkeleton(): ReactNode {
+  return <RowsSkeleton rows={3} height={sizes.emblem * 2} />;
+}
+
 export function FestivalPage({ festival }: { festival: Festival }): ReactNode {
   const { t } = useTranslation();
   const { id: cityId, name: city } = useCity();
@@ -63,7 +67,7 @@ export function FestivalPage({ festival }: { festival: Festival }): ReactNode {
             </Column>
           }
           renderItem={(deal) => <DealCard deal={deal} />}
-          skeleton={<RowsSkeleton rows={3} height={sizes.emblem * 2} />}
+          skeleton={<DealsSkeleton />}
           empty={noDeals}
         />
       )}

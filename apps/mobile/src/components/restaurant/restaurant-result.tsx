@@ -4,12 +4,14 @@ import { type RestaurantCard } from '@aaiye/schemas/restaurant';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Divider } from '@/components/ui/card';
 import { Bone, Skeleton } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-growth';
 import { Touchable } from '@/components/ui/touchable';
 import { dotted } from '@/lib/text';
-import { sizes } from '@/theme';
+import { sizes, space } from '@/theme';
 
 import { OfferLine } from './offer-line';
 import { OwnPriceLine } from './own-price-line';
@@ -30,6 +32,8 @@ export function RestaurantResult({ restaurant, day, onPress }: Props): ReactNode
   const { cuisines, locality, distanceM, costForTwo } = restaurant;
   const deal = useDeal(restaurant, day);
   const { price } = deal;
+  // With no thumbnail, one row would run into the next.
+  const needsRule = useIsCramped();
   const lines = [
     dotted(
       !price && costForTwo > 0 && t('restaurant.forTwo', { price: formatRupees(costForTwo) }),
@@ -38,7 +42,8 @@ export function RestaurantResult({ restaurant, day, onPress }: Props): ReactNode
     dotted(distanceM !== undefined && formatDistance(distanceM), locality),
   ];
   return (
-    <Touchable role="link" onPress={onPress}>
+    <Touchable role="link" onPress={onPress} style={{ gap: space.md }}>
+      {needsRule && <Divider />}
       <Row gap="md" align="flex-start">
         <RestaurantPhoto restaurant={restaurant} size="thumb" />
         <Column grow gap="xxs">

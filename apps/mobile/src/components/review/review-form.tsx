@@ -11,8 +11,10 @@ import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { ActionBar, Header } from '@/components/ui/screen';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { UnsavedGuard } from '@/components/ui/unsaved-guard';
 import { leaveScreen } from '@/lib/navigation';
+import { sizes } from '@/theme';
 
 import { ReviewGate } from './review-gate';
 import { ReviewInputs } from './review-inputs';
@@ -44,7 +46,11 @@ export function ReviewForm({ restaurantId, restaurant }: Props): ReactNode {
   return (
     <>
       <SignedInOnly isScreen icon="star-outline" message={t('review.signInHint')}>
-        <QueryScreen query={standing}>
+        <QueryScreen
+          query={standing}
+          title={t('review.write')}
+          skeleton={<RowsSkeleton rows={2} height={sizes.emblem * 1.5} />}
+        >
           {({ barrier }) => (
             <>
               <Header

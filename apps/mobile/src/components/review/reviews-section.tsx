@@ -37,7 +37,7 @@ export function ReviewsSection({ restaurant }: { restaurant: Restaurant }): Reac
         )
       }
     >
-      <QueryView query={query} skeleton={<RowsSkeleton rows={1} />}>
+      <QueryView isPart query={query} skeleton={<RowsSkeleton rows={1} />}>
         {(summary) =>
           summary.ratingCount > 0 ? (
             <RatingSpread rating={summary} />

@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 
 import { Column, Row, type StackProps } from './stack';
-import { useTextScale } from './text-growth';
+import { useIsCramped, useTextScale } from './text-growth';
 
 /** Room for a long word. */
 const LEAST_WIDTH = 105;
@@ -12,7 +12,8 @@ interface Props extends StackProps {
 
 /** Words with something at their far end, which moves below them rather than squeeze them. */
 export function Beside({ aside, children, ...row }: Props): ReactNode {
-  const flexBasis = LEAST_WIDTH * useTextScale();
+  const least = LEAST_WIDTH * useTextScale();
+  const flexBasis = useIsCramped() ? '100%' : least;
   return (
     <Row wrap gap="sm" {...row}>
       <Column style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}>{children}</Column>

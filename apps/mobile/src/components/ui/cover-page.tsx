@@ -4,10 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, sizes, space, themedStyles } from '@/theme';
+import { PHOTO_ASPECT, radii, sizes, space, themedStyles } from '@/theme';
 
 import { BackButton } from './back-button';
 import { type IconButtonLook } from './icon-button';
+import { Bone, Skeleton } from './skeleton';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { LimitedText } from './text-growth';
@@ -57,6 +58,18 @@ export function CoverPage({ title, cover, actions, children }: Props): ReactNode
         <View style={[styles.page, { paddingBottom: bottom + space.xl }]}>{children}</View>
       </ScrollView>
     </Column>
+  );
+}
+
+export function CoverPageSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Bone aspectRatio={PHOTO_ASPECT} />
+      <Bone width="60%" height={space.xxl} />
+      <Bone width="85%" />
+      <Bone width="40%" />
+      <Bone height={sizes.emblem} />
+    </Skeleton>
   );
 }
 

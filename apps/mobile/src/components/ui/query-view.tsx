@@ -7,6 +7,7 @@ import { leaveScreen } from '@/lib/navigation';
 import { useIsOffline } from '@/store/network';
 
 import { EmptyState } from './empty-state';
+import { LoadFailure } from './load-failure';
 
 type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error'> & {
   refetch(): unknown;
@@ -17,6 +18,8 @@ interface Props<Data> {
   skeleton: ReactNode;
   /** One of `api/ahead`, so that the children's own requests don't wait for this one. */
   ahead?: ReactNode;
+  /** One part of a screen, whose failure mustn't crowd out the rest. */
+  isPart?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -26,7 +29,13 @@ export function isGone(error: ApiError | null): boolean {
 }
 
 /** A query's data, or its skeleton, or its error with a retry. Data outlasts a failed refresh. */
-export function QueryView<Data>({ query, skeleton, ahead, children }: Props<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  ahead,
+  isPart,
+  children,
+}: Props<Data>): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { data, error } = query;
@@ -36,29 +45,18 @@ export function QueryView<Data>({ query, skeleton, ahead, children }: Props<Data
     return <EmptyState icon="help" tone="neutral" title={error.message} action={action} />;
   }
   if (data !== undefined) return children(data);
-  if (isOffline)
+  if (isOffline || error)
     return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="neutral"
-        title={t('common.needsNetwork')}
-        message={t('common.needsNetworkHint')}
+      <LoadFailure
+        error={isOffline ? null : error}
+        isPart={isPart}
+        onRetry={() => query.refetch()}
       />
     );
-  if (!error)
-    return (
-      <>
-        {skeleton}
-        {ahead}
-      </>
-    );
   return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="neutral"
-      title={error.message}
-      message={t('common.failedHint')}
-      action={{ label: t('common.retry'), look: 'tinted', onPress: () => query.refetch() }}
-    />
+    <>
+      {skeleton}
+      {ahead}
+    </>
   );
 }

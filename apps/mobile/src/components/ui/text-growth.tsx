@@ -20,6 +20,5 @@ export function useTextScale(): number {
 
 /** Whether text is so large for this phone that decoration should give way to it. */
 export function useIsCramped(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < CRAMPED_WIDTH;
+  return useWindowDimensions().width / useTextScale() < CRAMPED_WIDTH;
 }

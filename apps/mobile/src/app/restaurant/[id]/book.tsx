@@ -2,11 +2,13 @@ import { partySize } from '@aaiye/schemas/booking';
 import { day, id, queryNumber, time } from '@aaiye/schemas/fields';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { BookingFormAhead } from '@/api/ahead';
 import { useRestaurant } from '@/api/restaurants';
 import { BookingForm } from '@/components/booking/booking-form';
+import { BookingFormSkeleton } from '@/components/booking/skeletons';
 import { QueryScreen } from '@/components/ui/query-screen';
 
 const presetParams = z
@@ -14,12 +16,15 @@ const presetParams = z
   .partial();
 
 export default function BookRoute(): ReactNode {
+  const { t } = useTranslation();
   const params = useLocalSearchParams<{ id: string }>();
   // A link can say anything, and a bad one just opens an empty form.
   const preset = presetParams.safeParse(params).data ?? {};
   return (
     <QueryScreen
       query={useRestaurant(params.id)}
+      title={t('booking.form.title')}
+      skeleton={<BookingFormSkeleton />}
       ahead={<BookingFormAhead id={params.id} date={preset.date} />}
     >
       {(restaurant) => <BookingForm restaurant={restaurant} preset={preset} />}

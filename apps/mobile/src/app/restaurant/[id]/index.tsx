@@ -3,8 +3,8 @@ import { type ReactNode } from 'react';
 
 import { RestaurantAhead } from '@/api/ahead';
 import { useRestaurantOrItsCard } from '@/api/restaurants';
-import { RestaurantCardsSkeleton } from '@/components/restaurant/restaurant-card';
 import { RestaurantPage } from '@/components/restaurant/restaurant-page';
+import { CoverPageSkeleton } from '@/components/ui/cover-page';
 import { QueryScreen } from '@/components/ui/query-screen';
 
 export default function RestaurantRoute(): ReactNode {
@@ -13,7 +13,7 @@ export default function RestaurantRoute(): ReactNode {
     <QueryScreen
       query={useRestaurantOrItsCard(id)}
       ahead={<RestaurantAhead id={id} />}
-      skeleton={<RestaurantCardsSkeleton />}
+      skeleton={<CoverPageSkeleton />}
     >
       {(restaurant) => <RestaurantPage key={id} restaurant={restaurant} />}
     </QueryScreen>
