@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import { MINUTE_MS } from '@aaiye/rules/time';
 import { featuresApi } from '@aaiye/schemas/features';
 import { paymentApi } from '@aaiye/schemas/payment';
 import { AccessibilityInfo, Platform } from 'react-native';
+
+import { call } from '@/api/client';
 
 import { meera } from '../samples/accounts';
 import { aBooking, serveBookings } from '../samples/bookings';
 import { anOffer } from '../samples/offers';
 import { kokum, serveRestaurants } from '../samples/restaurants';
 import { launch } from '../support/launch';
-import { server } from '../support/server';
+import { NO_ANSWER, server } from '../support/server';
 import { expectGone, expectShown, tap } from '../support/steps';
 
 async function openPayment(fields) {
@@ -68,6 +71,19 @@ describe('paying a bill', () => {
     expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(
       Platform.select({ ios: [expect.stringMatching(words)], android: [] }),
     );
+  });
+
+  test('a lost answer is asked for again under its key, until that payment would have lapsed', async () => {
+    await launch('/', { user: meera });
+    server.on(paymentApi.create, NO_ANSWER);
+    const body = { restaurantId: kokum.id, billAmount: 2000_00, usePromo: false };
+    for (const minutes of [0, 9, 1]) {
+      jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+      await expect(call(paymentApi.create, { body })).rejects.toThrow('Something went wrong');
+    }
+    const [first, retry, afresh] = server.callsTo(paymentApi.create);
+    expect(retry.idempotencyKey).toBe(first.idempotencyKey);
+    expect(afresh.idempotencyKey).not.toBe(first.idempotencyKey);
   });
 
   test('money that came late is said to be going back, with no receipt', async () => {

@@ -1,3 +1,4 @@
+import { PAYMENT_HOLD_MS } from '@aaiye/rules/payment';
 import {
   type AnswerOf,
   API_PREFIX,
@@ -23,7 +24,10 @@ export function connectTo(serverUrl: string): void {
 }
 
 // A write that got no answer may have happened. Sending it again under the same key is safe.
-const unansweredKeys = new Map<string, string>();
+const unansweredKeys = new Map<string, { key: string; madeAt: number }>();
+
+// Any later, the same words are a new request: a payment has lapsed, and a walk-in is another party.
+const RETRY_WITHIN_MS = PAYMENT_HOLD_MS;
 
 /** For when the person undoes something: asking for it again is then a new request. */
 export function forgetUnansweredWrites(): void {
@@ -31,8 +35,10 @@ export function forgetUnansweredWrites(): void {
 }
 
 function idempotencyKeyFor(fingerprint: string): string {
-  const key = unansweredKeys.get(fingerprint) ?? randomUUID();
-  unansweredKeys.set(fingerprint, key);
+  const earlier = unansweredKeys.get(fingerprint);
+  if (earlier && Date.now() - earlier.madeAt < RETRY_WITHIN_MS) return earlier.key;
+  const key = randomUUID();
+  unansweredKeys.set(fingerprint, { key, madeAt: Date.now() });
   return key;
 }
 
