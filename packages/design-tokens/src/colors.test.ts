@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { darkColors, lightColors } from './colors';
+import { darkScheme, lightScheme } from './colors';
 
 function luminance(hex) {
   const [red, green, blue] = hex.match(/\w\w/g).map((pair) => {
@@ -45,13 +45,13 @@ test('the measure gives the published ratios', () => {
 });
 
 test('every colour that is text or lies under text is measured', () => {
-  const unmeasured = Object.keys(lightColors).filter((name) => !PAIRS.flat().includes(name));
+  const unmeasured = Object.keys(lightScheme).filter((name) => !PAIRS.flat().includes(name));
   expect(unmeasured).toEqual(['line', 'outline', 'backdrop']);
 });
 
 describe.each([
-  ['light', lightColors],
-  ['dark', darkColors],
+  ['light', lightScheme],
+  ['dark', darkScheme],
 ])('the %s theme', (_, colors) => {
   test.each(PAIRS)('%s can be read on %s', (text, ground) => {
     expect(contrast(colors[text], colors[ground])).toBeGreaterThanOrEqual(4.5);

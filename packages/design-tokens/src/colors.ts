@@ -1,5 +1,5 @@
 /** Colours by their job. Screens never name a shade, so dark mode needs no work of theirs. */
-export const lightColors = {
+export const lightScheme = {
   page: '#FFFFFF',
   /** Cards, sheets and bars. */
   panel: '#FFFFFF',
@@ -39,10 +39,10 @@ export const lightColors = {
   onNightSoft: '#CDBDB2',
 };
 
-export type Colors = typeof lightColors;
+export type Colors = typeof lightScheme;
 export type ColorName = keyof Colors;
 
-export const darkColors: Colors = {
+export const darkScheme: Colors = {
   page: '#15100D',
   panel: '#211A16',
   well: '#2B221D',

@@ -1,4 +1,4 @@
-import { type Colors, darkColors, lightColors } from '@aaiye/design-tokens/colors';
+import { type Colors, darkScheme, lightScheme } from '@aaiye/design-tokens/colors';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 export type { ColorName } from '@aaiye/design-tokens/colors';
@@ -11,15 +11,15 @@ export function useIsDark(): boolean {
 }
 
 export function useColors(): Colors {
-  return useIsDark() ? darkColors : lightColors;
+  return useIsDark() ? darkScheme : lightScheme;
 }
 
 /** Builds a style sheet once for each theme, and gives a hook that picks the current one. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const light = StyleSheet.create(build(lightColors));
-  const dark = StyleSheet.create(build(darkColors));
+  const light = StyleSheet.create(build(lightScheme));
+  const dark = StyleSheet.create(build(darkScheme));
   return function useStyles() {
     return useIsDark() ? dark : light;
   };

@@ -1,4 +1,4 @@
-import { lightColors as colors } from '@aaiye/design-tokens/colors';
+import { lightScheme as colors } from '@aaiye/design-tokens/colors';
 import { BRAND } from '@aaiye/rules/brand';
 import escape from 'escape-html';
 

@@ -1,4 +1,4 @@
-import { darkColors, lightColors } from '@aaiye/design-tokens/colors';
+import { darkScheme, lightScheme } from '@aaiye/design-tokens/colors';
 import { radii, shadows, sizes, space } from '@aaiye/design-tokens/metrics';
 import { fonts, typeScale } from '@aaiye/design-tokens/type';
 
@@ -28,7 +28,7 @@ export const THEME_CSS = `
 ${fontFaces.join('\n')}
 :root {
   color-scheme: light dark;
-  ${variables('color', lightColors)}
+  ${variables('color', lightScheme)}
   ${variables('space', space, pixels)}
   ${variables('radius', radii, pixels)}
   ${variables('size', sizes, pixels)}
@@ -36,5 +36,5 @@ ${fontFaces.join('\n')}
   ${variables('type', typeScale, font)}
 }
 @media (prefers-color-scheme: dark) {
-  :root { ${variables('color', darkColors)} }
+  :root { ${variables('color', darkScheme)} }
 }`;

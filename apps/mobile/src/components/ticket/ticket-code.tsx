@@ -1,4 +1,4 @@
-import { lightColors } from '@aaiye/design-tokens/colors';
+import { lightScheme } from '@aaiye/design-tokens/colors';
 import { formatShortCode } from '@aaiye/rules/short-code';
 import { type Ticket } from '@aaiye/schemas/ticket';
 import { type ReactNode } from 'react';
@@ -39,8 +39,8 @@ export function TicketCode({ ticket }: { ticket: Ticket }): ReactNode {
         <QRCode
           value={qrCode}
           size={sizes.qrCode}
-          color={lightColors.ink}
-          backgroundColor={lightColors.page}
+          color={lightScheme.ink}
+          backgroundColor={lightScheme.page}
         />
       </View>
       <Text type="title" selectable centered style={styles.shortCode}>
@@ -62,7 +62,7 @@ export function TicketCode({ ticket }: { ticket: Ticket }): ReactNode {
 
 const styles = StyleSheet.create({
   // Scanners need dark on white with a quiet margin, whatever the theme.
-  paper: { padding: space.xxl, borderRadius: radii.field, backgroundColor: lightColors.page },
+  paper: { padding: space.xxl, borderRadius: radii.field, backgroundColor: lightScheme.page },
   spent: { opacity: 0.25 },
   shortCode: { letterSpacing: space.xs, marginTop: space.xs },
 });
