@@ -4,13 +4,12 @@ import { OperatorError } from '@aaiye/backend/core/errors';
 import { createDatabaseIfMissing } from '@aaiye/backend/core/migrate';
 import { runProgram, stopOnSignal } from '@aaiye/backend/core/program';
 import { portSetting, readSettings } from '@aaiye/backend/core/settings';
+import { BRAND } from '@aaiye/rules/brand';
 
-import { startDevServer } from './dev-server';
-import { consoleUrl, startConsole } from './launch/console';
-import { type Serving, startExpo, warmWebBundle } from './launch/expo';
+import { scriptsOfApp, startExpo, warmScripts } from './launch/expo';
 import { greeting } from './launch/greeting';
-import { checkPort, EVERY_ADDRESS, LOOPBACK } from './launch/ports';
-import { devSettings, optionsFrom } from './settings';
+import { checkPort, consoleUrl, EVERY_ADDRESS, LOOPBACK, type Serving } from './launch/ports';
+import { devSettings } from './settings';
 
 const startSettings = devSettings
   .extend({ APP_PORT: portSetting.default(8081), CONSOLE_PORT: portSetting.default(5173) })
@@ -54,20 +53,25 @@ runProgram(async () => {
     if (!expo.killed)
       throw new OperatorError(`Expo ended (${signal ?? code}), so the server has too.`);
   });
+  const scripts = scriptsOfApp(serving);
+  // Bundling is cut short when Expo ends, which is either asked for or reported above.
+  const isBundled = scripts.then(warmScripts).then(
+    () => true,
+    () => false,
+  );
 
+  // Bundling is the longest wait, so the server and Vite are loaded while it goes on.
   const [server, stopConsole] = await Promise.all([
-    startDevServer({
-      ...optionsFrom(settings),
-      host,
-      port: serving.serverPort,
-      consoleUrl: consoleUrl(serving),
-    }),
-    startConsole(serving),
-    warmWebBundle(serving.appPort),
+    import('./serve').then(({ serve }) =>
+      serve(settings, { host, port: serving.serverPort, consoleUrl: consoleUrl(serving) }),
+    ),
+    import('./launch/console').then(({ startConsole }) => startConsole(serving)),
+    scripts,
   ]);
   stopOnSignal(async () => {
     expo.kill();
     await Promise.all([server.stop(), stopConsole(), expoExit]);
   });
   console.log(greeting(serving));
+  if (await isBundled) console.log(`${BRAND.name} is running.`);
 });

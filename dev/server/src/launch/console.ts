@@ -5,8 +5,7 @@ import path from 'node:path';
 import express from 'express';
 import { createServer as createVite, type Plugin } from 'vite';
 
-import { type Serving } from './expo';
-import { LOOPBACK } from './ports';
+import { LOOPBACK, type Serving } from './ports';
 
 const codeNotification: Plugin = {
   name: 'code-notification',
@@ -15,9 +14,6 @@ const codeNotification: Plugin = {
     { tag: 'script', attrs: { type: 'module', src: '/dev/console-code.js' } },
   ],
 };
-
-export const consoleUrl = ({ consolePort }: Serving): string =>
-  `http://localhost:${consolePort}/admin`;
 
 /** Serves the console with hot reload, on loopback even with --lan. Gives the way to stop it. */
 export async function startConsole(serving: Serving): Promise<() => Promise<void>> {

@@ -1,12 +1,10 @@
 import { networkInterfaces } from 'node:os';
 
-import { BRAND } from '@aaiye/rules/brand';
 import { formatMobile } from '@aaiye/rules/phone';
 import { API_PREFIX } from '@aaiye/schemas/endpoint';
 
 import { TEST_LOGINS } from '../test-logins';
-import { consoleUrl } from './console';
-import { type Serving } from './expo';
+import { consoleUrl, type Serving } from './ports';
 
 const row = (name: string, value: string): string => `  ${name.padEnd(11)}${value}`;
 
@@ -25,12 +23,12 @@ function phoneLines(appPort: number): string[] {
   ];
 }
 
-/** What `npm run dev` prints once everything answers. */
+/** What `npm run dev` prints once everything listens. */
 export function greeting(serving: Serving): string {
   const { serverPort, appPort, lan } = serving;
   return [
     '',
-    `${BRAND.name} is running.`,
+    'The server is up, and the app opens as soon as it is bundled.',
     row('App', `http://localhost:${appPort}`),
     row('Console', consoleUrl(serving)),
     row('API', `http://localhost:${serverPort}${API_PREFIX}`),
