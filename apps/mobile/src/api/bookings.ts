@@ -15,7 +15,14 @@ import { useIsSignedIn } from '@/store/session';
 
 import { call, forgetUnansweredWrites } from './client';
 import { type ApiError } from './error';
-import { byCursor, fromLists, itemsUnder, type PagedOptions, type PagedResult } from './paging';
+import {
+  byCursor,
+  fromLists,
+  itemsOf,
+  itemsUnder,
+  type PagedOptions,
+  type PagedResult,
+} from './paging';
 import { ACCOUNT, keptOffline, type Mutation, queryClient, useLive } from './query-client';
 import { SLOTS } from './slots';
 
@@ -34,6 +41,11 @@ function bookingsQuery(when: BookingsWhen): PagedOptions<Booking> {
 
 export function useBookings(when: BookingsWhen): PagedResult<Booking> {
   return useInfiniteQuery({ ...bookingsQuery(when), enabled: useIsSignedIn(), ...useLive() });
+}
+
+/** The diner's next booking at a restaurant. */
+export function useBookingAt(id: string): Booking | undefined {
+  return itemsOf(useBookings('upcoming').data).find(({ restaurantId }) => restaurantId === id);
 }
 
 /** Keeps coming bookings on the phone even if their tab is never opened before the signal goes. */

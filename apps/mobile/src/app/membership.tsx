@@ -1,6 +1,7 @@
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MembershipAhead } from '@/api/ahead';
 import { useMembership } from '@/api/membership';
 import { Welcome } from '@/components/city/welcome';
 import { MembershipPage } from '@/components/membership/membership-page';
@@ -18,6 +19,7 @@ export default function MembershipRoute(): ReactNode {
   return (
     <QueryScreen
       query={query}
+      ahead={<MembershipAhead />}
       title={t('membership.header')}
       skeleton={<ListSkeleton rows={3} lead={sizes.tile} />}
     >

@@ -11,6 +11,7 @@ import { useCollectPayment, useOpenBill } from '@/api/payments';
 import { PromoToggle } from '@/components/payment/promo-toggle';
 import { UnfinishedPayments } from '@/components/payment/unfinished-payments';
 import { Button } from '@/components/ui/button';
+import { Deferred } from '@/components/ui/deferred';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ActionBar, Body } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
@@ -29,14 +30,15 @@ export function BillForm({ restaurant, terms, preset }: Props): ReactNode {
   const { t } = useTranslation();
   const [draft, setDraft] = useState(preset);
   const open = useOpenBill();
+  const { reset: forgetRefusal } = open;
   const collect = useCollectPayment();
   const { ready, errors } = previewOf(terms, draft);
   const isPaying = open.isPending || !collect.isIdle;
 
   const change = (changed: Partial<Draft>): void => {
     if (isPaying) return;
-    open.reset();
-    setDraft({ ...draft, ...changed });
+    forgetRefusal();
+    setDraft((before) => ({ ...before, ...changed }));
   };
   // The choices ride along, so that trying again after a failure keeps them.
   const show = ({ id }: Payment): void =>
@@ -82,7 +84,7 @@ export function BillForm({ restaurant, terms, preset }: Props): ReactNode {
           value={draft.usePromo}
           onChange={(isOn) => change({ usePromo: isOn })}
         />
-        {ready && <BillBreakdown bill={ready.bill} />}
+        <Deferred>{ready && <BillBreakdown bill={ready.bill} />}</Deferred>
         <TableOffers terms={terms} />
       </Body>
       <ActionBar>

@@ -13,6 +13,7 @@ import {
 } from '@/components/restaurant/restaurant-result';
 import { RestaurantRow } from '@/components/restaurant/restaurant-row';
 import { Badge } from '@/components/ui/badge';
+import { Deferred } from '@/components/ui/deferred';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { Header } from '@/components/ui/screen';
@@ -45,7 +46,6 @@ export function PayPicker(): ReactNode {
   const { t } = useTranslation();
   const city = useCity();
   const position = usePositionIn(city);
-  const [typed, setTyped] = useState('');
   const [q, setQ] = useState<string>();
   const nearest = position ? 'distance' : 'rating';
   const results = useRestaurants({
@@ -72,41 +72,39 @@ export function PayPicker(): ReactNode {
             maxLength={MAX_QUERY_LENGTH}
             autoCorrect={false}
             enterKeyHint="search"
-            value={typed}
-            onChangeText={(text) => {
-              setTyped(text);
-              atTypingPause(() => setQ(text.trim() || undefined));
-            }}
+            onChangeText={(text) => atTypingPause(() => setQ(text.trim() || undefined))}
           />
         </LimitedText>
       </Column>
-      <PagedList
-        query={results}
-        except={pinnedIds}
-        header={
-          !q && (
-            <Column gap="lg">
-              {seated.map((booking) => (
-                <SeatedAt key={booking.id} booking={booking} />
-              ))}
-              {hasOthers && <Section minor title={t('bill.nearby')} />}
-            </Column>
-          )
-        }
-        renderItem={(restaurant) => (
-          <RestaurantResult restaurant={restaurant} onPress={() => openBill(restaurant.id)} />
-        )}
-        skeleton={<RestaurantResultsSkeleton />}
-        empty={
-          found.length === 0 && (
-            <EmptyState
-              icon="receipt-outline"
-              title={t('bill.noPlaces')}
-              message={t('bill.noPlacesHint')}
-            />
-          )
-        }
-      />
+      <Deferred>
+        <PagedList
+          query={results}
+          except={pinnedIds}
+          header={
+            !q && (
+              <Column gap="lg">
+                {seated.map((booking) => (
+                  <SeatedAt key={booking.id} booking={booking} />
+                ))}
+                {hasOthers && <Section minor title={t('bill.nearby')} />}
+              </Column>
+            )
+          }
+          renderItem={(restaurant) => (
+            <RestaurantResult restaurant={restaurant} onPress={() => openBill(restaurant.id)} />
+          )}
+          skeleton={<RestaurantResultsSkeleton />}
+          empty={
+            found.length === 0 && (
+              <EmptyState
+                icon="receipt-outline"
+                title={t('bill.noPlaces')}
+                message={t('bill.noPlacesHint')}
+              />
+            )
+          }
+        />
+      </Deferred>
     </>
   );
 }

@@ -7,8 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNeedsSignIn } from '@/api/account';
-import { useBookings, useBookTable } from '@/api/bookings';
-import { itemsOf } from '@/api/paging';
+import { useBookingAt, useBookTable } from '@/api/bookings';
 import { useNextFreeSlots } from '@/api/slots';
 import { useJoinWaitlist } from '@/api/waitlist';
 import { Button } from '@/components/ui/button';
@@ -41,9 +40,7 @@ export function QuickBook({ restaurantId, partySize, onPartySizeChange }: Props)
   const book = useBookTable();
   const join = useJoinWaitlist();
   const [tried, setTried] = useState<Slot & { partySize: number }>();
-  const earlier = itemsOf(useBookings('upcoming').data).find(
-    (booking) => booking.restaurantId === restaurantId,
-  );
+  const earlier = useBookingAt(restaurantId);
 
   const take = (chosen: Slot): void => {
     const { date, slot } = chosen;

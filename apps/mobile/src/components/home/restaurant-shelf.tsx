@@ -9,10 +9,13 @@ import { OfferLine } from '@/components/restaurant/offer-line';
 import { OwnPriceLine } from '@/components/restaurant/own-price-line';
 import { RestaurantPhoto } from '@/components/restaurant/restaurant-photo';
 import { useDeal } from '@/components/restaurant/use-deal';
+import { Deferred } from '@/components/ui/deferred';
 import { Rail } from '@/components/ui/rail';
 import { Section } from '@/components/ui/section';
 import { Tile } from '@/components/ui/tile';
 import { dotted } from '@/lib/text';
+
+const TILES_IN_SIGHT = 3;
 
 function RestaurantTile({ restaurant }: { restaurant: RestaurantCard }): ReactNode {
   const { t } = useTranslation();
@@ -45,12 +48,12 @@ type Props = ComponentProps<typeof Section> & { restaurants: RestaurantCard[] };
 /** A titled strip of small cards, or nothing if there are none. */
 export function RestaurantShelf({ restaurants, ...section }: Props): ReactNode {
   if (restaurants.length === 0) return null;
+  const tiles = restaurants.map((each) => <RestaurantTile key={each.id} restaurant={each} />);
   return (
     <Section {...section}>
       <Rail role="group" aria-label={section.title}>
-        {restaurants.map((restaurant) => (
-          <RestaurantTile key={restaurant.id} restaurant={restaurant} />
-        ))}
+        {tiles.slice(0, TILES_IN_SIGHT)}
+        <Deferred>{tiles.slice(TILES_IN_SIGHT)}</Deferred>
       </Rail>
     </Section>
   );

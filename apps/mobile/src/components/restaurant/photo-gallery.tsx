@@ -1,7 +1,7 @@
 import { type Restaurant } from '@aaiye/schemas/restaurant';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
@@ -21,7 +21,7 @@ export function PhotoGallery({
   const { t } = useTranslation();
   const styles = useStyles();
   const pager = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const [current, setCurrent] = useState(0);
   const count = restaurant.photos.length;
   if (count < 2) return <RestaurantPhoto restaurant={restaurant} size="full" />;

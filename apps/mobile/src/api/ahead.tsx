@@ -1,13 +1,14 @@
 import { type Day, dayOf } from '@aaiye/rules/time';
+import { type ReactNode } from 'react';
 
 import { useNow } from '@/store/clock';
 import { useIsSignedIn } from '@/store/session';
 
 import { useMe, useUsualPartySize } from './account';
-import { useKeptBookings } from './bookings';
+import { useBooking, useBookingAt, useKeptBookings } from './bookings';
 import { useDayCovers } from './desk';
 import { useFeatures } from './features';
-import { useMembership } from './membership';
+import { useMembership, usePlanOffer } from './membership';
 import { useFestivalDeals, useOffers } from './offers';
 import { useKeptWorkplaces, usePartnerBookings } from './partner';
 import { useBillTerms, useUnfinishedPayments } from './payments';
@@ -29,12 +30,18 @@ export function useEssentials(): void {
 // The rest draw nothing. As the `ahead` of a QueryScreen or a QueryView, each asks for what the
 // content will need, while that content still waits for its own record.
 
-export function RestaurantAhead({ id }: { id: string }): null {
+function BookingAhead({ id }: { id: string }): null {
+  useBooking(id);
+  return null;
+}
+
+export function RestaurantAhead({ id }: { id: string }): ReactNode {
   useNextFreeSlots(id, useUsualPartySize());
   useReviewSummary(id);
   useReviewStanding(id);
   useIsSaved(id);
-  return null;
+  const held = useBookingAt(id);
+  return held && <BookingAhead id={held.id} />;
 }
 
 export function ReviewsAhead({ id }: { id: string }): null {
@@ -65,6 +72,11 @@ export function EventAhead(): null {
 
 export function FestivalAhead({ id, cityId }: { id: string; cityId: string }): null {
   useFestivalDeals(id, cityId);
+  return null;
+}
+
+export function MembershipAhead(): null {
+  usePlanOffer();
   return null;
 }
 
