@@ -13,6 +13,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 import { useIsSignedIn } from '@/store/session';
 
 // A word this long needs the emblem's room on a narrow phone.
@@ -40,7 +41,9 @@ function Identity({
       <Row gap="md">
         {!LONG_WORD.test(name) && <Emblem small icon="person" />}
         <Beside grow aside={!prompt && edit}>
-          <Text type="heading">{name}</Text>
+          <LimitedText>
+            <Text type="heading">{name}</Text>
+          </LimitedText>
           <Text color="inkSoft">{detail}</Text>
         </Beside>
       </Row>

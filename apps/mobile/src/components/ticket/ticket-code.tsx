@@ -9,6 +9,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { Emblem } from '@/components/ui/emblem';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 import { momentLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 import { radii, sizes, space } from '@/theme';
@@ -43,9 +44,11 @@ export function TicketCode({ ticket }: { ticket: Ticket }): ReactNode {
           backgroundColor={lightScheme.page}
         />
       </View>
-      <Text type="title" selectable centered style={styles.shortCode}>
-        {formatShortCode(shortCode)}
-      </Text>
+      <LimitedText>
+        <Text type="title" selectable centered style={styles.shortCode}>
+          {formatShortCode(shortCode)}
+        </Text>
+      </LimitedText>
       {status === 'valid' && !event.onlineOnly && (
         <Text type="small" color="inkSoft" centered>
           {t('ticket.showHint')}
@@ -64,5 +67,5 @@ const styles = StyleSheet.create({
   // Scanners need dark on white with a quiet margin, whatever the theme.
   paper: { padding: space.xxl, borderRadius: radii.field, backgroundColor: lightScheme.page },
   spent: { opacity: 0.25 },
-  shortCode: { letterSpacing: space.xs, marginTop: space.xs },
+  shortCode: { letterSpacing: space.xxs, marginTop: space.xs },
 });

@@ -8,7 +8,7 @@ const CRAMPED_WIDTH = 220;
 /** How many times larger the phone's text size may make the text within. */
 export const TextGrowth = createContext(FULL_GROWTH);
 
-/** For a bar that never scrolls away, where large text would leave no room for the content. */
+/** For a bar that never scrolls away, or a card held up for staff, which must fit the screen. */
 export function LimitedText({ children }: { children: ReactNode }): ReactNode {
   return <TextGrowth value={LIMITED_GROWTH}>{children}</TextGrowth>;
 }

@@ -1,8 +1,8 @@
 export const membership = {
   title: '{{brand.membership}}',
   header: 'Membership',
-  pitch: '25% off, every time you dine',
-  pitchHint: 'At every partner restaurant, on any day',
+  pitch: '25% off, every time you\u00A0dine',
+  pitchHint: 'At any partner restaurant, any day',
   rowHint: '25% off, 1+1 buffets and member events',
   yours: 'Yours as a member',
   card: {
