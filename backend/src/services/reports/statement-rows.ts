@@ -4,6 +4,9 @@ import { type Period } from '@aaiye/schemas/admin/period';
 import { type Statement, type StatementLine } from '@aaiye/schemas/admin/statement';
 
 import { type CsvRow } from '../../core/csv';
+import { batchesOf } from '../../core/lists';
+
+const BATCH_SIZE = 250;
 
 const AMOUNTS = [
   ['billAmount', 'Bill (₹)'],
@@ -23,15 +26,15 @@ function rupeesIn(lines: StatementLine[]): number[] {
   return AMOUNTS.map(([field]) => lines.reduce((paise, line) => paise + line[field], 0) / 100);
 }
 
-export function statementRows(
+export function* statementRows(
   { name, locality, city }: Statement['restaurant'],
   { from, to }: Period,
   lines: StatementLine[],
-): CsvRow[] {
+): Generator<CsvRow[]> {
   const restaurant = [name, locality, city].filter(Boolean).join(', ');
-  return [
-    HEADINGS,
-    ...lines.map((line) => [
+  yield [HEADINGS];
+  for (const some of batchesOf(lines, BATCH_SIZE)) {
+    yield some.map((line) => [
       restaurant,
       dayOf(new Date(line.at)),
       timeOf(new Date(line.at)),
@@ -40,7 +43,7 @@ export function statementRows(
       `#${formatShortCode(line.receiptCode)}`,
       ...rupeesIn([line]),
       line.refundReason,
-    ]),
-    [restaurant, null, null, `Total, ${from} to ${to}`, null, ...rupeesIn(lines), null],
-  ];
+    ]);
+  }
+  yield [[restaurant, null, null, `Total, ${from} to ${to}`, null, ...rupeesIn(lines), null]];
 }

@@ -7,7 +7,7 @@ import { type Page, type PageQuery } from '@aaiye/schemas/page';
 import { z } from 'zod';
 
 import { type Context } from '../../core/context';
-import { csvFile } from '../../core/csv';
+import { longCsvFile } from '../../core/csv';
 import { found, Refusal } from '../../core/errors';
 import { paginate } from '../../core/paging';
 import { type Period as Span } from '../../queries/payments/takings';
@@ -52,5 +52,5 @@ export async function writeStatement(
     const limit = `A file holds at most ${formatCount(MAX_FILE_LINES)} lines`;
     throw new Refusal(400, 'too_large', `${limit}. Choose a shorter period`);
   }
-  return csvFile('statement.csv', statementRows(restaurant, period, lines));
+  return longCsvFile('statement.csv', statementRows(restaurant, period, lines));
 }
