@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 
 import { ok, outcome } from '../support/client';
@@ -64,6 +65,8 @@ test("an offer's status follows its dates, weekdays, festival and restaurant", a
   ]);
   for (const filter of [{ status: 'running' }, { type: 'freeDish' }, { q: 'RUNN tiffin' }])
     expect(await rowsOf('offers', { ...here, ...filter })).toMatchObject([{ status: 'running' }]);
+  for (const status of ['coming', 'ended'])
+    expect(await rowsOf('offers', { ...here, status })).toMatchObject([{ status }]);
   await expectSortedBy('offers', here, ['restaurantName', 'validFrom', 'validTo']);
 
   await ok(admin.patch(`/admin/restaurants/${restaurant.id}`, { archived: true }));
@@ -158,4 +161,17 @@ test('the preview of a cancellation counts what is paid, and no open or refunded
     money: 950_00,
     promoRestored: 50_00,
   });
+});
+
+test('a search for a word in over a thousand offers still finds the last of them', async () => {
+  const { id } = await world.addRestaurant({ name: 'Kulfi Corner' });
+  await world.db.run(sql`
+    insert into offers (restaurant_id, type, description, valid_from, valid_to, archived)
+    select ${id}, 'freeDish', 'Scoop ' || n, ${TODAY}::date - n, ${TODAY}, true
+    from generate_series(1, 1100) as n`);
+  for (const q of ['scoop', 'kulfi', 'kulfi 1100']) {
+    const query = { q, archived: true, sort: 'validFrom', limit: 1 };
+    const { items } = await ok(admin.get('/admin/offers', query));
+    expect(items, q).toMatchObject([{ description: 'Scoop 1100' }]);
+  }
 });

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@aaiye/rules/time';
+import { DAY_MS, MINUTE_MS } from '@aaiye/rules/time';
 import sql from 'sql-template-tag';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
@@ -84,4 +84,17 @@ test('another server finishes a cancellation that broke off halfway', async () =
   expect(told).toHaveLength(60);
   expect((await seatsOf(own, event)).sold).toBe(0);
   await expectBooksToBalance(own);
+});
+
+test('the job stops looking at a cancelled event a day later, once it is all refunded', async () => {
+  const event = await addEvent(world);
+  await buy(world, await world.signIn(), event);
+  await ok(cancelEvent(world.admin, event));
+  const woundUp = () =>
+    world.db.rows(sql`select id from events where id = ${event.id} and wound_up`);
+  await world.passTime(MINUTE_MS);
+  expect(await woundUp()).toEqual([]);
+  await world.passTime(DAY_MS);
+  expect(await woundUp()).toEqual([{ id: event.id }]);
+  await expectBooksToBalance(world);
 });

@@ -1,3 +1,4 @@
+import { mayMention } from '@aaiye/backend/queries/privacy/holding';
 import { HOLDINGS } from '@aaiye/backend/queries/privacy/index';
 import { mentionsOf } from '@aaiye/backend/services/privacy/mentions';
 import { DAY_MS } from '@aaiye/rules/time';
@@ -107,4 +108,17 @@ test.each([
   expect(
     await world.db.one(sql`select regexp_replace(${typed}, ${anyName}, '*', 'gi') as left`),
   ).toEqual({ left });
+});
+
+test.each([
+  ["Anne D'Souza", 'For ANNE d’souza'],
+  ['प्रिया शर्मा', 'बहुत अच्छा - प्रिया  शर्मा'],
+  ['', '(+91) 973 186-4205'],
+  ['', 'ZQ+eats@post.example'],
+])('the sieve for the name %j and its contacts keeps %j, and little else', async (name, typed) => {
+  const { details } = mentionsOf({ ...ZARINA, name });
+  const kept = await world.db.rows(sql`
+    select typed from unnest(${[typed, 'Anne rang 9731864206']}::text[]) as typed
+    where ${mayMention('typed', details)}`);
+  expect(kept).toEqual([{ typed }]);
 });

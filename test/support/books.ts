@@ -38,6 +38,13 @@ const ALWAYS = {
     select id from payments p left join tickets k using (id)
     where k.qty is distinct from case when p.paid_at is not null then p.qty end
       or p.event_id is not null and p.cashback > 0`,
+  'the running totals are what credits have left, and whom paid tickets have let in': sql`
+    select kind, key from (
+      select kind, key, amount from totals where kind in ('credit', 'admitted')
+      union all select 'credit', expires_at::text, -remaining from promo_credits
+      union all select 'admitted', event_id::text, -admitted
+        from tickets join payments using (id) where status = 'paid'
+    ) sides group by kind, key having sum(amount) <> 0`,
   'what lapsed is in the ledger': sql`
     select id from promo_credits c where lapsed <> (
       select coalesce(-sum(amount), 0) from promo_ledger where kind = 'expiry' and ref_id = c.id

@@ -5,6 +5,7 @@ import sql from 'sql-template-tag';
 import { type Db } from '../core/database';
 import { type StoreSubscription } from '../gateways/store';
 import { selectFields } from './fields';
+import { totalOf } from './totals';
 
 const columns = selectFields('m', membership.keyof().options);
 
@@ -65,12 +66,11 @@ export function tallyBenefits(
 ): Promise<Omit<MembershipOverview, 'membership' | 'missed'>> {
   return db.one(sql`
     with places as (
-      select city_id as "cityId", count(*) filter (where member_partner) as "partnerCount",
-        count(*) filter (where five_star_buffet) as "buffetCount"
-      from restaurants
-      where listed and (member_partner or five_star_buffet)
-        and city_id in (select id from cities where active)
-      group by city_id
+      select * from (
+        select id as "cityId", ${totalOf('partners', sql`id`)} as "partnerCount",
+          ${totalOf('buffets', sql`id`)} as "buffetCount"
+        from cities where active offset 0
+      ) counted where "partnerCount" + "buffetCount" > 0
     )
     select coalesce(sum("partnerCount"), 0)::int as "partnerCount",
       coalesce(sum("buffetCount"), 0)::int as "buffetCount",

@@ -9,10 +9,14 @@ import { paginate } from '../core/paging';
 import { pageBy } from './keyset';
 
 const TABLE_PAGE_SIZE = 50;
+/** A word in this many rows is met soon enough by reading the table in order. */
+const COMMON = 1000;
 
 export interface Narrowing {
   /** Each word of `q` must be somewhere in this text. */
   searchIn: Sql;
+  /** For text that no one index covers: a query of the ids of the rows that hold a word. */
+  lookUp?: (pattern: string) => Sql;
   filters?: (Sql | false | '' | undefined)[];
 }
 
@@ -24,12 +28,33 @@ interface Table<Sort extends string> extends Narrowing {
   sorts: Record<Sort, [column: Sql, shape: z.ZodType]>;
 }
 
+const patternsIn = (q: string = ''): string[] =>
+  (q.match(/\S+/g) ?? []).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+
+/** Where it has no statistics, the planner expects hardly a row and gives up the ordered index. */
+export const oftenTrue = (condition: Sql): Sql => sql`coalesce(${condition}, false)`;
+
 /** The condition that a table's search and filters put on its rows. */
-export function matching({ searchIn, filters = [] }: Narrowing, q: string = ''): Sql {
-  const words = (q.match(/\S+/g) ?? []).map(
-    (word) => sql`(${searchIn}) ilike ${`%${word.replace(/[\\%_]/g, '\\$&')}%`}`,
-  );
+export function matching({ searchIn, filters = [] }: Narrowing, q?: string): Sql {
+  const words = patternsIn(q).map((pattern) => sql`(${searchIn}) ilike ${pattern}`);
   return join([sql`true`, ...words, ...filters.flatMap((filter) => filter || [])], ' and ');
+}
+
+/** The same as `matching`, but it starts from the rows of a rare word if `lookUp` finds one. */
+export async function findMatching(
+  db: Db,
+  table: Narrowing & { id: Sql },
+  q?: string,
+): Promise<Sql> {
+  const { lookUp, searchIn } = table;
+  if (!lookUp || !q) return matching(table, q);
+  const condition = sql`${matching(table)} and ${oftenTrue(matching({ searchIn }, q))}`;
+  for (const pattern of patternsIn(q)) {
+    const rows = await db.rowsUnprepared<{ id: string }>(sql`${lookUp(pattern)} limit ${COMMON}`);
+    if (rows.length < COMMON)
+      return sql`${table.id} = any(${rows.map((row) => row.id)}) and ${condition}`;
+  }
+  return condition;
 }
 
 /** One page of a console table: searched, filtered, and sorted either way. */
@@ -41,9 +66,9 @@ export function listTable<Row extends { id: string }, Sort extends string>(
   const [column, shape] = table.sorts[sort];
 
   return paginate({ cursor, limit }, z.tuple([shape, id]), {
-    fetch: (window) =>
+    fetch: async (window) =>
       db.rowsUnprepared<Row>(sql`
-        ${table.select} where ${matching(table, q)}
+        ${table.select} where ${await findMatching(db, table, q)}
         ${pageBy([column, table.id], descending ? 'desc' : 'asc', window)}`),
     keyOf: (row) => [(row as Record<string, unknown>)[sort], row.id],
   });

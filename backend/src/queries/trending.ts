@@ -1,3 +1,4 @@
+import { addDays, dayOf } from '@aaiye/rules/time';
 import sql from 'sql-template-tag';
 
 import { type Db } from '../core/database';
@@ -12,6 +13,8 @@ export function updateTrendingScores(
     with visits as (
       select restaurant_id from bookings
       where created_at between ${since} and ${until} and source = 'app'
+        -- For the index: no table is booked for a date before last night's.
+        and date >= ${addDays(dayOf(since), -1)}
         and status not in ('cancelled', 'rejected', 'noShow')
       union all
       select restaurant_id from payments

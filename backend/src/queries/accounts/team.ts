@@ -5,6 +5,7 @@ import sql from 'sql-template-tag';
 import { z } from 'zod';
 
 import { type Db } from '../../core/database';
+import { restaurantsNamed } from '../catalogue/restaurant-table';
 import { listTable } from '../tables';
 
 const workplaces = sql`
@@ -20,23 +21,27 @@ const selectMember = sql`
   from users u`;
 
 export function listTeam(db: Db, query: TeamQuery): Promise<Page<TeamMember>> {
-  // Starting from those with a role means that no diner is read.
-  const hasRole = sql`u.id = any(array(
-    select id from users where is_admin
-    union select user_id from restaurant_staff
-    union select user_id from door_staff))`;
+  // Only these are in the team's indexes, so no diner is read.
+  const mayHaveRole = sql`(u.is_admin or u.has_been_staff)`;
+  const hasRole = sql`(u.is_admin or exists (
+    select from restaurant_staff where user_id = u.id
+    union all select from door_staff where user_id = u.id))`;
   return listTable(
     db,
     {
       select: selectMember,
       id: sql`u.id`,
       searchIn: sql`concat_ws(' ', u.name, u.phone, (select string_agg(r.name, ' ') from ${workplaces}))`,
+      lookUp: (pattern) => sql`
+        select id from users u where (name || ' ' || phone) ilike ${pattern} and ${mayHaveRole}
+        union all
+        select user_id from restaurant_staff where restaurant_id in ${restaurantsNamed(pattern)}`,
       sorts: {
         name: [sql`u.name`, text(0, 100)],
         phone: [sql`u.phone`, text(0, 100)],
         admin: [sql`u.is_admin`, z.boolean()],
       },
-      filters: [hasRole],
+      filters: [mayHaveRole, hasRole],
     },
     query,
   );

@@ -105,6 +105,10 @@ export function listUpcomingBookings(
   return db.rows(sql`
     select ${dinerColumns} from bookings b
     where user_id = ${userId} and ${isUpcoming(overBy)}
+      -- Lets the index skip the diner's past.
+      and starts_at >= least(${overBy}, (
+        select min(starts_at) from bookings where user_id = ${userId} and status = 'seated'
+      ))
     ${pageBy([sql`starts_at`, sql`id`], 'asc', window)}`);
 }
 

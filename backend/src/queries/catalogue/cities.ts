@@ -13,6 +13,7 @@ import { type Db } from '../../core/database';
 import { type Window } from '../../core/paging';
 import { insertFields, selectFields, setFields } from '../fields';
 import { listTable } from '../tables';
+import { totalOf } from '../totals';
 
 const cityColumns = selectFields('c', city.keyof().options);
 
@@ -33,7 +34,7 @@ export function listAllCities(db: Db): Promise<AdminCity[]> {
 }
 
 export function listCityTable(db: Db, query: CitiesQuery): Promise<Page<CityRow>> {
-  const restaurants = sql`(select count(*) from restaurants where city_id = c.id)`;
+  const restaurants = totalOf('restaurants', sql`c.id`);
   return listTable(
     db,
     {

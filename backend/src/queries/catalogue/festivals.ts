@@ -15,7 +15,8 @@ import { type Window } from '../../core/paging';
 import { insertFields, selectFields, setFields } from '../fields';
 import { pageBy } from '../keyset';
 import { listTable } from '../tables';
-import { offerColumns } from './offers';
+import { offerColumns, runsFrom } from './offers';
+import { totalOf } from '../totals';
 
 const dinerColumns = selectFields('f', festival.keyof().options);
 const adminColumns = selectFields('f', adminFestival.keyof().options);
@@ -31,19 +32,15 @@ export function listFestivalDeals(
   { festivalId, cityId, from }: { festivalId: string; cityId: string; from: Day },
   window: Window<[number, string]>,
 ): Promise<FestivalDeal[]> {
-  // An offer repeats weekly, so one that has a day left has one in the first week left to it.
-  return db.rows(sql`
+  // A large city's deals are best walked in order, and a small one's found from its restaurants.
+  return db.rowsUnprepared(sql`
     select ${offerColumns},
       (select to_json(card) from (select ${restaurantColumns}) card) as restaurant
     from offers o
       join festivals f on f.id = o.festival_id
       join restaurants r on r.id = o.restaurant_id
     where f.id = ${festivalId} and r.city_id = ${cityId} and r.listed
-      and exists (
-        select from generate_series(0, 6) ahead,
-          offers_on(greatest(${from}::date, o.valid_from, f.start_date) + ahead) running
-        where running.id = o.id
-      )
+      and ${runsFrom(sql`greatest(${from}::date, o.valid_from, f.start_date)`)}
     ${pageBy([sql`coalesce(o.percent, 0)`, sql`o.id`], 'desc', window)}`);
 }
 
@@ -59,7 +56,7 @@ export function listFestivalTable(
     {
       select: sql`
         select ${adminColumns}, ${status} as status,
-          (select count(*) from offers o where o.festival_id = f.id and not o.archived) as offers
+          ${totalOf('offers', sql`f.id`)} as offers
         from festivals f`,
       id: sql`f.id`,
       searchIn: sql`f.name`,

@@ -6,23 +6,31 @@ import { restaurantFields } from '@aaiye/schemas/restaurant';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
-import { listTable } from '../tables';
-import { adminOfferColumns } from './offers';
+import { listTable, oftenTrue } from '../tables';
+import { adminOfferColumns, runsFrom } from './offers';
+import { restaurantsNamed } from './restaurant-table';
 
 const firstDay = sql`greatest(o.valid_from, f.start_date)`;
+const lastDay = sql`least(o.valid_to, f.end_date)`;
 
-// An offer repeats weekly, so one that runs at all runs in its first week.
 const statusOn = (today: Day): Sql => sql`case
   when o.archived then 'archived'
   when f.archived then 'festivalArchived'
-  when not exists (
-    select from generate_series(0, 6) ahead, offers_on(${firstDay} + ahead) running
-    where running.id = o.id
-  ) then 'never'
-  when least(o.valid_to, f.end_date) < ${today} then 'ended'
+  when not ${runsFrom(firstDay)} then 'never'
+  when ${lastDay} < ${today} then 'ended'
   when not r.listed then 'restaurantHidden'
   when ${firstDay} > ${today} then 'coming'
   else 'running' end`;
+
+/** The dates follow from the status. They are spelt out for the indexes. */
+function hasStatus(status: NonNullable<OffersQuery['status']>, today: Day): Sql {
+  const dates = {
+    running: sql`o.valid_from <= ${today} and o.valid_to >= ${today}`,
+    coming: sql`${firstDay} > ${today} and o.valid_to > ${today}`,
+    ended: sql`o.valid_from < ${today} and ${lastDay} < ${today}`,
+  };
+  return sql`${dates[status]} and ${oftenTrue(sql`${statusOn(today)} = ${status}`)}`;
+}
 
 export function listOfferTable(db: Db, query: OffersQuery, today: Day): Promise<Page<OfferRow>> {
   const { archived = false, cityId, restaurantId, festivalId, type, status } = query;
@@ -38,6 +46,9 @@ export function listOfferTable(db: Db, query: OffersQuery, today: Day): Promise<
           left join festivals f on f.id = o.festival_id`,
       id: sql`o.id`,
       searchIn: sql`r.name || ' ' || o.description`,
+      lookUp: (pattern) => sql`
+        select id from offers where description ilike ${pattern}
+        union all select id from offers where restaurant_id in ${restaurantsNamed(pattern)}`,
       sorts: {
         restaurantName: [sql`r.name`, restaurantFields.shape.name],
         validFrom: [sql`o.valid_from`, day],
@@ -49,7 +60,7 @@ export function listOfferTable(db: Db, query: OffersQuery, today: Day): Promise<
         restaurantId && sql`o.restaurant_id = ${restaurantId}`,
         festivalId && sql`o.festival_id = ${festivalId}`,
         type && sql`o.type = ${type}`,
-        status && sql`${statusOn(today)} = ${status}`,
+        status && hasStatus(status, today),
       ],
     },
     query,

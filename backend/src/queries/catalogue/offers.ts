@@ -1,7 +1,7 @@
 import { type Day } from '@aaiye/rules/time';
 import { type AdminOffer, adminOffer, type NewOffer } from '@aaiye/schemas/admin/offer';
 import { type Offer, offer, type OfferSummary, offerSummary } from '@aaiye/schemas/offer';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
 import { insertFields, selectFields, setFields } from '../fields';
@@ -13,6 +13,15 @@ export const offerSummaryColumns = selectFields('o', offerSummary.keyof().option
 export const offerColumns = sql`
   ${selectFields('o', offer.omit({ validFrom: true, validTo: true }).keyof().options)},
   greatest(o.valid_from, f.start_date) as "validFrom", least(o.valid_to, f.end_date) as "validTo"`;
+
+/** Whether `o` runs on `day` or later. It repeats weekly, so it would run within a week. */
+export function runsFrom(day: Sql): Sql {
+  // The offset keeps this a check of one row, rather than a join with every offer.
+  return sql`exists (
+    select from generate_series(0, 6) ahead, offers_on(${day} + ahead) running
+    where running.id = o.id offset 0
+  )`;
+}
 
 export function listOffersOn(db: Db, restaurantId: string, date: Day): Promise<Offer[]> {
   return db.rows(sql`

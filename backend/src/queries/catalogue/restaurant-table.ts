@@ -10,7 +10,7 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
 import { selectFields } from '../fields';
-import { listTable, type Narrowing } from '../tables';
+import { listTable, type Narrowing, oftenTrue } from '../tables';
 
 const rowColumns = selectFields('r', restaurantRow.omit({ cityName: true }).keyof().options);
 
@@ -21,9 +21,19 @@ const HAS_STATUS: Record<RestaurantStatus, Sql> = {
   archived: sql`r.archived`,
 };
 
+const indexedText = sql`r.name || ' ' || r.locality`;
+
+/** The ids of those whose name is like the pattern. */
+export function restaurantsNamed(pattern: string): Sql {
+  return sql`(
+    select id from restaurants r
+    where (${indexedText}) ilike ${pattern} and ${oftenTrue(sql`r.name ilike ${pattern}`)}
+  )`;
+}
+
 export function narrowingBy({ cityId, status }: RestaurantFilter): Narrowing {
   return {
-    searchIn: sql`r.name || ' ' || r.locality`,
+    searchIn: indexedText,
     filters: [
       status ? HAS_STATUS[status] : sql`not r.archived`,
       cityId && sql`r.city_id = ${cityId}`,

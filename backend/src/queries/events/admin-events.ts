@@ -59,5 +59,15 @@ export function listOrdersToUndo(db: Db): Promise<StandingOrder[]> {
       select id, status from payments
       where event_id = e.id and status in ('created', 'paid') limit 50
     ) p
-    where e.cancelled_at is not null order by e.cancelled_at desc limit 50`);
+    where e.cancelled_at is not null and not e.wound_up order by e.cancelled_at desc limit 50`);
+}
+
+/** Takes the events cancelled by then out of `listOrdersToUndo`, if they have nothing left to undo. */
+export async function windUpEvents(db: Db, cancelledBy: Date): Promise<void> {
+  await db.rowsUnprepared(sql`
+    update events set wound_up = true where id = any(array(
+      select id from events e where cancelled_at <= ${cancelledBy} and not wound_up and not exists (
+        select from payments where event_id = e.id and status in ('created', 'paid')
+      ) for no key update skip locked
+    ))`);
 }

@@ -5,12 +5,13 @@ import { type Db } from '../../core/database';
 import { readShortCode } from '../../core/short-code';
 import { summaryColumns } from './events';
 import { isVoid, orders, ticketColumns, ticketsWithOrders } from './tickets';
+import { tiersWithLoads } from './tiers';
+import { totalOf } from '../totals';
 
 const doorEvents = sql`
-  select ${summaryColumns}, heads.* from events e, lateral (
-    select coalesce(sum(k.qty), 0) as sold, coalesce(sum(k.admitted), 0) as admitted
-    from payments p join tickets k using (id) where p.event_id = e.id and p.status = 'paid'
-  ) heads`;
+  select ${summaryColumns}, ${totalOf('admitted', sql`e.id`)} as admitted,
+    (select coalesce(sum(l.sold), 0) from ${tiersWithLoads} where t.event_id = e.id) as sold
+  from events e`;
 
 const doorColumns = sql`${ticketColumns},
   (select name from users where id = p.user_id) as "holderName"`;

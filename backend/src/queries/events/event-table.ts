@@ -26,13 +26,13 @@ export function listEventTable(
             when e.archived then 'archived'
             when e.starts_at <= ${overBy} then 'ended'
             when e.starts_at <= ${now} then 'started'
-            when exists (select from ${tiersWithLoads} where t.event_id = e.id and l.sold < l.seats)
+            when (select bool_or(l.sold < l.seats) from ${tiersWithLoads} where t.event_id = e.id)
               then 'onSale'
             else 'soldOut'
           end as status
         from events e`,
       id: sql`e.id`,
-      searchIn: sql`concat_ws(' ', e.title, e.venue)`,
+      searchIn: sql`e.title || ' ' || coalesce(e.venue, '')`,
       sorts: {
         startsAt: [sql`e.starts_at`, eventFields.shape.startsAt],
         title: [sql`e.title`, eventFields.shape.title],

@@ -13,13 +13,15 @@ export const ACCOUNT_HOLDINGS: Record<string, Holding> = {
       as: 'account',
       rows: (id) => sql`
         select id, name, phone, email, (select name from cities where id = city_id) as city,
-          is_admin as admin, ${rupees('promo_balance')} as "promoCredit",
+          is_admin as admin, has_been_staff as "hasBeenStaff",
+          ${rupees('promo_balance')} as "promoCredit",
           ${indiaTime('created_at')} as joined, muted_topics as "notificationsTurnedOff"
         from users where id = ${id}`,
     },
     erase: ({ id }) => sql`
       update users
-      set name = ${FORMER_USER}, phone = null, email = null, city_id = null, muted_topics = '{}'
+      set name = ${FORMER_USER}, phone = null, email = null, city_id = null, muted_topics = '{}',
+        has_been_staff = false
       where id = ${id}`,
   },
   // Before the sessions, through which these two are found.

@@ -1,4 +1,4 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 
 export interface Identity {
   id: string;
@@ -15,6 +15,8 @@ export interface Mentions {
   fullName: string;
   /** Those, and any one word of their name. */
   anyName: string;
+  /** Not a pattern, but what `fullName` looks for, for an index to look up. */
+  details: string[];
 }
 
 /** What one table holds of a person. Words in place of a statement say why none is needed. */
@@ -22,17 +24,30 @@ export interface Holding {
   export: { as: string; rows: (userId: string) => Sql } | string;
   /** Runs when they ask, and again in the job, for a write that was under way. */
   erase: ((person: Identity) => Sql) | string;
-  /** Runs only in the job, since it may read the whole table. */
+  /** Runs only in the job, so that support can still read the text during the week. */
   redact?: (person: Identity & Mentions) => Sql;
 }
 
 export const REDACTED = '[removed]';
 
-export function redactColumn(table: string, column: string, pattern: Sql | string): Sql {
+/** `among` picks, through indexes, the rows that could match. */
+export function redactColumn(
+  table: string,
+  column: string,
+  pattern: Sql | string,
+  among: Sql,
+): Sql {
   const text = raw(column);
   return sql`
     update ${raw(table)} set ${text} = regexp_replace(${text}, ${pattern}, ${REDACTED}, 'gi')
-    where ${text} ~* ${pattern}`;
+    where (${among}) and ${text} ~* ${pattern}`;
+}
+
+/** A sieve that an index serves. It keeps all text in which `fullName` would find something. */
+export function mayMention(text: string, details: string[]): Sql {
+  const holds = (detail: string): Sql =>
+    sql`squashed(${raw(text)}) like '%' || squashed(${detail}) || '%'`;
+  return sql`(${join(details.map(holds), ' or ')})`;
 }
 
 /** One pattern for the person's own rows, and another for everyone else's. */

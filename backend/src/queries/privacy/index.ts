@@ -29,6 +29,6 @@ export async function eraseHoldings(tx: Db, person: Identity): Promise<void> {
 
 export async function redactHoldings(tx: Db, person: Identity & Mentions): Promise<void> {
   for (const { redact } of Object.values(HOLDINGS)) {
-    if (redact) await tx.run(redact(person));
+    if (redact) await tx.rowsUnprepared(redact(person));
   }
 }

@@ -4,6 +4,7 @@ import {
   eventTitle,
   type Holding,
   indiaTime,
+  mayMention,
   ownOrOthers,
   redactColumn,
   restaurantName,
@@ -27,9 +28,13 @@ export const MONEY_HOLDINGS: Record<string, Holding> = {
         from payments where user_id = ${id} order by created_at, id`,
     },
     erase: FOR_THE_BOOKS,
-    redact: ({ id, anyName, fullName }) => sql`
-      ${redactColumn('payments', 'refund_reason', ownOrOthers(id, anyName, fullName))}
-        and refunded_at is not null`,
+    redact: ({ id, anyName, fullName, details }) =>
+      redactColumn(
+        'payments',
+        'refund_reason',
+        ownOrOthers(id, anyName, fullName),
+        sql`user_id = ${id} or ${mayMention('refund_reason', details)}`,
+      ),
   },
   tickets: {
     export: {

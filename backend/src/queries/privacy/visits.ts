@@ -8,6 +8,12 @@ const reviewedOrAnswered = (userId: string): Sql => sql`(
   union select review_id from review_replies where written_by = ${userId} or edited_by = ${userId}
 )`;
 
+/** The restaurants where someone ate, reviewed or replied. */
+const placesOf = (userId: string): Sql => sql`(
+  select restaurant_id from reviews where id in ${reviewedOrAnswered(userId)}
+  union select restaurant_id from bookings where user_id = ${userId} and status = 'completed'
+)`;
+
 export const VISIT_HOLDINGS: Record<string, Holding> = {
   bookings: {
     export: {
@@ -67,7 +73,12 @@ export const VISIT_HOLDINGS: Record<string, Holding> = {
     erase: "A review stays, under the account's new name",
     // Anyone can take the name "Bad Service", so a name is never cut from another's review.
     redact: ({ id, anyName, contacts }) =>
-      redactColumn('reviews', 'text', ownOrOthers(id, anyName, contacts)),
+      redactColumn(
+        'reviews',
+        'text',
+        ownOrOthers(id, anyName, contacts),
+        sql`user_id = ${id} or may_hold_contacts(text)`,
+      ),
   },
   review_replies: {
     export: {
@@ -86,11 +97,12 @@ export const VISIT_HOLDINGS: Record<string, Holding> = {
         'text',
         sql`case
           when review_id in ${reviewedOrAnswered(id)} then ${anyName}
-          when (select restaurant_id from reviews where id = review_id) in (
-            select restaurant_id from reviews where id in ${reviewedOrAnswered(id)}
-            union select restaurant_id from bookings where user_id = ${id} and status = 'completed'
-          ) then ${fullName}
+          when (select restaurant_id from reviews where id = review_id) in ${placesOf(id)}
+            then ${fullName}
           else ${contacts} end`,
+        sql`may_hold_contacts(text) or review_id = any(array(
+          select id from reviews where restaurant_id in ${placesOf(id)}
+        ))`,
       ),
   },
   review_reports: {

@@ -4,6 +4,7 @@ import {
   eventTitle,
   type Holding,
   indiaTime,
+  mayMention,
   redactColumn,
   REDACTED,
   restaurantName,
@@ -39,7 +40,8 @@ export const WORK_HOLDINGS: Record<string, Holding> = {
   events: {
     export: 'A listing belongs to no account',
     erase: 'A listing belongs to no account',
-    redact: ({ fullName }) => redactColumn('events', 'cancel_reason', fullName),
+    redact: ({ fullName, details }) =>
+      redactColumn('events', 'cancel_reason', fullName, mayMention('cancel_reason', details)),
   },
   audit_entries: {
     export: {
@@ -59,10 +61,10 @@ export const WORK_HOLDINGS: Record<string, Holding> = {
         order by serial`,
     },
     erase: "A change has only the account's id, and what an admin typed",
-    redact: ({ fullName }) => sql`
+    redact: ({ fullName, details }) => sql`
       update audit_changes
       set before = ${redactedJson('before', fullName)}, after = ${redactedJson('after', fullName)}
-      where exists (select from jsonb_each_text(before) where value ~* ${fullName})
-        or exists (select from jsonb_each_text(after) where value ~* ${fullName})`,
+      where ${mayMention('typed_in(before, after)', details)}
+        and typed_in(before, after) ~* ${fullName}`,
   },
 };

@@ -53,8 +53,8 @@ export async function getBusiness(db: Db, { from, to, cityId }: OverviewQuery): 
 
 export async function getOutstandingCredit(db: Db, today: Day): Promise<number> {
   const { amount } = await db.one<{ amount: number }>(sql`
-    select coalesce(sum(remaining), 0) as amount
-    from promo_credits where remaining > 0 and expires_at >= ${today}`);
+    select coalesce(sum(amount), 0)::bigint as amount
+    from totals where kind = 'credit' and key >= ${today}`);
   return amount;
 }
 

@@ -1,10 +1,11 @@
 import { type ReportReason } from '@aaiye/rules/review';
 import { type AdminReview, type AdminReviewsQuery } from '@aaiye/schemas/admin/review';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
+import { restaurantsNamed } from '../catalogue/restaurant-table';
 import { insertFields, setFields } from '../fields';
-import { matching } from '../tables';
+import { findMatching } from '../tables';
 import { newestFirst, reviewColumns, type ReviewWindow } from './reviews';
 
 const restaurantName = sql`(select name from restaurants where id = v.restaurant_id)`;
@@ -37,14 +38,17 @@ export async function closeReports(db: Db, reviewId: string, now: Date): Promise
     where review_id = ${reviewId} and decided_at is null`);
 }
 
-export function listFlaggedReviews(
+export async function listFlaggedReviews(
   db: Db,
   { status = 'reported', q }: AdminReviewsQuery,
   window: ReviewWindow,
 ): Promise<AdminReview[]> {
+  const lookUp = (pattern: string): Sql =>
+    sql`select id from reviews where restaurant_id in ${restaurantsNamed(pattern)}`;
+  const isSought = await findMatching(db, { id: sql`v.id`, searchIn: restaurantName, lookUp }, q);
   return db.rowsUnprepared(sql`
     select ${adminColumns} from reviews v
-    where not deleted and ${HAS_STATUS[status]} and ${matching({ searchIn: restaurantName }, q)}
+    where not deleted and ${HAS_STATUS[status]} and ${isSought}
     ${newestFirst(window)}`);
 }
 

@@ -1,8 +1,14 @@
+import { DAY_MS, later } from '@aaiye/rules/time';
 import { type AdminEvent, type CancelPreview } from '@aaiye/schemas/admin/event';
 
 import { type Context } from '../../core/context';
 import { conflict } from '../../core/errors';
-import { listOrdersToUndo, sumPaidOrders, updateEvent } from '../../queries/events/admin-events';
+import {
+  listOrdersToUndo,
+  sumPaidOrders,
+  updateEvent,
+  windUpEvents,
+} from '../../queries/events/admin-events';
 import { markFailed, markRefunded } from '../payments/transitions';
 import { editEvent, getAdminEvent } from './editing';
 
@@ -28,5 +34,7 @@ export async function undoCancelledOrders(ctx: Context): Promise<number> {
   for (const { id, status, reason } of orders) {
     await (status === 'paid' ? markRefunded(ctx, id, reason) : markFailed(ctx, id, 'cancelled'));
   }
+  // No order is still under way a day after the cancellation.
+  if (!orders.length) await windUpEvents(ctx.db, later(ctx.clock.now(), -DAY_MS));
   return orders.length;
 }

@@ -17,5 +17,11 @@ export function mentionsOf({ name, phone, email }: Identity): Mentions {
   // One word alone could be anyone's name, and an initial is nobody's.
   const fullName = words.length > 1 ? [...contacts, asWord(words.join(GAP))] : contacts;
   const anyName = [...fullName, ...words.filter((word) => word.length > 1).map(asWord)];
-  return { contacts: contacts.join('|'), fullName: fullName.join('|'), anyName: anyName.join('|') };
+  const details = [phone.slice(-10), email ?? [], words.length > 1 ? name : []].flat();
+  return {
+    details,
+    contacts: contacts.join('|'),
+    fullName: fullName.join('|'),
+    anyName: anyName.join('|'),
+  };
 }
