@@ -68,7 +68,8 @@ export default defineConfig(
   },
   {
     files: ['{apps,backend,packages,dev,bench}/**/*.{ts,tsx}'],
-    ignores: ['**/*.test.*'],
+    // The survey is made of the tests' untyped fixtures.
+    ignores: ['**/*.test.*', 'bench/survey/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'max-lines': ['error', 250],

@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { ROUTES } from '@aaiye/backend/api/v1/index';
 import { API_PREFIX, pathOf } from '@aaiye/schemas/endpoint';
 
@@ -5,17 +7,23 @@ export const ENDPOINTS = Object.fromEntries(
   ROUTES.map(({ endpoint }) => [`${endpoint.method} ${endpoint.path}`, endpoint]),
 );
 
+const FOLDER = `${import.meta.dirname}/../../api/routes`;
+const files = await Promise.all(readdirSync(FOLDER).map((file) => import(`${FOLDER}/${file}`)));
+
 /**
  * Every file of test/api/routes exports `rows`: for each route, its `rule` and the `params`, `query`
  * and `body` of a valid request. `given` is what else must exist. Any part may be a recipe.
  */
-export const ROWS = Object.values(import.meta.glob('../../api/routes/*.ts', { eager: true }))
+export const ROWS = files
   .flatMap(({ rows }) => Object.entries(rows))
   .map(([name, row]) => ({ ...row, name, endpoint: ENDPOINTS[name] }));
 
-/** Gives a `get` that replaces each recipe in a value with this scene's own record. */
-export function newScene(world) {
-  const made = new Map();
+/**
+ * Gives a `get` that replaces each recipe in a value with this scene's own record. `ready` pairs
+ * recipes with records that exist already.
+ */
+export function newScene(world, ready = []) {
+  const made = new Map(ready);
   return async function get(value) {
     if (typeof value === 'function') {
       if (!made.has(value)) made.set(value, value(get, world));
