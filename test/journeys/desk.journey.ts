@@ -1,6 +1,7 @@
 import { ok } from '../support/client';
 import { ring } from '../support/desk';
 import { book, ist, TODAY, TOMORROW } from '../support/world';
+import { findingsOn } from './support/access';
 import { expect, test } from './support/fixtures';
 import { beforeNextWrite, notification, shown, tap } from './support/steps';
 
@@ -28,6 +29,7 @@ test('staff close a date once they have seen every guest, diners are told why, a
   await tap(desk, 'Close and cancel 2 bookings');
   await expect(shown(desk, 'Tell these guests')).toBeVisible();
   await expect(desk.getByRole('button', { name: 'Call Mr Rege' })).toBeVisible();
+  await expect(desk.getByRole('radio', { name: '11 Mar · Closed' })).toBeChecked();
 
   await expect(notification(phone)).toContainText('had to cancel, for a private event');
   await expect(phone.getByText(/it is hosting a private event/)).toBeVisible();
@@ -54,14 +56,18 @@ test('a phone booking and a walk-in fill the covers, and a slot is blocked', asy
   await expect(shown(desk, 'Enter a 10-digit Indian mobile number')).toBeVisible();
   await desk.getByLabel('Mobile number').fill('098200 11223');
   await tap(desk, 'Book and confirm');
+  await expect(shown(desk, 'Booked: Mr Rege · Today, 8:00 pm · 2 guests')).toBeInViewport();
   await expect(desk.getByRole('group', { name: 'Mr Rege' })).toContainText(/Confirmed.*By phone/);
 
   await tap(desk, 'Covers', 'tab');
   await tap(desk, 'Walk-in');
+  await expect.poll(() => findingsOn(desk)).toEqual([]);
   await tap(desk, 'Seat 2 guests');
+  await expect(shown(desk, 'Seated: Walk-in · Today, 7:30 pm · 2 guests')).toBeInViewport();
   await expect(bar(desk, '7:30 pm · 2 of 10 seats')).toBeVisible();
 
   await tap(desk, '8:00 pm · 2 of 10 seats');
+  await expect.poll(() => findingsOn(desk)).toEqual([]);
   await tap(desk, 'Cancel booking Mr Rege');
   await tap(desk, 'Yes, cancel it');
   await expect(shown(desk, 'Nobody is booked at this time.')).toBeVisible();

@@ -1,5 +1,7 @@
 import { ok } from '../support/client';
+import { walkIn } from '../support/desk';
 import { book, everyDay, ist, TODAY } from '../support/world';
+import { findingsOn } from './support/access';
 import { expect, test } from './support/fixtures';
 import { beforeNextWrite, notification, shown, signInAs, tap } from './support/steps';
 
@@ -37,6 +39,7 @@ test('rejecting asks first', async ({ world, openApp }) => {
   const { diner, booking, host } = await tonight(world);
   const desk = await openApp({ as: host, path: '/partner' });
   await tap(desk, 'Reject Nisha Menon');
+  await expect.poll(() => findingsOn(desk)).toEqual([]);
   await tap(desk, 'Keep the booking');
   expect(await ok(diner.get(`/bookings/${booking.id}`))).toMatchObject({ status: 'pending' });
 
@@ -98,6 +101,18 @@ test('a new booking arrives with no pull and no push, above the slots that are o
   expect(await topOf('Farhan Qureshi')).toBeLessThan(await topOf('Nisha Menon'));
 });
 
+test('the desk opens at the party that is due, past those who are eating', async ({
+  world,
+  openApp,
+}) => {
+  const { restaurant, host } = await tonight(world);
+  await world.setClock(ist(`${TODAY} 19:40`));
+  await Promise.all(Array.from({ length: 8 }, () => ok(walkIn(host, restaurant))));
+  await world.setClock(ist(`${TODAY} 20:05`));
+  const desk = await openApp({ as: host, path: '/partner' });
+  await expect(card(desk)).toBeInViewport({ ratio: 1 });
+});
+
 test('a push turns an open desk to its restaurant and day, and the switcher turns it back', async ({
   world,
   openApp,
@@ -119,6 +134,7 @@ test('a push turns an open desk to its restaurant and day, and the switcher turn
   await expect(card(desk)).toBeVisible();
 
   await tap(desk, 'Tamarind Court. Switch restaurant');
+  await expect.poll(() => findingsOn(desk)).toEqual([]);
   await tap(desk.getByRole('dialog'), /^Copper Handi/);
   await expect(shown(desk, 'No bookings on this day')).toBeVisible();
   await tap(desk, 'Back');
@@ -185,8 +201,9 @@ test('the editor shows an affected booking before saving, and keeps it', async (
     /It stays booked.*Nisha Menon.*Slot removed.*Today, 8:00\spm · 4\sguests/,
   );
   expect((await saved()).slots).toEqual(restaurant.slots);
+  await expect.poll(() => findingsOn(desk)).toEqual([]);
   await tap(desk, 'Save and keep bookings');
-  await expect(desk.getByText('The 1 affected booking stays booked.')).toBeVisible();
+  await expect(desk.getByText('The affected booking stays booked.')).toBeVisible();
   expect((await saved()).slots).toEqual(['13:00', '19:30', '20:10', '20:30', '21:45']);
 
   await tap(desk, 'Back');

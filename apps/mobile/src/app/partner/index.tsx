@@ -11,14 +11,20 @@ import { WorkplaceScreen } from '@/components/partner/workplace-screen';
 
 // The restaurant, view and date live in the params alone, so a push can change them on an open desk.
 export default function PartnerRoute(): ReactNode {
-  const params = useLocalSearchParams<{ restaurantId?: string; date?: string; view?: string }>();
+  const params = useLocalSearchParams<{
+    restaurantId?: string;
+    date?: string;
+    view?: string;
+    addedId?: string;
+  }>();
   const view = DESK_VIEWS.find((each) => each === params.view) ?? 'bookings';
   const date = day.safeParse(params.date).data;
-  const showDate = (chosen: string): void => router.setParams({ date: chosen });
+  const showDate = (chosen: string): void => router.setParams({ date: chosen, addedId: undefined });
   // Payments look back and the other views ahead, so no date carries between them.
   const showView = (chosen: string): void =>
     router.setParams({
       view: chosen,
+      addedId: undefined,
       date: [view, chosen].includes('payments') ? undefined : date,
     });
   return (
@@ -46,7 +52,7 @@ export default function PartnerRoute(): ReactNode {
             />
           )}
           {view !== 'payments' && (
-            <EntryBar restaurant={restaurant} date={date} onDateChange={showDate} />
+            <EntryBar restaurant={restaurant} date={date} addedId={params.addedId} />
           )}
         </>
       )}

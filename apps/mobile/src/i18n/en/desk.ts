@@ -10,6 +10,7 @@ export const desk = {
     told: 'Cancelled when you closed this time. They have been told',
     tell: 'Cancelled when you closed this time. Only you can tell them',
   },
+  added: { confirmed: 'Booked: {{booking}}', seated: 'Seated: {{booking}}' },
   cancel: {
     phone: {
       action: 'Cancel booking',
@@ -59,7 +60,7 @@ export const desk = {
       done: 'This slot is blocked',
       reopen: 'Reopen this slot',
     },
-    why: 'The reason that diners are given',
+    why: 'What shall we tell diners?',
     chooseReason: 'Choose a reason',
     affected_one: '{{count}} booking will be cancelled',
     affected_other: '{{count}} bookings will be cancelled',

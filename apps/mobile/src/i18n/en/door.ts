@@ -35,8 +35,8 @@ export const door = {
   reasons: {
     already_used: '{{when}}',
     refunded: 'This ticket is no longer valid',
-    other_event: 'This ticket is for another event',
-    unknown: 'No ticket has this code',
+    other_event: 'Ask if they have another ticket',
+    unknown: 'Compare it with their ticket',
   },
 
   camera: 'Camera, scanning for tickets',

@@ -58,7 +58,7 @@ export const partner = {
     fixFirst: 'Not saved yet. Check “{{field}}”.',
     saved: 'Saved',
     savedBookable: 'Diners can book these slots now.',
-    savedAffected_one: 'The {{count}} affected booking stays booked.',
+    savedAffected_one: 'The affected booking stays booked.',
     savedAffected_other: 'The {{count}} affected bookings stay booked.',
     missing: {
       hours: 'To take bookings, add opening hours.',
@@ -68,11 +68,11 @@ export const partner = {
   },
   slotPicker: {
     capacity: 'Guests per slot',
-    capacityHint: 'The most guests who can book any one time.',
+    capacityHint: 'A slot is full once this many have booked it.',
     title: 'Time slots',
-    chosen: '{{count}} chosen, offered whenever you are open',
+    chosen: '{{count}} chosen',
     every: '{{count}} min',
-    fill: 'Fill the opening hours, every',
+    fill: 'Offer a slot every',
     fillSpoken: '{{count}} min apart, through the opening hours',
     clear: 'Clear',
     clearSpoken: 'Clear all slots',

@@ -1,4 +1,3 @@
-import { bookableDates } from '@aaiye/rules/slots';
 import { type Day, dayOf } from '@aaiye/rules/time';
 import { type PartnerRestaurant } from '@aaiye/schemas/partner';
 import { type FlashListRef } from '@shopify/flash-list';
@@ -7,19 +6,13 @@ import { useTranslation } from 'react-i18next';
 
 import { DeskDayAhead } from '@/api/ahead';
 import { usePartnerBookings, usePartnerDays } from '@/api/partner';
-import { DateRail } from '@/components/booking/date-rail';
 import { Button } from '@/components/ui/button';
-import { Divider } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { isGone, QueryView } from '@/components/ui/query-view';
 import { RowsSkeleton } from '@/components/ui/skeleton';
-import { Column } from '@/components/ui/stack';
-import { LimitedText } from '@/components/ui/text-growth';
 import { useNow } from '@/store/clock';
-import { space } from '@/theme';
 
-import { StaleNotice } from '../stale-notice';
-import { DayTotals } from './day-totals';
+import { DayBar } from '../day-bar';
 import { type DeskRow, deskRowsOf } from './desk-rows';
 import { NoBookings } from './no-bookings';
 import { SlotList } from './slot-list';
@@ -43,10 +36,6 @@ export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Pro
   const rows = deskRowsOf(bookings ?? [], now);
   const lastNight = days?.find((day) => day.date < dayOf(now) && day.active > 0);
 
-  const alertOf = (day: Day): string | undefined => {
-    const count = days?.find((each) => each.date === day)?.pending ?? 0;
-    return count > 0 ? t('partner.day.toConfirm', { count }) : undefined;
-  };
   const showPending = (day: Day): void => {
     const index = rows.findIndex(({ booking }) => booking.status === 'pending');
     if (day !== date) onDateChange(day);
@@ -55,16 +44,21 @@ export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Pro
 
   return (
     <>
-      <LimitedText>
-        <Column gap="sm" pad="lg" style={{ paddingBottom: space.sm }}>
-          <DateRail
-            dates={bookableDates(now)}
-            value={date}
-            onChange={onDateChange}
-            alertOf={alertOf}
-          />
-          <DayTotals date={date} days={days} onShowPending={showPending} />
-          {lastNight && date === dayOf(now) && (
+      <DayBar
+        date={date}
+        days={days}
+        query={query}
+        onDateChange={onDateChange}
+        onShowPending={showPending}
+      />
+      <SlotList
+        key={`${restaurant.id} ${date}`}
+        ref={list}
+        rows={rows}
+        capacity={restaurant.capacityPerSlot}
+        notice={
+          lastNight &&
+          date === dayOf(now) && (
             <Notice
               tone="caution"
               icon="moon"
@@ -76,16 +70,8 @@ export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Pro
                 onPress={() => onDateChange(lastNight.date)}
               />
             </Notice>
-          )}
-          <StaleNotice query={query} />
-        </Column>
-      </LimitedText>
-      <Divider />
-      <SlotList
-        key={`${restaurant.id} ${date}`}
-        ref={list}
-        rows={rows}
-        capacity={restaurant.capacityPerSlot}
+          )
+        }
         placeholder={
           <QueryView
             query={query}

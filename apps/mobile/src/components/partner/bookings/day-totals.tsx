@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-growth';
 import { dayLabel } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
@@ -22,23 +23,19 @@ interface Props {
 export function DayTotals({ date, days, onShowPending }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const isCramped = useIsCramped();
   const day = days?.find((each) => each.date === date);
   const waiting = day?.pending ? day : days?.find(({ pending }) => pending > 0);
+  const bookings = t('partner.day.bookings', { count: day?.bookings ?? 0 });
+  const guests = t('common.guests', { count: day?.covers ?? 0 });
 
   return (
     <Row gap="sm" style={{ minHeight: sizes.control }}>
       <Column grow>
         <Text type="small" color="inkSoft">
-          {formatDay(date, 'EEEE, d MMMM')}
+          {isCramped && days ? bookings : formatDay(date, 'EEEE, d MMMM')}
         </Text>
-        {days && (
-          <Text type="strong">
-            {dotted(
-              t('partner.day.bookings', { count: day?.bookings ?? 0 }),
-              t('common.guests', { count: day?.covers ?? 0 }),
-            )}
-          </Text>
-        )}
+        {days && <Text type="strong">{dotted(!isCramped && bookings, guests)}</Text>}
       </Column>
       {waiting && (
         <Chip

@@ -1,4 +1,4 @@
-import { isCover, VISIT_MS } from '@aaiye/rules/booking';
+import { isCover, staffChoices, VISIT_MS } from '@aaiye/rules/booking';
 import { later } from '@aaiye/rules/time';
 import { type PartnerBooking } from '@aaiye/schemas/partner';
 
@@ -26,4 +26,15 @@ export function deskRowsOf(bookings: PartnerBooking[], now: Date): DeskRow[] {
     const guests = guestsAt.get(booking.startsAt) ?? 0;
     return { booking, heading: { guests, isEarlier: current.length > 0 && isOver(booking, now) } };
   });
+}
+
+/** The first slot with a party to confirm or to seat, so that those already eating don't hide it. */
+export function openingRow(rows: DeskRow[], now: Date): number {
+  const expected = rows
+    .map(({ booking }) => booking)
+    .filter(
+      (booking) => ['pending', 'confirmed'].includes(booking.status) && !isOver(booking, now),
+    );
+  const next = expected.find((booking) => staffChoices(booking, now).length > 0) ?? expected[0];
+  return rows.findIndex(({ booking }) => booking.startsAt === next?.startsAt);
 }

@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-growth';
 import { useNow } from '@/store/clock';
 
 import { CallButton } from '../call-button';
@@ -34,12 +35,13 @@ function whatComesNext(booking: PartnerBooking, now: Date): string | undefined {
 export function GuestCard({ booking }: { booking: PartnerBooking }): ReactNode {
   const { guest, partySize, offer, note, status } = booking;
   const next = whatComesNext(booking, useNow());
+  const isCramped = useIsCramped();
 
   return (
     <Card>
       <Column gap="md" role="group" aria-label={guestName(booking)}>
-        <Row gap="md" align="flex-start">
-          <Column grow gap="xs">
+        <Row gap="md" align="flex-start" wrap={isCramped}>
+          <Column grow gap="xs" style={isCramped && { minWidth: '100%' }}>
             <Text type="lead">{guestName(booking)}</Text>
             <Row gap="sm" wrap>
               <Text type="strong">{t('common.guests', { count: partySize })}</Text>

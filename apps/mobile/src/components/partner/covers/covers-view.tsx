@@ -1,22 +1,16 @@
-import { bookableDates } from '@aaiye/rules/slots';
 import { type Day, dayOf } from '@aaiye/rules/time';
 import { type ReactNode } from 'react';
 
 import { DeskDayAhead } from '@/api/ahead';
 import { useDayCovers } from '@/api/desk';
 import { usePartnerDays } from '@/api/partner';
-import { DateRail } from '@/components/booking/date-rail';
-import { Divider } from '@/components/ui/card';
 import { QueryView } from '@/components/ui/query-view';
 import { Body } from '@/components/ui/screen';
 import { RowsSkeleton } from '@/components/ui/skeleton';
-import { Column } from '@/components/ui/stack';
-import { LimitedText } from '@/components/ui/text-growth';
 import { useNow } from '@/store/clock';
-import { sizes, space } from '@/theme';
+import { sizes } from '@/theme';
 
-import { DayTotals } from '../bookings/day-totals';
-import { StaleNotice } from '../stale-notice';
+import { DayBar } from '../day-bar';
 import { DayChart } from './day-chart';
 
 interface Props {
@@ -36,14 +30,13 @@ export function CoversView(props: Props): ReactNode {
 
   return (
     <>
-      <LimitedText>
-        <Column gap="sm" pad="lg" style={{ paddingBottom: space.sm }}>
-          <DateRail dates={bookableDates(now)} value={date} onChange={onDateChange} />
-          <DayTotals date={date} days={days} onShowPending={onShowBookings} />
-          <StaleNotice query={query} />
-        </Column>
-      </LimitedText>
-      <Divider />
+      <DayBar
+        date={date}
+        days={days}
+        query={query}
+        onDateChange={onDateChange}
+        onShowPending={onShowBookings}
+      />
       <Body key={`${restaurantId} ${date}`}>
         <QueryView
           query={query}

@@ -33,10 +33,8 @@ export function GroupQuestion({ ticket, wasOvertaken, onAdmit, onDismiss }: Prop
     >
       <Card>
         {wasOvertaken && <Notice title={t('door.overtaken')} />}
-        <Row gap="sm">
-          <Text type="lead" grow>
-            {t('door.comingIn')}
-          </Text>
+        <Row gap="sm" wrap justify="center">
+          <Text type="lead">{t('door.comingIn')}</Text>
           <Stepper label={t('door.comingIn')} value={count} max={outside} onChange={setCount} />
         </Row>
         <Button needsNetwork label={t('door.letIn', { count })} onPress={() => onAdmit(count)} />

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { LimitedText } from '@/components/ui/text-growth';
 import { dotted } from '@/lib/text';
 import { useAnnouncement } from '@/lib/use-announcement';
 import { useServices } from '@/services';
@@ -25,7 +26,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The door's answer, to be read at arm's length and felt without looking. */
+/** The door's answer, to be read whole at arm's length and felt without looking. */
 export function Sign({ signal, icon, title, message, holder, children }: Props): ReactNode {
   const { ground, ink, haptic } = SIGNALS[signal];
   const look = { flexGrow: 1, borderRadius: radii.sheet, backgroundColor: useColors()[ground] };
@@ -35,24 +36,27 @@ export function Sign({ signal, icon, title, message, holder, children }: Props):
   useEffect(() => void notificationAsync(haptic), [haptic]);
 
   return (
-    <Column justify="center" gap="lg" pad="lg" style={look}>
-      <Column role="alert" aria-live="assertive" align="center" gap="sm">
-        {icon && <Icon name={icon} size={iconSize} color={ink} />}
-        <Text type="sign" color={ink} centered maxFontSizeMultiplier={1}>
-          {title}
-        </Text>
-        {message && (
-          <Text type="heading" color={ink} centered>
-            {message}
+    <LimitedText>
+      {' '}
+      <Column justify="center" gap="lg" pad="lg" style={look}>
+        <Column role="alert" aria-live="assertive" align="center" gap="sm">
+          {icon && <Icon name={icon} size={iconSize} color={ink} />}
+          <Text type="sign" color={ink} centered maxFontSizeMultiplier={1}>
+            {title}
           </Text>
-        )}
-        {Boolean(holder) && (
-          <Text type="lead" color={ink} centered>
-            {holder}
-          </Text>
-        )}
+          {message && (
+            <Text type="heading" color={ink} centered>
+              {message}
+            </Text>
+          )}
+          {Boolean(holder) && (
+            <Text type="lead" color={ink} centered>
+              {holder}
+            </Text>
+          )}
+        </Column>
+        {children}
       </Column>
-      {children}
-    </Column>
+    </LimitedText>
   );
 }

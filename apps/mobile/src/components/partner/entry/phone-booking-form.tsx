@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useBookByPhone } from '@/api/desk';
+import { usePartnerDays } from '@/api/partner';
 import { useSlots } from '@/api/slots';
 import { DateRail } from '@/components/booking/date-rail';
 import { PartySize } from '@/components/booking/party-size';
@@ -66,6 +67,8 @@ export function PhoneBookingForm({ restaurant, preset }: Props): ReactNode {
     name: ['date', 'slot', 'partySize', 'guestName', 'guestPhone', 'note'],
   });
   const slots = useSlots(restaurantId, date);
+  const { data: days } = usePartnerDays(restaurantId);
+  const isClosed = (day: Day): boolean => Boolean(days?.find((each) => each.date === day)?.closed);
   // After a request that got no answer, the missing seats may be this party's own.
   const isUnanswered = book.isError && !book.error.status;
   const canChoose = (each: Slot): boolean =>
@@ -80,11 +83,12 @@ export function PhoneBookingForm({ restaurant, preset }: Props): ReactNode {
   };
 
   // Only once the guard has let go of the screen.
-  const bookedDate = book.data?.date;
+  const booked = book.data;
   useEffect(() => {
-    if (bookedDate)
-      router.dismissTo({ pathname: '/partner', params: { restaurantId, date: bookedDate } });
-  }, [restaurantId, bookedDate]);
+    if (!booked) return;
+    const params = { restaurantId, date: booked.date, addedId: booked.id };
+    router.dismissTo({ pathname: '/partner', params });
+  }, [restaurantId, booked]);
 
   const guests = t('common.guests', { count: partySize });
   const { errors } = formState;
@@ -98,9 +102,15 @@ export function PhoneBookingForm({ restaurant, preset }: Props): ReactNode {
       <Header title={t('desk.phone.title')} subtitle={restaurant.name} />
       <Body>
         <PartySize value={partySize} onChange={(size) => choose({ partySize: size })} />
-        <DateRail dates={dates} value={date} onChange={(day) => choose({ date: day })} />
+        <DateRail
+          dates={dates}
+          isClosed={isClosed}
+          value={date}
+          onChange={(day) => choose({ date: day })}
+        />
         <SlotPicker
           query={slots}
+          isDateClosed={isClosed(date)}
           slots={slots.data ?? []}
           partySize={partySize}
           canChoose={canChoose}

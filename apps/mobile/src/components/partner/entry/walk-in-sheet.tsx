@@ -1,7 +1,6 @@
 import { DEFAULT_PARTY_SIZE, MAX_GUEST_NAME_LENGTH } from '@aaiye/rules/booking';
 import { formatTime } from '@aaiye/rules/format';
 import { runningSitting } from '@aaiye/rules/slots';
-import { type Day } from '@aaiye/rules/time';
 import { type PartnerBooking, type PartnerRestaurant } from '@aaiye/schemas/partner';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +16,7 @@ import { useNow } from '@/store/clock';
 interface Props {
   restaurant: PartnerRestaurant;
   isOpen: boolean;
-  onSeated: (date: Day) => void;
+  onSeated: (booking: PartnerBooking) => void;
   onClose: () => void;
 }
 
@@ -28,11 +27,11 @@ export function WalkInSheet({ restaurant, isOpen, onSeated, onClose }: Props): R
   const [partySize, setPartySize] = useState(DEFAULT_PARTY_SIZE);
   const [guestName, setGuestName] = useState('');
 
-  const onSuccess = ({ date }: PartnerBooking): void => {
+  const onSuccess = (booking: PartnerBooking): void => {
     setPartySize(DEFAULT_PARTY_SIZE);
     setGuestName('');
     onClose();
-    onSeated(date);
+    onSeated(booking);
   };
 
   return (

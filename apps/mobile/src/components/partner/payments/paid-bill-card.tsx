@@ -37,8 +37,8 @@ export function PaidBillCard({ payment }: { payment: PartnerPayment }): ReactNod
           {lines
             .filter(([, amount]) => amount !== 0)
             .map(([name, amount]) => (
-              <Row key={name} gap="md">
-                <Text type="small" color="inkSoft" grow>
+              <Row key={name} gap="xs" wrap justify="space-between">
+                <Text type="small" color="inkSoft">
                   {t(`partner.payments.${name}`)}
                 </Text>
                 <Text type="smallStrong">{formatPaise(amount)}</Text>
@@ -46,8 +46,8 @@ export function PaidBillCard({ payment }: { payment: PartnerPayment }): ReactNod
             ))}
         </Column>
         <Divider />
-        <Row gap="md">
-          <Text type="strong" grow>
+        <Row gap="xs" wrap justify="space-between">
+          <Text type="strong">
             {t(isRefunded ? 'partner.payments.nothingOwed' : 'partner.payments.owed')}
           </Text>
           <Text type="heading">{formatPaise(isRefunded ? 0 : payment.owed)}</Text>

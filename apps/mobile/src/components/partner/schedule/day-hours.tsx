@@ -8,6 +8,7 @@ import { Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-growth';
 import { Touchable } from '@/components/ui/touchable';
 import { hoursLabel } from '@/lib/dates';
 import { sizes, space } from '@/theme';
@@ -31,18 +32,25 @@ interface Props {
 export function DayHours(props: Props): ReactNode {
   const { weekday, spans, isExpanded, showsErrors, onToggle, onChange, onCopyToAll } = props;
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const finished = finishedSpans(spans, weekday);
   const isFinished = finished.length === spans.length;
 
   return (
     <Column>
       <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.summary}>
-        <Text type="strong" grow>
-          {formatWeekday(weekday)}
-        </Text>
-        <Text color={!isFinished && showsErrors ? 'bad' : 'inkSoft'} style={styles.hours}>
-          {isFinished ? hoursLabel(finished, weekday) : t('partner.hours.unfinished')}
-        </Text>
+        <Row grow wrap justify="space-between">
+          <Text type="strong" style={isCramped && styles.ownLine}>
+            {formatWeekday(weekday)}
+          </Text>
+          <Text
+            type={isCramped ? 'small' : 'body'}
+            color={!isFinished && showsErrors ? 'bad' : 'inkSoft'}
+            style={!isCramped && styles.hours}
+          >
+            {isFinished ? hoursLabel(finished, weekday) : t('partner.hours.unfinished')}
+          </Text>
+        </Row>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="outline" />
       </Touchable>
       {isExpanded && (
@@ -105,6 +113,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: space.md,
   },
+  ownLine: { width: '100%' },
   hours: { textAlign: 'right' },
   fields: { paddingBottom: space.lg },
 });

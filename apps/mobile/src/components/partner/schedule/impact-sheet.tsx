@@ -35,10 +35,8 @@ export function ImpactSheet({ affected, isOpen, onSave, onClose }: Props): React
       <Column gap="md">
         {affected.map((booking) => (
           <Column key={booking.id} gap="xxs">
-            <Row gap="sm">
-              <Text type="strong" grow>
-                {booking.guest.name}
-              </Text>
+            <Row gap="xs" wrap justify="space-between">
+              <Text type="strong">{booking.guest.name}</Text>
               <Badge tone="caution" label={t(`partner.impact.reasons.${booking.reason}`)} />
             </Row>
             <Text type="small" color="inkSoft">

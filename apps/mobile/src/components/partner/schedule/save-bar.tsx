@@ -21,6 +21,7 @@ function SavedNotice({ schedule, affected }: ScheduleImpact & { schedule: Schedu
     sentences.push(t('partner.schedule.savedAffected', { count: affected.length }));
   return (
     <Notice
+      isNews
       tone={obstacle ? 'caution' : 'good'}
       icon="checkmark-circle"
       title={t('partner.schedule.saved')}

@@ -1,5 +1,6 @@
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
@@ -8,6 +9,9 @@ import { space } from '@/theme';
 
 import { type TypedSpan, typedSpan } from './draft';
 import { TimeField } from './time-field';
+
+/** Room for "11:30 pm". Where large text leaves less, the fields stack. */
+const FIELD_WIDTH = 100;
 
 interface Props {
   span: TypedSpan;
@@ -28,11 +32,12 @@ export function SpanFields({
   const { data: times } = typedSpan.safeParse(span);
   const isAllDay = times && times.open === times.close;
   const isOvernight = times && times.close < times.open && times.close !== '00:00';
+  const field = { minWidth: FIELD_WIDTH * useWindowDimensions().fontScale };
 
   return (
     <Column gap="sm">
-      <Row gap="sm" align="flex-start">
-        <Column grow>
+      <Row gap="sm" align="flex-start" wrap>
+        <Column grow style={field}>
           <TimeField
             label={t('partner.hours.opens')}
             placeholder={t('partner.hours.opensExample')}
@@ -41,7 +46,7 @@ export function SpanFields({
             onChange={(open) => onChange({ ...span, open })}
           />
         </Column>
-        <Column grow>
+        <Column grow style={field}>
           <TimeField
             label={t('partner.hours.closes')}
             placeholder={t('partner.hours.closesExample')}

@@ -45,7 +45,7 @@ export function TimeField({
         onSubmitEditing={onSubmit}
       />
       {second && (
-        <Row gap="sm" wrap>
+        <Row gap="xxs" wrap>
           {readings.map((reading) => (
             <Chip
               key={reading}
