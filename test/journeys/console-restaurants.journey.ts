@@ -98,4 +98,7 @@ test('slots and capacity are set for the ticked rows, or for all that match', as
   await tap(desk, 'Set hours and slots for all that match');
   await setSlots('2 restaurants');
   await expect(shown(desk, 'No restaurant matches')).toBeVisible();
+  await tap(desk, 'Clear search and filters', 'link');
+  await expect(desk.getByRole('searchbox')).toBeEmpty();
+  await expect(desk.getByRole('table')).toBeVisible();
 });

@@ -34,6 +34,7 @@ const PAGES = [
   page('team/:id', () => import('@/pages/team/member-editor')),
   page('deletions', () => import('@/pages/deletions/deletion-list')),
   page('audit', () => import('@/pages/audit/audit-log')),
+  { path: '*', Component: RouteError },
 ];
 
 export const router = createBrowserRouter(
@@ -43,7 +44,8 @@ export const router = createBrowserRouter(
       Component: Shell,
       ErrorBoundary: RouteError,
       HydrateFallback: () => null,
-      children: PAGES,
+      // This boundary is inside the shell, so the menu outlasts a broken page.
+      children: [{ ErrorBoundary: RouteError, children: PAGES }],
     },
   ],
   { basename: '/admin' },

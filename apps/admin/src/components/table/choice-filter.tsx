@@ -23,7 +23,7 @@ export function ChoiceFilter<Name extends string>({
       aria-label={label}
       value={list.query[name] ?? ''}
       onChange={(event) => list.set({ [name]: event.target.value })}
-      className="control w-auto rounded-full"
+      className="control w-auto max-w-48 rounded-full"
     >
       <option value="">{unset}</option>
       {Object.entries(choices).map(([value, words]) => (

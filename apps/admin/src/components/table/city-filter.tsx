@@ -2,22 +2,12 @@ import { type ReactNode } from 'react';
 
 import { useCityOptions } from '@/api/cities';
 
+import { ChoiceFilter } from './choice-filter';
 import { type List } from './use-list';
 
 export function CityFilter({ list }: { list: List<{ cityId?: string }> }): ReactNode {
+  const cities = Object.fromEntries(useCityOptions().map(({ value, label }) => [value, label]));
   return (
-    <select
-      aria-label="City"
-      value={list.query.cityId ?? ''}
-      onChange={(event) => list.set({ cityId: event.target.value })}
-      className="control w-44 rounded-full"
-    >
-      <option value="">All cities</option>
-      {useCityOptions().map(({ value, label }) => (
-        <option key={value} value={value}>
-          {label}
-        </option>
-      ))}
-    </select>
+    <ChoiceFilter list={list} name="cityId" label="City" unset="All cities" choices={cities} />
   );
 }

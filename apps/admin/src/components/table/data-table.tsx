@@ -47,7 +47,10 @@ function Heading({ column, list }: { column: Column<never>; list?: Sorting }): R
     <th
       scope="col"
       aria-sort={isSorted ? direction : undefined}
-      className={clsx('text-ink-soft h-11 text-[13px] font-semibold', cellClass(column))}
+      className={clsx(
+        'text-ink-soft h-11 text-[13px] font-semibold has-[input]:w-10',
+        cellClass(column),
+      )}
     >
       {sort && list ? (
         <button

@@ -1,5 +1,6 @@
 import { Search } from 'lucide-react';
-import { type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { NavigationType, useLocation, useNavigationType } from 'react-router';
 
 import { type List } from './use-list';
 
@@ -13,8 +14,13 @@ export function Toolbar({
   label: string;
   children?: ReactNode;
 }): ReactNode {
+  // Typing replaces the address, and runs ahead of it. A link or Back starts the fields afresh.
+  const { key } = useLocation();
+  const [visit, setVisit] = useState(key);
+  if (useNavigationType() !== NavigationType.Replace && visit !== key) setVisit(key);
+
   return (
-    <div className="flex flex-wrap items-center gap-3">
+    <div key={visit} className="flex flex-wrap items-center gap-3">
       <div className="relative max-w-md flex-1 basis-56">
         <Search size={18} className="text-ink-soft absolute top-3.5 left-4" />
         <input

@@ -27,14 +27,16 @@ export function Page({
             <Link
               to={back.to}
               aria-label={`Back to ${back.label}`}
-              className="link mb-1 -ml-1 inline-flex items-center py-1 text-sm"
+              className="link -ml-1 inline-flex items-center py-1 text-sm"
             >
               <ChevronLeft size={16} />
               {back.label}
             </Link>
           )}
-          <h1 className="font-rounded text-2xl font-bold tracking-tight wrap-anywhere">{title}</h1>
-          {hint && <div className="text-ink-soft mt-1">{hint}</div>}
+          <h1 className="font-rounded py-1.5 text-2xl font-bold tracking-tight wrap-anywhere">
+            {title}
+          </h1>
+          {hint && <div className="text-ink-soft max-w-3xl">{hint}</div>}
         </div>
         {actions}
       </div>

@@ -1,5 +1,5 @@
 import { type UseQueryResult } from '@tanstack/react-query';
-import { CloudOff, type LucideIcon } from 'lucide-react';
+import { CloudOff, Compass, type LucideIcon } from 'lucide-react';
 import { type ReactNode } from 'react';
 
 import { Button } from './button';
@@ -22,7 +22,7 @@ export function EmptyState({
       </span>
       <div>
         <p className="font-rounded text-lg font-bold">{title}</p>
-        {hint && <p className="text-ink-soft max-w-md">{hint}</p>}
+        {hint && <p className="text-ink-soft max-w-md text-balance">{hint}</p>}
       </div>
       {children}
     </div>
@@ -37,6 +37,14 @@ interface Props<Data> {
 /** A query's data, or a skeleton, or its error with a retry. */
 export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
+  if (query.error?.refusal?.code === 'not_found')
+    return (
+      <EmptyState
+        icon={Compass}
+        title={query.error.message}
+        hint="The link may be old, or mistyped."
+      />
+    );
   if (query.error) {
     return (
       <EmptyState icon={CloudOff} title={query.error.message}>

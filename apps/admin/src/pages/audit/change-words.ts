@@ -1,5 +1,11 @@
 import { BRAND } from '@aaiye/rules/brand';
-import { formatPaise, formatRupees, formatTime, formatWeekday } from '@aaiye/rules/format';
+import {
+  formatCount,
+  formatPaise,
+  formatRupees,
+  formatTime,
+  formatWeekday,
+} from '@aaiye/rules/format';
 import { type OpeningSpan } from '@aaiye/rules/hours';
 import { CLOSURE_REASONS, type ClosureReason } from '@aaiye/rules/slots';
 
@@ -24,7 +30,7 @@ const LABELS: Record<string, string> = {
   lat: 'Latitude',
   lng: 'Longitude',
   memberOnly: 'Members only',
-  paysInApp: 'Takes payment in the app',
+  paysInApp: 'In-app payment',
   percent: 'Discount',
   requiresInAppPay: 'Only when paying in the app',
   startDate: 'First day',
@@ -74,7 +80,7 @@ export function wordsFor(field: string, value: unknown): string {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   const items = [value].flat();
   if (field === 'photos') return counted(items.length, 'photo');
-  const format = FORMATS[field] ?? String;
+  const format = FORMATS[field] ?? (Number.isInteger(value) ? formatCount : String);
   return (
     items.map((item) => format(item as never)).join(', ') ||
     (field === 'days' ? 'Every day' : 'None')

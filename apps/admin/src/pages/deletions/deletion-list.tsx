@@ -46,12 +46,10 @@ const COLUMNS: Column<DeletionRequest>[] = [
 export default function DeletionList(): ReactNode {
   const rows = useRows(adminDeletionApi.list, { query: {} });
   return (
-    <Page title="Deletions">
-      <p className="text-ink-soft max-w-2xl">
-        These accounts are already closed. Each is erased by itself {ERASE_AFTER_DAYS} days after
-        the request, and then leaves this list. If one is running late, tell whoever runs the
-        server.
-      </p>
+    <Page
+      title="Deletions"
+      hint={`These accounts are already closed. Each is erased by itself ${ERASE_AFTER_DAYS} days after the request, and then leaves this list. If one is running late, tell whoever runs the server.`}
+    >
       <DataTable
         label="Open deletion requests"
         columns={COLUMNS}

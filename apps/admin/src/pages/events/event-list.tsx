@@ -1,19 +1,17 @@
 import { formatCount } from '@aaiye/rules/format';
 import { adminEventApi, type EventRow } from '@aaiye/schemas/admin/event';
-import { Plus, Ticket } from 'lucide-react';
+import { Ticket } from 'lucide-react';
 import { type ReactNode } from 'react';
-import { Link, useLocation } from 'react-router';
+import { Link } from 'react-router';
 
 import { useRows } from '@/api/queries';
 import { ChoiceFilter } from '@/components/table/choice-filter';
 import { CityFilter } from '@/components/table/city-filter';
-import { type Column, DataTable } from '@/components/table/data-table';
-import { ArchivedFilter, Toolbar } from '@/components/table/toolbar';
+import { type Column } from '@/components/table/data-table';
+import { ListPage } from '@/components/table/list-page';
+import { ArchivedFilter } from '@/components/table/toolbar';
 import { useList } from '@/components/table/use-list';
-import { ButtonLink } from '@/components/ui/button';
 import { Badge } from '@/components/ui/notice';
-import { Page } from '@/components/ui/page';
-import { EmptyState } from '@/components/ui/states';
 import { formatMoment } from '@/lib/dates';
 
 import { CATEGORIES } from './categories';
@@ -34,12 +32,13 @@ const COLUMNS: Column<EventRow>[] = [
   {
     heading: 'Event',
     sort: 'title',
-    cell: ({ id, title, category, memberOnly }) => (
+    cell: ({ id, title, cityName, category, memberOnly }) => (
       <>
         <Link to={id} className="link wrap-anywhere">
           {title}
         </Link>
         <p className="text-ink-soft text-[13px]">
+          <span className="lg:hidden">{cityName} · </span>
           {CATEGORIES[category]}
           {memberOnly && ' · Members only'}
         </p>
@@ -76,51 +75,39 @@ const COLUMNS: Column<EventRow>[] = [
 export default function EventList(): ReactNode {
   const list = useList(adminEventApi.list.query);
   const rows = useRows(adminEventApi.list, { query: list.query });
-  const { search } = useLocation();
   return (
-    <Page
+    <ListPage
       title="Events"
-      actions={
-        <ButtonLink to="new" look="primary" icon={Plus}>
-          New event
-        </ButtonLink>
-      }
-    >
-      <Toolbar list={list} label="Search events or venues">
-        <CityFilter list={list} />
-        <ChoiceFilter
-          list={list}
-          name="category"
-          label="Category"
-          unset="All categories"
-          choices={CATEGORIES}
-        />
-        <ChoiceFilter
-          list={list}
-          name="when"
-          label="When"
-          unset="Coming up"
-          choices={{ past: 'Ended', any: 'Any date' }}
-        />
-        <ArchivedFilter list={list} />
-      </Toolbar>
-      <DataTable
-        label="Events"
-        columns={COLUMNS}
-        rows={rows}
-        list={list}
-        empty={
-          <EmptyState
-            icon={Ticket}
-            title={search ? 'No event matches' : 'No events coming up'}
-            hint={
-              list.query.when
-                ? 'Add one, and its tickets go on sale at once.'
-                : 'Add one, or change “Coming up” to see those that have ended.'
-            }
+      noun="event"
+      list={list}
+      rows={rows}
+      columns={COLUMNS}
+      searchLabel="Search events or venues"
+      filters={
+        <>
+          <CityFilter list={list} />
+          <ChoiceFilter
+            list={list}
+            name="category"
+            label="Category"
+            unset="All categories"
+            choices={CATEGORIES}
           />
-        }
-      />
-    </Page>
+          <ChoiceFilter
+            list={list}
+            name="when"
+            label="When"
+            unset="Coming up"
+            choices={{ past: 'Ended', any: 'Any date' }}
+          />
+          <ArchivedFilter list={list} />
+        </>
+      }
+      empty={{
+        icon: Ticket,
+        title: 'No events coming up',
+        hint: 'Add one, or change “Coming up” to see those that have ended.',
+      }}
+    />
   );
 }

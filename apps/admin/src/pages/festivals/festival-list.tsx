@@ -1,15 +1,13 @@
 import { adminFestivalApi, type FestivalRow } from '@aaiye/schemas/admin/festival';
-import { PartyPopper, Plus } from 'lucide-react';
+import { PartyPopper } from 'lucide-react';
 import { type ReactNode } from 'react';
-import { Link, useLocation } from 'react-router';
+import { Link } from 'react-router';
 
 import { useRows } from '@/api/queries';
-import { type Column, DataTable } from '@/components/table/data-table';
-import { ArchivedFilter, Toolbar } from '@/components/table/toolbar';
+import { type Column } from '@/components/table/data-table';
+import { ListPage } from '@/components/table/list-page';
+import { ArchivedFilter } from '@/components/table/toolbar';
 import { useList } from '@/components/table/use-list';
-import { ButtonLink } from '@/components/ui/button';
-import { Page } from '@/components/ui/page';
-import { EmptyState } from '@/components/ui/states';
 import { counted } from '@/lib/counted';
 import { formatDate } from '@/lib/dates';
 import { RunStatus, RunStatusFilter } from '@/pages/offers/run-status';
@@ -48,33 +46,25 @@ const COLUMNS: Column<FestivalRow>[] = [
 export default function FestivalList(): ReactNode {
   const list = useList(adminFestivalApi.list.query);
   const rows = useRows(adminFestivalApi.list, { query: list.query });
-  const { search } = useLocation();
   return (
-    <Page
+    <ListPage
       title="Festivals"
-      actions={
-        <ButtonLink to="new" look="primary" icon={Plus}>
-          New festival
-        </ButtonLink>
+      noun="festival"
+      list={list}
+      rows={rows}
+      columns={COLUMNS}
+      searchLabel="Search festivals"
+      filters={
+        <>
+          <RunStatusFilter list={list} />
+          <ArchivedFilter list={list} />
+        </>
       }
-    >
-      <Toolbar list={list} label="Search festivals">
-        <RunStatusFilter list={list} />
-        <ArchivedFilter list={list} />
-      </Toolbar>
-      <DataTable
-        label="Festivals"
-        columns={COLUMNS}
-        rows={rows}
-        list={list}
-        empty={
-          <EmptyState
-            icon={PartyPopper}
-            title={search ? 'No festival matches' : 'No festivals yet'}
-            hint="A festival gathers bigger deals under a banner on Home. Add one, and then its offers."
-          />
-        }
-      />
-    </Page>
+      empty={{
+        icon: PartyPopper,
+        title: 'No festivals yet',
+        hint: 'A festival gathers bigger deals under a banner on Home. Add one, and then its offers.',
+      }}
+    />
   );
 }

@@ -1,17 +1,15 @@
 import { adminOfferApi, type OfferRow } from '@aaiye/schemas/admin/offer';
-import { BadgePercent, Plus } from 'lucide-react';
+import { BadgePercent } from 'lucide-react';
 import { type ReactNode } from 'react';
 import { Link, useLocation } from 'react-router';
 
 import { useRows } from '@/api/queries';
 import { ChoiceFilter } from '@/components/table/choice-filter';
 import { CityFilter } from '@/components/table/city-filter';
-import { type Column, DataTable } from '@/components/table/data-table';
-import { ArchivedFilter, Toolbar } from '@/components/table/toolbar';
+import { type Column } from '@/components/table/data-table';
+import { ListPage } from '@/components/table/list-page';
+import { ArchivedFilter } from '@/components/table/toolbar';
 import { useList } from '@/components/table/use-list';
-import { ButtonLink } from '@/components/ui/button';
-import { Page } from '@/components/ui/page';
-import { EmptyState } from '@/components/ui/states';
 import { formatDate } from '@/lib/dates';
 
 import { OfferScope } from './offer-scope';
@@ -69,41 +67,35 @@ export default function OfferList(): ReactNode {
   const rows = useRows(adminOfferApi.list, { query: list.query });
   const { search } = useLocation();
   return (
-    <Page
+    <ListPage
       title="Offers"
-      actions={
-        <ButtonLink to={`new${search}`} look="primary" icon={Plus}>
-          New offer
-        </ButtonLink>
-      }
-    >
-      <Toolbar list={list} label="Search offers or restaurants">
-        <CityFilter list={list} />
-        <ChoiceFilter
-          list={list}
-          name="type"
-          label="Type"
-          unset="All types"
-          choices={OFFER_TYPES}
-        />
-        <RunStatusFilter list={list} />
-        <ArchivedFilter list={list} />
-        <OfferScope list={list} by="festivalId" />
-        <OfferScope list={list} by="restaurantId" />
-      </Toolbar>
-      <DataTable
-        label="Offers"
-        columns={COLUMNS}
-        rows={rows}
-        list={list}
-        empty={
-          <EmptyState
-            icon={BadgePercent}
-            title={search ? 'No offer matches' : 'No offers yet'}
-            hint="Add a discount, a buffet deal or a free dish at any restaurant."
+      noun="offer"
+      newPath={`new${search}`}
+      list={list}
+      rows={rows}
+      columns={COLUMNS}
+      searchLabel="Search offers or restaurants"
+      filters={
+        <>
+          <CityFilter list={list} />
+          <ChoiceFilter
+            list={list}
+            name="type"
+            label="Type"
+            unset="All types"
+            choices={OFFER_TYPES}
           />
-        }
-      />
-    </Page>
+          <RunStatusFilter list={list} />
+          <ArchivedFilter list={list} />
+          <OfferScope list={list} by="festivalId" />
+          <OfferScope list={list} by="restaurantId" />
+        </>
+      }
+      empty={{
+        icon: BadgePercent,
+        title: 'No offers yet',
+        hint: 'Add a discount, a buffet deal or a free dish at any restaurant.',
+      }}
+    />
   );
 }

@@ -81,13 +81,14 @@ export default function ReviewList(): ReactNode {
       title="Reviews"
       hint="Hiding takes a review off the restaurant's page and out of its rating. Dismissing closes the reports and leaves it up."
     >
-      <ViewSwitch
-        label="Which reviews"
-        views={{ reported: 'Reported', hidden: 'Hidden', answered: 'Answered' }}
-        current={status}
-        onChoose={(view) => list.set({ status: view })}
-      />
-      <Toolbar list={list} label="Search by restaurant" />
+      <Toolbar list={list} label="Search by restaurant">
+        <ViewSwitch
+          label="Which reviews"
+          views={{ reported: 'Reported', hidden: 'Hidden', answered: 'Answered' }}
+          current={status}
+          onChoose={(view) => list.set({ status: view })}
+        />
+      </Toolbar>
       <DataTable
         label="Reviews"
         columns={COLUMNS}

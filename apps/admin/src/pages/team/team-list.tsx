@@ -1,17 +1,14 @@
 import { formatMobile } from '@aaiye/rules/phone';
 import { teamApi, type TeamMember } from '@aaiye/schemas/admin/team';
-import { Plus, UsersRound } from 'lucide-react';
+import { UsersRound } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link } from 'react-router';
 
 import { useRows } from '@/api/queries';
-import { type Column, DataTable } from '@/components/table/data-table';
-import { Toolbar } from '@/components/table/toolbar';
+import { type Column } from '@/components/table/data-table';
+import { ListPage } from '@/components/table/list-page';
 import { useList } from '@/components/table/use-list';
-import { ButtonLink } from '@/components/ui/button';
 import { Badge } from '@/components/ui/notice';
-import { Page } from '@/components/ui/page';
-import { EmptyState } from '@/components/ui/states';
 
 const NAMED_RESTAURANTS = 2;
 
@@ -58,31 +55,17 @@ export default function TeamList(): ReactNode {
   const [q, setQ] = useState('');
   const rows = useRows(teamApi.search, { query: list.query, body: { q } });
   return (
-    <Page
+    <ListPage
       title="Staff and admins"
-      actions={
-        <ButtonLink to="new" look="primary" icon={Plus}>
-          New team member
-        </ButtonLink>
-      }
-    >
-      <Toolbar
-        list={{ query: { q }, set: (typed) => setQ(String(typed.q)) }}
-        label="Search by name, number or restaurant"
-      />
-      <DataTable
-        label="Staff and admins"
-        columns={COLUMNS}
-        rows={rows}
-        list={list}
-        empty={
-          <EmptyState
-            icon={UsersRound}
-            title="Nobody on the team matches"
-            hint="Add them by their mobile number, or look for a diner under Support."
-          />
-        }
-      />
-    </Page>
+      noun="team member"
+      list={{
+        query: { ...list.query, q },
+        set: (changes) => ('q' in changes ? setQ(String(changes.q)) : list.set(changes)),
+      }}
+      rows={rows}
+      columns={COLUMNS}
+      searchLabel="Search by name, number or restaurant"
+      empty={{ icon: UsersRound, title: 'Nobody yet', hint: 'Add them by their mobile number.' }}
+    />
   );
 }
