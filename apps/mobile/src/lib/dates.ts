@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import { dotted } from './text';
 
 /** "Today", "Tomorrow", "Yesterday" or, for any other day, `pattern`. */
-export function dayLabel(day: Day, now: Date, pattern?: string): string {
+export function nameOfDay(day: Day, now: Date, pattern?: string): string {
   const today = dayOf(now);
   const ahead = daysBetween(today, day);
   if (ahead === 0) return t('common.today');
@@ -19,7 +19,7 @@ export function dayLabel(day: Day, now: Date, pattern?: string): string {
 /** "Today, 8:30 pm" */
 export function momentLabel(instant: string, now: Date): string {
   const at = new Date(instant);
-  return `${dayLabel(dayOf(at), now)}, ${formatTime(timeOf(at))}`;
+  return `${nameOfDay(dayOf(at), now)}, ${formatTime(timeOf(at))}`;
 }
 
 interface Dated {
@@ -35,7 +35,7 @@ export function arrivalDay({ startsAt }: Dated): Day {
 
 /** "Today, 8:30 pm" */
 export function sittingLabel(sitting: Dated, now: Date): string {
-  return `${dayLabel(arrivalDay(sitting), now)}, ${formatTime(sitting.slot)}`;
+  return `${nameOfDay(arrivalDay(sitting), now)}, ${formatTime(sitting.slot)}`;
 }
 
 /** "Today, 8:30 pm · 2 guests" */

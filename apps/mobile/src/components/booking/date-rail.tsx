@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
 import { ChoiceRail } from '@/components/ui/choice-rail';
-import { dayLabel } from '@/lib/dates';
+import { nameOfDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
 
@@ -27,11 +27,11 @@ export function DateRail({ dates, value, onChange, alertOf, isClosed }: Props): 
     <ChoiceRail label={t('booking.form.date')} choices={dates} value={value}>
       {(date) => (
         <Chip
-          label={dayLabel(date, now, 'EEE')}
+          label={nameOfDay(date, now, 'EEE')}
           detail={dotted(formatDay(date, 'd MMM'), isClosed?.(date) && t('closed.label'))}
           look={alertOf?.(date) ? 'tinted' : 'plain'}
           spokenLabel={dotted(
-            `${dayLabel(date, now, 'EEE')}, ${formatDay(date, 'd MMM')}`,
+            `${nameOfDay(date, now, 'EEE')}, ${formatDay(date, 'd MMM')}`,
             isClosed?.(date) && t('closed.label'),
             alertOf?.(date),
           )}

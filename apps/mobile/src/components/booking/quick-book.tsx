@@ -15,7 +15,7 @@ import { Chip } from '@/components/ui/chip';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Rail } from '@/components/ui/rail';
-import { arrivalDay, dayLabel, sittingLabel } from '@/lib/dates';
+import { arrivalDay, nameOfDay, sittingLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 import { useIsOffline } from '@/store/network';
 
@@ -76,7 +76,7 @@ export function QuickBook({ restaurantId, partySize, onPartySizeChange }: Props)
                   key={slot.startsAt}
                   look="tinted"
                   label={formatTime(slot.slot)}
-                  detail={dayLabel(arrivalDay(slot), now)}
+                  detail={nameOfDay(arrivalDay(slot), now)}
                   spokenLabel={t('booking.quick.bookAt', { when: sittingLabel(slot, now) })}
                   disabled={book.isPending}
                   onPress={() => take(slot)}

@@ -6,7 +6,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
-import { dayLabel } from '@/lib/dates';
+import { nameOfDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
 
@@ -18,7 +18,7 @@ export function OpeningBadge({ hours, closures }: Omit<Timetable, 'slots'>): Rea
   const change = nextChangeAfter(hours, now);
   const closedDay = tradingDay(isOpen ? now : (change ?? now));
   if (isClosedOn({ closures }, closedDay))
-    return <Badge tone="caution" label={dotted(t('closed.label'), dayLabel(closedDay, now))} />;
+    return <Badge tone="caution" label={dotted(t('closed.label'), nameOfDay(closedDay, now))} />;
   if (!change) return isOpen && <Badge tone="good" label={t('restaurant.allDay')} />;
 
   // "Until 1 am" needs no day, but "Opens 1 pm" would be read as today.

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { dayLabel } from '@/lib/dates';
+import { nameOfDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
 import { radii, themedStyles } from '@/theme';
@@ -14,7 +14,7 @@ import { Stars } from './stars';
 
 function Dateline({ of: { createdAt, editedAt } }: { of: Review | Reply }): ReactNode {
   const { t } = useTranslation();
-  const written = dayLabel(dayOf(new Date(createdAt)), useNow(), 'd MMM yyyy');
+  const written = nameOfDay(dayOf(new Date(createdAt)), useNow(), 'd MMM yyyy');
   return (
     <Text type="small" color="inkSoft">
       {dotted(written, editedAt && t('review.edited'))}

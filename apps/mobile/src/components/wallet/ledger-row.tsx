@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { dayLabel } from '@/lib/dates';
+import { nameOfDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
 
@@ -25,7 +25,7 @@ export function LedgerRow({ line }: { line: LedgerLine }): ReactNode {
   const { kind, amount, place, expiresAt, refId } = line;
   const isCredit = amount > 0;
   const dates = dotted(
-    dayLabel(dayOf(new Date(line.createdAt)), now),
+    nameOfDay(dayOf(new Date(line.createdAt)), now),
     isCredit && expiresAt && t('wallet.useBy', { day: formatDay(expiresAt, 'd MMM') }),
   );
   return (

@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useIsCramped } from '@/components/ui/text-growth';
-import { dayLabel } from '@/lib/dates';
+import { nameOfDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
 import { sizes } from '@/theme';
@@ -41,7 +41,7 @@ export function DayTotals({ date, days, onShowPending }: Props): ReactNode {
         <Chip
           look="tinted"
           label={t('partner.day.toConfirm', { count: waiting.pending })}
-          detail={dayLabel(waiting.date, now)}
+          detail={nameOfDay(waiting.date, now)}
           onPress={() => onShowPending(waiting.date)}
         />
       )}

@@ -4,7 +4,7 @@ import { bookableDates, tradingDay } from '@aaiye/rules/slots';
 import { type Day, dayOf, NIGHT_ENDS, type Time, timeAt } from '@aaiye/rules/time';
 import { t } from 'i18next';
 
-import { dayLabel } from '@/lib/dates';
+import { nameOfDay } from '@/lib/dates';
 
 const EVENING: Time = '18:00';
 /** From 7 am to 2 am. */
@@ -35,7 +35,7 @@ export function tableLabel(table: WantedTable, now: Date): string {
   const thisNight = tradingDay(now);
   const isTonight = date === thisNight && (time >= EVENING || time < NIGHT_ENDS);
   return t('search.table.wanted', {
-    day: isTonight ? t('search.table.tonight') : dayLabel(dayOf(wantedAt(table)), now),
+    day: isTonight ? t('search.table.tonight') : nameOfDay(dayOf(wantedAt(table)), now),
     time: formatTime(time).replace(':00', ''),
     guests: t('common.guests', { count: partySize }),
   });
