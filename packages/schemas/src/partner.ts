@@ -46,11 +46,11 @@ const scheduleImpact = z.object({
 });
 export type ScheduleImpact = z.infer<typeof scheduleImpact>;
 
-const partnerBookingsQuery = pageQuery.extend({
+export const restaurantDayQuery = pageQuery.extend({
   restaurantId: id,
   date: day.optional().describe('Today by default'),
 });
-export type PartnerBookingsQuery = z.infer<typeof partnerBookingsQuery>;
+export type RestaurantDayQuery = z.infer<typeof restaurantDayQuery>;
 
 export const partnerApi = {
   restaurants: endpoint({
@@ -73,7 +73,7 @@ export const partnerApi = {
     path: '/partner/bookings',
     summary: "A date's bookings, earliest first, 100 to a page",
     access: 'staff',
-    query: partnerBookingsQuery,
+    query: restaurantDayQuery,
     response: pageOf(partnerBooking),
   }),
   setStatus: endpoint({

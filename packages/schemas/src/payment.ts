@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { billRequest, breakdown, paise } from './bill';
 import { endpoint } from './endpoint';
 import { eventFields } from './event';
-import { byId, day, id, instant, nothing } from './fields';
+import { byId, id, instant, nothing } from './fields';
 import { offer } from './offer';
 import { pageOf, pageQuery } from './page';
 import { restaurantFields } from './restaurant';
@@ -104,39 +104,5 @@ export const paymentApi = {
     body: z.looseObject({}),
     response: nothing,
     conflicts: ['payments_off'],
-  }),
-};
-
-export const partnerPayment = paymentFields
-  .omit({ userId: true, cashback: true, gatewayOrderId: true, failure: true, expiresAt: true })
-  .extend({
-    restaurantId: id,
-    receiptCode: z.string(),
-    paidAt: instant,
-    guestName: z.string(),
-    owed: paise.describe('`payable` plus `promoUsed`, which Aaiye funds'),
-  })
-  .meta({ id: 'PartnerPayment' });
-export type PartnerPayment = z.infer<typeof partnerPayment>;
-
-const takings = z
-  .object({ count: z.int(), owed: z.int() })
-  .describe("The day's payments that stand paid");
-export type Takings = z.infer<typeof takings>;
-
-const partnerPaymentsQuery = pageQuery.extend({
-  restaurantId: id,
-  date: day.optional().describe('Today by default'),
-});
-export type PartnerPaymentsQuery = z.infer<typeof partnerPaymentsQuery>;
-
-export const partnerPaymentApi = {
-  list: endpoint({
-    method: 'get',
-    path: '/partner/payments',
-    summary: 'The bills paid at a restaurant on a date, newest first',
-    access: 'staff',
-    query: partnerPaymentsQuery,
-    response: pageOf(partnerPayment).extend({ takings }),
   }),
 };

@@ -1,6 +1,7 @@
 import { type Day } from '@aaiye/rules/time';
 import { type AnswerOf } from '@aaiye/schemas/endpoint';
-import { partnerPaymentApi, type Payment, paymentApi } from '@aaiye/schemas/payment';
+import { type Payment, paymentApi } from '@aaiye/schemas/payment';
+import { partnerPaymentApi } from '@aaiye/schemas/takings';
 import {
   type InfiniteData,
   useInfiniteQuery,

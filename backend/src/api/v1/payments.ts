@@ -1,6 +1,7 @@
 import { billApi } from '@aaiye/schemas/bill';
 import { featuresApi } from '@aaiye/schemas/features';
-import { partnerPaymentApi, paymentApi } from '@aaiye/schemas/payment';
+import { paymentApi } from '@aaiye/schemas/payment';
+import { partnerPaymentApi } from '@aaiye/schemas/takings';
 import { walletApi } from '@aaiye/schemas/wallet';
 
 import { listFeatures } from '../../services/features';

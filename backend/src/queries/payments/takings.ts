@@ -1,4 +1,4 @@
-import { type PartnerPayment, partnerPayment, type Takings } from '@aaiye/schemas/payment';
+import { type PartnerPayment, partnerPayment, type Takings } from '@aaiye/schemas/takings';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';

@@ -4,9 +4,9 @@ import { id, instant } from '@aaiye/schemas/fields';
 import { MAX_PAGE_SIZE, type Page } from '@aaiye/schemas/page';
 import {
   type PartnerBooking,
-  type PartnerBookingsQuery,
   type PartnerDay,
   type PartnerRestaurant,
+  type RestaurantDayQuery,
 } from '@aaiye/schemas/partner';
 import { z } from 'zod';
 
@@ -49,7 +49,7 @@ export async function listPartnerDays(
 export function listPartnerBookings(
   ctx: Context,
   caller: Caller,
-  query: PartnerBookingsQuery,
+  query: RestaurantDayQuery,
 ): Promise<Page<PartnerBooking>> {
   const { restaurantId, date = dayOf(ctx.clock.now()), cursor, limit = MAX_PAGE_SIZE } = query;
   requireStaffOf(caller, restaurantId);

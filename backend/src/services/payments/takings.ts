@@ -1,11 +1,8 @@
 import { dayOf, instantAt, MINUTES_PER_DAY } from '@aaiye/rules/time';
 import { id, instant } from '@aaiye/schemas/fields';
 import { type Page } from '@aaiye/schemas/page';
-import {
-  type PartnerPayment,
-  type PartnerPaymentsQuery,
-  type Takings,
-} from '@aaiye/schemas/payment';
+import { type RestaurantDayQuery } from '@aaiye/schemas/partner';
+import { type PartnerPayment, type Takings } from '@aaiye/schemas/takings';
 import { z } from 'zod';
 
 import { type Caller, requireStaffOf } from '../../core/caller';
@@ -16,7 +13,7 @@ import { getTakings, listPaidIn } from '../../queries/payments/takings';
 export async function listTakings(
   ctx: Context,
   caller: Caller,
-  query: PartnerPaymentsQuery,
+  query: RestaurantDayQuery,
 ): Promise<Page<PartnerPayment> & { takings: Takings }> {
   const { restaurantId, date = dayOf(ctx.clock.now()) } = query;
   requireStaffOf(caller, restaurantId);

@@ -1,7 +1,7 @@
 import { formatPaise, formatTime } from '@aaiye/rules/format';
 import { formatShortCode } from '@aaiye/rules/short-code';
 import { timeOf } from '@aaiye/rules/time';
-import { type PartnerPayment } from '@aaiye/schemas/payment';
+import { type PartnerPayment } from '@aaiye/schemas/takings';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
