@@ -1,6 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'expo-linking';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationReceivedListener,
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  getExpoPushTokenAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationResponse,
+  requestPermissionsAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
@@ -11,7 +23,7 @@ const HAS_ASKED = 'aaiye.asked-for-pushes';
 
 /** A push token belongs to an Expo project, so with no `projectId` the device gets none. */
 export function devicePush(projectId: string | undefined): PushService {
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -25,20 +37,20 @@ export function devicePush(projectId: string | undefined): PushService {
       if (!projectId) return null;
       // Android won't ask for permission until a channel exists.
       if (Platform.OS === 'android') {
-        await Notifications.setNotificationChannelAsync('default', {
+        await setNotificationChannelAsync('default', {
           name: t('common.notificationChannel'),
-          importance: Notifications.AndroidImportance.HIGH,
+          importance: AndroidImportance.HIGH,
         });
       }
       // Asking can pause an Android app even once it is allowed, and each return registers again.
-      const held = await Notifications.getPermissionsAsync();
-      const { granted } = held.granted ? held : await Notifications.requestPermissionsAsync();
+      const held = await getPermissionsAsync();
+      const { granted } = held.granted ? held : await requestPermissionsAsync();
       await AsyncStorage.setItem(HAS_ASKED, 'yes');
-      return granted ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
+      return granted ? (await getExpoPushTokenAsync({ projectId })).data : null;
     },
 
     async isDenied() {
-      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      const { status, canAskAgain } = await getPermissionsAsync();
       if (status !== 'denied') return false;
       return !canAskAgain || (await AsyncStorage.getItem(HAS_ASKED)) !== null;
     },
@@ -46,19 +58,19 @@ export function devicePush(projectId: string | undefined): PushService {
     openSettings,
 
     onReceive(listener) {
-      const subscription = Notifications.addNotificationReceivedListener(listener);
+      const subscription = addNotificationReceivedListener(listener);
       return () => subscription.remove();
     },
 
     onOpen(listener) {
-      const open = (response: Notifications.NotificationResponse | null): void => {
+      const open = (response: NotificationResponse | null): void => {
         const path = response?.notification.request.content.data?.path;
         if (typeof path !== 'string') return;
-        Notifications.clearLastNotificationResponse();
+        clearLastNotificationResponse();
         listener(path);
       };
-      open(Notifications.getLastNotificationResponse());
-      const subscription = Notifications.addNotificationResponseReceivedListener(open);
+      open(getLastNotificationResponse());
+      const subscription = addNotificationResponseReceivedListener(open);
       return () => subscription.remove();
     },
   };
