@@ -62,7 +62,7 @@ export function QuickBook({ restaurantId, partySize, onPartySizeChange }: Props)
       value={partySize}
       onChange={onPartySizeChange}
     >
-      <QueryView query={freeSlots} skeleton={<TimesSkeleton count={3} />}>
+      <QueryView isPart query={freeSlots} skeleton={<TimesSkeleton count={3} />}>
         {(slots) =>
           slots.length === 0 ? (
             <Notice

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
+import { Body } from '@/components/ui/screen';
 import { LimitedText } from '@/components/ui/text-growth';
 import { ToggleRow } from '@/components/ui/toggle-row';
 import { sizes, space, themedStyles } from '@/theme';
@@ -47,7 +48,9 @@ export function MenuPage({ menu }: { menu: Menu }): ReactNode {
     return (
       <>
         <MenuHeader name={menu.name} />
-        <EmptyState icon="book-outline" title={t('menu.none')} message={t('menu.noneHint')} />
+        <Body>
+          <EmptyState icon="book-outline" title={t('menu.none')} message={t('menu.noneHint')} />
+        </Body>
       </>
     );
   return (
@@ -97,15 +100,17 @@ export function MenuPage({ menu }: { menu: Menu }): ReactNode {
           );
         })}
         {sections.length === 0 && (
-          <EmptyState
-            icon="leaf-outline"
-            title={t('menu.noVeg')}
-            action={{
-              look: 'tinted',
-              label: t('menu.showAll'),
-              onPress: () => setIsVegOnly(false),
-            }}
-          />
+          <View style={styles.section}>
+            <EmptyState
+              icon="leaf-outline"
+              title={t('menu.noVeg')}
+              action={{
+                look: 'tinted',
+                label: t('menu.showAll'),
+                onPress: () => setIsVegOnly(false),
+              }}
+            />
+          </View>
         )}
       </ScrollView>
     </>

@@ -4,8 +4,9 @@ import { addDays, dayOf, weekdayOf } from '@aaiye/rules/time';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Beside } from '@/components/ui/beside';
 import { Section } from '@/components/ui/section';
-import { Column, Row } from '@/components/ui/stack';
+import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { hoursLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
@@ -24,12 +25,18 @@ export function WeekHours({ hours }: { hours: OpeningSpan[] }): ReactNode {
           const look =
             ahead === 0 ? ({ type: 'strong' } as const) : ({ color: 'inkSoft' } as const);
           return (
-            <Row key={day} gap="lg" align="flex-start" justify="space-between">
+            <Beside
+              key={day}
+              align="flex-start"
+              style={{ rowGap: 0 }}
+              aside={
+                <Text {...look} style={{ textAlign: 'right' }}>
+                  {hoursLabel(hours, weekdayOf(day))}
+                </Text>
+              }
+            >
               <Text {...look}>{ahead === 0 ? t('common.today') : formatDay(day, 'EEEE')}</Text>
-              <Text {...look} style={{ textAlign: 'right' }}>
-                {hoursLabel(hours, weekdayOf(day))}
-              </Text>
-            </Row>
+            </Beside>
           );
         })}
       </Column>

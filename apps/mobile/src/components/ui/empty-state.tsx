@@ -22,7 +22,15 @@ interface Props {
 export function EmptyState({ icon, tone, title, message, action }: Props): ReactNode {
   const isCramped = useIsCramped();
   return (
-    <Column align="center" gap="lg" pad="lg" style={!isCramped && { paddingVertical: space.xxxl }}>
+    <Column
+      align="center"
+      gap="lg"
+      style={
+        isCramped
+          ? { paddingVertical: space.lg }
+          : { paddingVertical: space.xxxl, paddingHorizontal: space.lg }
+      }
+    >
       {!isCramped && <Emblem icon={icon} tone={tone} />}
       <Column gap="xs">
         <Text type="heading" role="heading" centered>

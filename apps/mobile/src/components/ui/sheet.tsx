@@ -74,5 +74,5 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.panel,
   },
-  title: { padding: space.lg, paddingBottom: 0 },
+  title: { padding: space.lg, paddingBottom: space.sm },
 }));

@@ -5,7 +5,7 @@ export const common = {
   offline: 'Offline',
   offlineHint: 'Waiting for a connection',
   needsNetwork: 'This needs a connection',
-  needsNetworkHint: "It will load by itself when you're back online.",
+  needsNetworkHint: "It will load once you're back online.",
   retry: 'Try again',
   failed: 'Something went wrong. Try again',
   failedHint: 'Check your connection, or give it a moment.',
