@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { motion, radii, sizes, space, useColors } from '@/theme';
+import { motion, radii, space, useColors } from '@/theme';
 
 import { Card } from './card';
 import { Column, Row } from './stack';
