@@ -1,5 +1,5 @@
-import { storePhoto } from '@aaiye/backend/services/photos';
-import { changeRestaurant } from '@aaiye/backend/services/restaurants';
+import { storePhoto } from '@aaiye/backend/services/catalogue/photos';
+import { changeRestaurant } from '@aaiye/backend/services/catalogue/restaurants';
 import { addDemoContent } from '@aaiye/dev-server/demo/index';
 import sharp from 'sharp';
 
