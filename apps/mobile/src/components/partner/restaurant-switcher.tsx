@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useIsCramped } from '@/components/ui/text-growth';
+import { useTextScale } from '@/components/ui/text-growth';
 import { Touchable } from '@/components/ui/touchable';
 import { dotted } from '@/lib/text';
 import { sizes } from '@/theme';
@@ -23,7 +23,7 @@ export interface SwitcherProps {
 export function RestaurantSwitcher({ restaurant, workplaces }: SwitcherProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const isCramped = useIsCramped();
+  const isEnlarged = useTextScale() > 1;
   const hasOthers = workplaces.length > 1;
 
   const name = (
@@ -32,7 +32,7 @@ export function RestaurantSwitcher({ restaurant, workplaces }: SwitcherProps): R
         {dotted(t('partner.title'), restaurant.locality)}
       </Text>
       <Row gap="xs">
-        <Text type="rounded" role="heading" color="onNight" numberOfLines={isCramped ? 1 : 2}>
+        <Text type="rounded" role="heading" color="onNight" numberOfLines={isEnlarged ? 1 : 2}>
           {restaurant.name}
         </Text>
         {hasOthers && <Icon name="chevron-down" size="sm" color="onNightSoft" />}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useIsCramped } from '@/components/ui/text-growth';
+import { useTextScale } from '@/components/ui/text-growth';
 import { nameOfDay } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
@@ -23,7 +23,7 @@ interface Props {
 export function DayTotals({ date, days, onShowPending }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const isCramped = useIsCramped();
+  const isEnlarged = useTextScale() > 1;
   const day = days?.find((each) => each.date === date);
   const waiting = day?.pending ? day : days?.find(({ pending }) => pending > 0);
   const bookings = t('partner.day.bookings', { count: day?.bookings ?? 0 });
@@ -33,9 +33,9 @@ export function DayTotals({ date, days, onShowPending }: Props): ReactNode {
     <Row gap="sm" style={{ minHeight: sizes.control }}>
       <Column grow>
         <Text type="small" color="inkSoft">
-          {isCramped && days ? bookings : formatDay(date, 'EEEE, d MMMM')}
+          {isEnlarged && days ? bookings : formatDay(date, 'EEEE, d MMMM')}
         </Text>
-        {days && <Text type="strong">{dotted(!isCramped && bookings, guests)}</Text>}
+        {days && <Text type="strong">{dotted(!isEnlarged && bookings, guests)}</Text>}
       </Column>
       {waiting && (
         <Chip
