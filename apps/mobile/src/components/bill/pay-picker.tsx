@@ -13,7 +13,6 @@ import {
 } from '@/components/restaurant/restaurant-result';
 import { RestaurantRow } from '@/components/restaurant/restaurant-row';
 import { Badge } from '@/components/ui/badge';
-import { Deferred } from '@/components/ui/deferred';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { Header } from '@/components/ui/screen';
@@ -76,35 +75,34 @@ export function PayPicker(): ReactNode {
           />
         </LimitedText>
       </Column>
-      <Deferred>
-        <PagedList
-          query={results}
-          except={pinnedIds}
-          header={
-            !q && (
-              <Column gap="lg">
-                {seated.map((booking) => (
-                  <SeatedAt key={booking.id} booking={booking} />
-                ))}
-                {hasOthers && <Section minor title={t('bill.nearby')} />}
-              </Column>
-            )
-          }
-          renderItem={(restaurant) => (
-            <RestaurantResult restaurant={restaurant} onPress={() => openBill(restaurant.id)} />
-          )}
-          skeleton={<RestaurantResultsSkeleton />}
-          empty={
-            found.length === 0 && (
-              <EmptyState
-                icon="receipt-outline"
-                title={t('bill.noPlaces')}
-                message={t('bill.noPlacesHint')}
-              />
-            )
-          }
-        />
-      </Deferred>
+
+      <PagedList
+        query={results}
+        except={pinnedIds}
+        header={
+          !q && (
+            <Column gap="lg">
+              {seated.map((booking) => (
+                <SeatedAt key={booking.id} booking={booking} />
+              ))}
+              {hasOthers && <Section minor title={t('bill.nearby')} />}
+            </Column>
+          )
+        }
+        renderItem={(restaurant) => (
+          <RestaurantResult restaurant={restaurant} onPress={() => openBill(restaurant.id)} />
+        )}
+        skeleton={<RestaurantResultsSkeleton />}
+        empty={
+          found.length === 0 && (
+            <EmptyState
+              icon="receipt-outline"
+              title={t('bill.noPlaces')}
+              message={t('bill.noPlacesHint')}
+            />
+          )
+        }
+      />
     </>
   );
 }

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRestaurants } from '@/api/search';
-import { Deferred } from '@/components/ui/deferred';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Column, Row } from '@/components/ui/stack';
@@ -61,9 +60,7 @@ export function SearchPage(): ReactNode {
           <ResultMap key={first.id} MapView={MapView} results={results} onTake={onTake} />
         </LimitedText>
       ) : (
-        <Deferred>
-          <ResultList query={query} results={results} onTake={onTake} />
-        </Deferred>
+        <ResultList query={query} results={results} onTake={onTake} />
       )}
       {(refusal || isTaking) && (
         <LimitedText>
