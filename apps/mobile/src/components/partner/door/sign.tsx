@@ -37,7 +37,6 @@ export function Sign({ signal, icon, title, message, holder, children }: Props):
 
   return (
     <LimitedText>
-      {' '}
       <Column justify="center" gap="lg" pad="lg" style={look}>
         <Column role="alert" aria-live="assertive" align="center" gap="sm">
           {icon && <Icon name={icon} size={iconSize} color={ink} />}
