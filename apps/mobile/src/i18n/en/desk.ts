@@ -37,7 +37,7 @@ export const desk = {
     closed: 'Closed',
     nobody: 'Nobody is booked at this time.',
     noSlots: 'No slots on this day',
-    noSlotsHint: 'Slots are offered within your opening hours.',
+    noSlotsHint: 'Slots follow your opening hours.',
   },
   closure: {
     reasons: {

@@ -74,6 +74,7 @@ export function BookingsView({ restaurant, date: chosenDate, onDateChange }: Pro
         }
         placeholder={
           <QueryView
+            isPart
             query={query}
             ahead={<DeskDayAhead id={restaurant.id} date={date} />}
             skeleton={<RowsSkeleton />}

@@ -60,7 +60,7 @@ export function ClosingForm({ restaurantId, target }: Props): ReactNode {
             ))}
           </Row>
         </Section>
-        <QueryView query={impact} skeleton={<RowsSkeleton height={sizes.target} />}>
+        <QueryView isPart query={impact} skeleton={<RowsSkeleton height={sizes.target} />}>
           {(affected) => <AffectedGuests {...affected} />}
         </QueryView>
       </Body>

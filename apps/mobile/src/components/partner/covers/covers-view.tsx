@@ -39,6 +39,7 @@ export function CoversView(props: Props): ReactNode {
       />
       <Body key={`${restaurantId} ${date}`}>
         <QueryView
+          isPart
           query={query}
           ahead={<DeskDayAhead id={restaurantId} date={date} />}
           skeleton={<RowsSkeleton height={sizes.target} />}

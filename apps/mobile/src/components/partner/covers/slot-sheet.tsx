@@ -45,7 +45,7 @@ export function SlotSheet({ restaurantId, slot, day, onClose }: Props): ReactNod
         {slot.covers === 0 ? (
           <Text color="inkSoft">{t('desk.covers.nobody')}</Text>
         ) : (
-          <QueryView query={query} skeleton={<RowsSkeleton height={sizes.target} />}>
+          <QueryView isPart query={query} skeleton={<RowsSkeleton height={sizes.target} />}>
             {(bookings) =>
               bookings
                 .filter((booking) => booking.startsAt === slot.startsAt && isCover(booking))

@@ -12,6 +12,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { LimitedText } from '@/components/ui/text-growth';
 import { useNow } from '@/store/clock';
+import { space } from '@/theme';
 
 import { PaidBillCard } from './paid-bill-card';
 
@@ -34,7 +35,7 @@ export function PaymentsView({ restaurantId, date: chosenDate, onDateChange }: P
   return (
     <>
       <LimitedText>
-        <Column gap="md" pad="lg">
+        <Column gap="md" pad="lg" style={{ paddingTop: space.md }}>
           <DateRail
             dates={Array.from({ length: DAYS_SHOWN }, (_, back) => addDays(today, -back))}
             value={date}
