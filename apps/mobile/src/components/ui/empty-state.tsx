@@ -32,7 +32,7 @@ export function EmptyState({ icon, tone, title, message, action }: Props): React
       }
     >
       {!isCramped && <Emblem icon={icon} tone={tone} />}
-      <Column gap="xs">
+      <Column gap="xs" style={{ alignSelf: 'stretch' }}>
         <Text type="heading" role="heading" centered>
           {title}
         </Text>
