@@ -15,8 +15,8 @@ import { type Window } from '../../core/paging';
 import { insertFields, selectFields, setFields } from '../fields';
 import { pageBy } from '../keyset';
 import { listTable } from '../tables';
-import { offerColumns, runsFrom } from './offers';
 import { totalOf } from '../totals';
+import { offerColumns, runsFrom } from './offers';
 
 const dinerColumns = selectFields('f', festival.keyof().options);
 const adminColumns = selectFields('f', adminFestival.keyof().options);

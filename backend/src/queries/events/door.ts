@@ -3,10 +3,10 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 
 import { type Db } from '../../core/database';
 import { readShortCode } from '../../core/short-code';
+import { totalOf } from '../totals';
 import { summaryColumns } from './events';
 import { isVoid, orders, ticketColumns, ticketsWithOrders } from './tickets';
 import { tiersWithLoads } from './tiers';
-import { totalOf } from '../totals';
 
 const doorEvents = sql`
   select ${summaryColumns}, ${totalOf('admitted', sql`e.id`)} as admitted,
