@@ -5,6 +5,7 @@ import { ok } from '../support/client';
 import { addEvent, buy, cancelEvent, checkIn, FREE, order } from '../support/events';
 import { newMember } from '../support/memberships';
 import { atGateway, earnCredit } from '../support/payments';
+import { expectAccessibleSheet } from './support/access';
 import { expect, test } from './support/fixtures';
 import { coldStartOffline, shown, signInAs, storedOn, tap } from './support/steps';
 
@@ -135,6 +136,7 @@ test('member events are reached from the membership, and leave with the member',
   await expect(shown(phone, 'Cellar Supper')).toBeVisible();
   await tap(phone, 'Profile', 'tab');
   await tap(phone, 'Sign out');
+  await expectAccessibleSheet(phone);
   await tap(phone.getByRole('dialog'), 'Sign out');
   await tap(phone, 'Events', 'tab');
   await expect(shown(phone, 'Open Mic')).toBeVisible();

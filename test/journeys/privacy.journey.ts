@@ -4,6 +4,7 @@ import { addEvent, buy } from '../support/events';
 import { newMember } from '../support/memberships';
 import { earnCredit } from '../support/payments';
 import { book } from '../support/world';
+import { expectAccessibleSheet } from './support/access';
 import { expect, expectAccessible, test } from './support/console';
 import { shown, storedOn, tap } from './support/steps';
 
@@ -42,6 +43,7 @@ test('a member downloads their data, stops the renewal and deletes the account',
   await tap(phone, 'Cancel renewal');
   await tap(phone, 'Stop renewing');
   await tap(phone, 'Delete my data');
+  await expectAccessibleSheet(phone);
   await tap(phone, 'Delete for good');
   await expect(shown(phone, 'Your account is deleted')).toBeVisible();
   await tap(phone, 'Back to Home');

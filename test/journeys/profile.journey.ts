@@ -1,6 +1,7 @@
 import { mark } from '../support/bookings';
 import { ok } from '../support/client';
 import { book } from '../support/world';
+import { expectAccessibleSheet, findingsOn } from './support/access';
 import { expect, test } from './support/fixtures';
 import { notification, shown, tap } from './support/steps';
 
@@ -39,10 +40,13 @@ test('a diner edits their name, adds an e-mail, signs in by it and removes it', 
   await tap(tablet, 'Sign in');
   await tablet.getByLabel('Mobile number').fill(diner.user.phone);
   await tap(tablet, 'Send code');
+  await expect(shown(tablet, 'Enter your code')).toBeVisible();
+  expect(await findingsOn(tablet)).toEqual([]);
   await tap(tablet, 'Send it to my e-mail');
   await enterMailedCode(tablet);
   await shown(tablet, EMAIL).click();
   await tap(tablet, 'Remove e-mail');
+  await expectAccessibleSheet(tablet);
   await tap(tablet.getByRole('dialog'), 'Remove e-mail');
   await expect(shown(tablet, 'Add your e-mail')).toBeVisible();
   expect((await ok(diner.get('/me'))).email).toBeNull();
