@@ -64,16 +64,18 @@ function servesBuffet(day: Day): Sql {
 export const servesAny = (cuisines: string[], reusesPlan?: boolean): Sql =>
   sql`r.cuisine_keys && ${given(sql`lower_each(${cuisines})`, reusesPlan)}`;
 
+export function flagsOf(asked: SearchFilters): Sql[] {
+  return Object.entries(FLAGS).flatMap(([flag, condition]) =>
+    asked[flag as keyof typeof FLAGS] ? condition : [],
+  );
+}
+
 export type Filter = [isOn: unknown, condition: Sql];
 
 /** Every filter that is checked row by row, on `restaurants r`, whether or not it was asked for. */
 export function filtersOf(asked: SearchFilters, now: Date, day: Day): Filter[] {
   const { minRating, minCost, maxCost } = asked;
   return [
-    ...Object.entries(FLAGS).map(([flag, condition]): Filter => [
-      asked[flag as keyof typeof FLAGS],
-      condition,
-    ]),
     [minRating, sql`r.rating_avg >= ${minRating}`],
     [minCost, sql`r.cost_for_two >= ${minCost}`],
     // A cost of 0 is unknown, so it is within no budget.

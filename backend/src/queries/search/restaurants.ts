@@ -33,8 +33,8 @@ export interface Search {
   /** A tsquery. */
   text?: string;
   cuisines?: string[];
-  /** On `restaurants r`. */
-  condition?: Sql;
+  /** Each on `restaurants r`. */
+  conditions: Sql[];
   filters?: Filter[];
   area?: { centre: Position; km: number };
   /** If given, only places with a free slot in it are kept. */
@@ -64,7 +64,7 @@ function sieve({ filters = [], reach, reusesPlan }: Search): Sql[] {
 
 /** `table` is the one whose index is walked. It checks the box, so far rows are never fetched. */
 function where(search: Search, table: 'r' | 'b', isNext: Sql | undefined): Sql {
-  const { cityId, text, cuisines, condition, area, rank, reusesPlan } = search;
+  const { cityId, text, cuisines, conditions, area, rank, reusesPlan } = search;
   const all = [
     sql`${raw(table)}.city_id = ${given(sql`${cityId}::uuid`, reusesPlan)} and r.listed`,
     area && !rank && inBox(table, area),
@@ -72,7 +72,7 @@ function where(search: Search, table: 'r' | 'b', isNext: Sql | undefined): Sql {
     isNext,
     cuisines?.length && servesAny(cuisines, reusesPlan),
     text && matches(text, reusesPlan),
-    condition,
+    ...conditions,
     ...sieve(search),
   ];
   return join(all.filter(Boolean), ' and ');
@@ -162,10 +162,13 @@ export async function listByDiscount(
   const discounted = isPastDiscounts ? [] : await listDiscounted(db, search, { after, limit });
   if (discounted.length === limit) return discounted;
 
-  const condition = sql`${bestOffer('percent > 0', search.day)} is not true`;
+  const conditions = [
+    ...search.conditions,
+    sql`${bestOffer('percent > 0', search.day)} is not true`,
+  ];
   const window = {
     after: isPastDiscounts ? (after.slice(1) as SortKey) : undefined,
     limit: limit - discounted.length,
   };
-  return [...discounted, ...(await listByRating(db, { ...search, condition }, window))];
+  return [...discounted, ...(await listByRating(db, { ...search, conditions }, window))];
 }

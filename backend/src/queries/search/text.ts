@@ -59,3 +59,7 @@ export function rankBy(queries: string[]): Sql {
   const cases = queries.map((query, rank) => sql`when ${matches(query)} then ${raw(`${rank}`)}`);
   return sql`case ${join(cases, ' ')} else ${raw(`${queries.length}`)} end`;
 }
+
+/** Inside a `case`, or the planner would guess that hardly any row passes. */
+export const hasRank = (queries: string[], rank: number): Sql =>
+  sql`case when ${rankBy(queries)} = ${rank}::bigint then true end`;

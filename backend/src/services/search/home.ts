@@ -15,8 +15,8 @@ export async function getHome(ctx: Context, whereabouts: Whereabouts): Promise<H
   const { cityId } = whereabouts;
   const now = ctx.clock.now();
   const today = dayOf(now);
-  async function largestDiscounts(condition?: Search['condition']): Promise<RestaurantCard[]> {
-    const search = { cityId, day: today, condition, reusesPlan: true };
+  async function largestDiscounts(...conditions: Search['conditions']): Promise<RestaurantCard[]> {
+    const search = { cityId, day: today, conditions, reusesPlan: true };
     return cardsOf(await listDiscounted(ctx.db, search, { limit: SHELF_SIZE }), whereabouts);
   }
 

@@ -13,17 +13,17 @@ import { type Context } from '../../core/context';
 import { paginate, wholeList, type Window } from '../../core/paging';
 import { findCity } from '../../queries/catalogue/cities';
 import { listCityCuisines } from '../../queries/search/cuisines';
-import { filtersOf } from '../../queries/search/filters';
+import { filtersOf, flagsOf } from '../../queries/search/filters';
 import {
   listByDiscount,
   listByDistance,
   listByRating,
   type Result,
-  type Search,
   type SortKey,
 } from '../../queries/search/restaurants';
-import { listTerms, rankBy, type TextMatch } from '../../queries/search/text';
+import { listTerms } from '../../queries/search/text';
 import { RANKED, SORTED } from './orders';
+import { type Lister, listRanked } from './ranking';
 import { textMatchOf } from './text';
 
 function positionOf({ lat, lng }: Whereabouts): Position | undefined {
@@ -32,22 +32,6 @@ function positionOf({ lat, lng }: Whereabouts): Position | undefined {
 
 function usualSortOf(whereabouts: Whereabouts): 'distance' | 'rating' {
   return positionOf(whereabouts) ? 'distance' : 'rating';
-}
-
-/** Ranking all that a common word matches is slow, and its best ranks soon fill a first page. */
-async function listRankByRank(
-  { ranks, required }: TextMatch,
-  limit: number,
-  listMatches: (text: string | undefined) => Promise<Result[]>,
-): Promise<Result[]> {
-  const found = new Map<string, Result>();
-  for (const [rank, text] of [...ranks, required].entries()) {
-    for (const result of await listMatches(text)) {
-      if (!found.has(result.id)) found.set(result.id, Object.assign(result, { rank }));
-    }
-    if (found.size >= limit) break;
-  }
-  return [...found.values()].slice(0, limit);
 }
 
 async function listResults(
@@ -59,10 +43,10 @@ async function listResults(
   const isMeasured = km || sort === 'distance';
   const centre = isMeasured ? (positionOf(query) ?? (await findCity(db, cityId))) : undefined;
   if (isMeasured && !centre) return [];
-  const list = (search: Search): Promise<Result[]> =>
+  const list: Lister = (search, page) =>
     centre && sort === 'distance'
-      ? listByDistance(db, search, centre, window)
-      : (sort === 'rating' ? listByRating : listByDiscount)(db, search, window);
+      ? listByDistance(db, search, centre, page)
+      : (sort === 'rating' ? listByRating : listByDiscount)(db, search, page);
 
   const now = clock.now();
   const day = date ?? dayOf(now);
@@ -70,19 +54,19 @@ async function listResults(
   const area = centre && km ? { centre, km } : undefined;
   const reach = date && time && partySize ? reachOf({ date, time, partySize }, now) : undefined;
   if (reach?.stretches.length === 0) return [];
-  const search = { cityId, day, cuisines, filters: filtersOf(query, now, day), area, reach };
-  // The best index depends on how rare a cuisine is, and out of distance order on an area's size.
+  const [conditions, filters] = [flagsOf(query), filtersOf(query, now, day)];
+  const search = { cityId, day, cuisines, conditions, filters, area, reach };
+  // The best index depends on how rare a flag or a cuisine is, and out of distance order on an
+  // area's size.
+  const mayReuse = !conditions.length && !query.limit;
   const walksItsSort = !cuisines?.length && (!area || sort === 'distance');
-  if (!q) return list({ ...search, reusesPlan: walksItsSort && !query.limit });
+  if (!q) return list({ ...search, reusesPlan: mayReuse && walksItsSort }, window);
 
   const match = textMatchOf(await listTerms(db, cityId, q));
-  if (query.sort) return list({ ...search, text: match.required });
-  if (match.isBroad && !window.after) {
-    return listRankByRank(match, window.limit, (text) => list({ ...search, text }));
-  }
+  if (query.sort) return list({ ...search, text: match.required }, window);
   // Only the commonest forms keep a plan, since every connection holds each one.
-  const reusesPlan = !reach && !window.after && !query.limit;
-  return list({ ...search, text: match.required, rank: rankBy(match.ranks), reusesPlan });
+  const reusesPlan = mayReuse && !match.isBroad && !reach && !window.after;
+  return listRanked(list, { ...search, reusesPlan }, match, window);
 }
 
 /** Changes the results in place, to save copying every card. */
