@@ -68,8 +68,7 @@ export default defineConfig(
   },
   {
     files: ['{apps,backend,packages,dev,bench}/**/*.{ts,tsx}'],
-    // The survey is made of the tests' untyped fixtures.
-    ignores: ['**/*.test.*', 'bench/survey/**'],
+    ignores: ['**/*.test.*'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'max-lines': ['error', 250],

@@ -4,9 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { atEnd } from '../../bench/src/cleanup';
+import { check } from '../../bench/src/rows/row';
 import manifest from '../../package.json';
-import { atEnd } from '../src/cleanup';
-import { check } from '../src/rows/row';
 import { medianMs } from './timing';
 
 async function hundredNewRestaurants(turn) {

@@ -2,12 +2,12 @@ import { consolePages } from '@aaiye/backend/api/console';
 import { runProgram, stopOnSignal } from '@aaiye/backend/core/program';
 import { markdownTable } from 'markdown-table';
 
-import buildConsole from '../../test/journeys/support/build-console';
-import { startWorld } from '../../test/support/world';
-import { atEnd, cleanUp } from '../src/cleanup';
-import { NOW, RAISED_LIMITS } from '../src/conditions';
-import { provideDatabase } from '../src/databases';
-import { readOptions } from '../src/options';
+import { atEnd, cleanUp } from '../../bench/src/cleanup';
+import { NOW, RAISED_LIMITS } from '../../bench/src/conditions';
+import { provideDatabase } from '../../bench/src/databases';
+import { readOptions } from '../../bench/src/options';
+import buildConsole from '../journeys/support/build-console';
+import { startWorld } from '../support/world';
 import { timeCommands } from './commands';
 import { heavyRecords } from './heavy-records';
 import { timeJobs } from './jobs';

@@ -1,16 +1,9 @@
 import { isRead } from '@aaiye/schemas/endpoint';
 import { z } from 'zod';
 
-import {
-  ENDPOINTS,
-  newScene,
-  requestFor,
-  ROWS,
-  send,
-  successOf,
-} from '../../test/support/route-table';
-import * as recipes from '../../test/support/route-table/records';
-import { check } from '../src/rows/row';
+import { check } from '../../bench/src/rows/row';
+import { ENDPOINTS, newScene, requestFor, ROWS, send, successOf } from '../support/route-table';
+import * as recipes from '../support/route-table/records';
 import { medianMs } from './timing';
 
 /** Enough for PostgreSQL to settle on a prepared statement's plan, which it does after five. */

@@ -2,11 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import { chromium } from '@playwright/test';
 
-import { findChromium } from '../../test/journeys/support/chromium';
-import { ok } from '../../test/support/client';
-import { newScene, ROWS } from '../../test/support/route-table';
-import { atEnd } from '../src/cleanup';
-import { check } from '../src/rows/row';
+import { atEnd } from '../../bench/src/cleanup';
+import { check } from '../../bench/src/rows/row';
+import { findChromium } from '../journeys/support/chromium';
+import { ok } from '../support/client';
+import { newScene, ROWS } from '../support/route-table';
 import { medianMs } from './timing';
 
 // Read as text, since the router can be loaded only in a browser.

@@ -2,8 +2,8 @@ import { JOBS } from '@aaiye/backend/jobs/index';
 import { DAY_MS, HOUR_MS, later } from '@aaiye/rules/time';
 import sql, { raw } from 'sql-template-tag';
 
-import { NOW } from '../src/conditions';
-import { check } from '../src/rows/row';
+import { NOW } from '../../bench/src/conditions';
+import { check } from '../../bench/src/rows/row';
 import { medianMs } from './timing';
 
 const LONG_AGO = later(NOW, -10 * DAY_MS);
