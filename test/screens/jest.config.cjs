@@ -4,7 +4,11 @@ const path = require('node:path');
 process.env.TZ = 'America/New_York';
 
 const SCRIPTS = '\\.[jt]sx?$';
-const babelFor = (caller) => ({ presets: ['babel-preset-expo'], caller });
+const babelFor = (caller) => ({
+  // Reanimated is mocked, so no worklet runs, and compiling its own is a third of a cold start.
+  presets: [['babel-preset-expo', { reanimated: false }]],
+  caller: { ...caller, engine: 'hermes' },
+});
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -23,9 +27,14 @@ function project(platform) {
       ...preset.transform,
       [SCRIPTS]: [transformer, babelFor(caller)],
     },
+    // The router is large, and comes compiled.
+    transformIgnorePatterns: [...preset.transformIgnorePatterns, '/expo-router/build/'],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
     setupFilesAfterEnv: [path.join(__dirname, 'support/setup.ts')],
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+const projects = ['ios', 'android'].map(project);
+
+// With more workers than platforms, two of them would compile the same files.
+module.exports = { projects, maxWorkers: projects.length, testTimeout: 120_000 };

@@ -2,11 +2,12 @@ import '@shopify/flash-list/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
-// The router's testing library swaps Reanimated for this mock, which lacks a hook that we use.
+// Reanimated's mock, which the router's testing library also swaps in, lacks a hook that we use.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 
 // FlashList's set-up gives rows a size, but also swaps the list for an export that is gone.
 jest.dontMock('@shopify/flash-list');

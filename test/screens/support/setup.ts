@@ -1,8 +1,13 @@
 import { format } from 'node:util';
 
+import { Platform } from 'react-native';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// Babel writes this into the code that it compiles, but leaves the router's alone.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
 
 // Hermes, which runs the app on phones, has none.
 delete Intl.PluralRules;
