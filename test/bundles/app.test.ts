@@ -5,7 +5,7 @@ import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { devModulesIn, devStringsIn, readBundle } from '../support/bundles';
-import { exportDevApp, expoExport } from '../support/expo-export';
+import { expoExport, exportDevApp } from '../support/expo-export';
 
 const holdsMaps = ({ modules }) => modules.some((name) => name.includes('/react-native-maps/'));
 const holdsCamera = ({ modules }) => modules.some((name) => name.includes('/expo-camera/'));
