@@ -5,6 +5,7 @@ import { ROOT } from '../support/expo-export';
 import { findingsOn } from './support/access';
 import { expect, test } from './support/fixtures';
 import { tourOf } from './support/tour';
+import { oneWaveLauncher } from './support/waves';
 
 test.use({ serverOptions: { content: addPlainDemoContent } });
 test.slow();
@@ -18,7 +19,7 @@ async function everyRoute() {
 
 const routeOf = (page) => new URL(page.url()).pathname.replace(/[\da-f-]{36}/, '[id]');
 
-test('every screen passes axe, and each control has a label and room for a thumb', async ({
+test('every screen loads in one wave, passes axe, and has labelled controls that fit a thumb', async ({
   world,
   openApp,
 }) => {
@@ -27,8 +28,9 @@ test('every screen passes axe, and each control has a label and room for a thumb
 
   async function walk({ as, stops }) {
     const phone = await openApp({ as, path: '/health' });
+    const launch = await oneWaveLauncher(world, phone, as);
     for (const [path, content] of stops) {
-      await phone.goto(path);
+      await launch(path);
       await expect(phone.getByText(content).first(), path).toBeVisible();
       await expect(phone.getByRole('progressbar', { name: 'Loading' }), path).toHaveCount(0);
       const found = await findingsOn(phone);
