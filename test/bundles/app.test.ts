@@ -33,7 +33,9 @@ test.each(['ios', 'android'])(
     expect(bundle.modules).toContain('/apps/mobile/src/app/sign-in.tsx');
     expect(bundle.code).toContain('/auth/verify');
     // Tree shaking drops what nothing uses, but not what is imported only for its effect.
-    expect(bundle.modules.filter((name) => name.endsWith('/MapHeatmap.tsx'))).toEqual([]);
+    expect(bundle.modules.filter((name) => /\/(MapHeatmap\.tsx|Ionicons\.js)$/.test(name))).toEqual(
+      [],
+    );
     expect(bundle.modules).toContain('/apps/mobile/src/i18n/index.ts');
     expect(holdsMaps(bundle)).toBe(true);
     expect(holdsCamera(bundle)).toBe(true);
