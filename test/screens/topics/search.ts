@@ -34,6 +34,21 @@ describe('Search', () => {
     expectGone('Kokum House');
   });
 
+  test("outlives a row's size that is reported after the results have shrunk", async () => {
+    const third = { ...cardOf(tapri), id: crypto.randomUUID(), name: 'Third Wave' };
+    server.on(searchApi.restaurants, page([cardOf(kokum), cardOf(tapri), third]));
+    await launch('/search');
+    const [lastRow] = screen.UNSAFE_root.findAll(
+      ({ props }) => props.index === 2 && props.onLayout,
+    );
+    const { onLayout } = lastRow.props;
+
+    server.on(searchApi.restaurants, page([cardOf(tapri)]));
+    await searchFor('tapri');
+    expectGone('Third Wave');
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 120 } } })).not.toThrow();
+  });
+
   test('shows a failure in place of the results for other words', async () => {
     await launch('/search');
     server.on(searchApi.restaurants, NO_ANSWER);

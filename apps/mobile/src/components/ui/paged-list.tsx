@@ -51,6 +51,17 @@ function ListEnd({ query }: { query: PagedResult<unknown> }): ReactNode {
   );
 }
 
+/**
+ * A key that changes when several rows go at once. FlashList throws if a row that has gone then
+ * reports its size (Shopify/flash-list#2291), so the shorter list is a new one.
+ */
+function useShrinkCount(length: number): number {
+  const [last, setLast] = useState({ length, count: 0 });
+  const count = length < last.length - 1 ? last.count + 1 : last.count;
+  if (length !== last.length) setLast({ length, count });
+  return count;
+}
+
 /** An endless list with every state: loading, failed, empty, and pull to refresh. */
 export function PagedList<Item extends { id: string }>({
   query,
@@ -65,9 +76,11 @@ export function PagedList<Item extends { id: string }>({
   const items = itemsOf(query.data).filter(({ id }) => !except?.includes(id));
   // The query also refreshes by itself, which must not show the spinner.
   const [isPulled, setIsPulled] = useState(false);
+  const shrinkCount = useShrinkCount(items.length);
 
   return (
     <FlashList
+      key={shrinkCount}
       ref={ref}
       // Lets a keyboard scroll rows that hold no control.
       tabIndex={0}
