@@ -19,6 +19,7 @@ test('a tier with no seats left shows "Sold out" on the button', async ({ world,
   await tap(phone, /Open Mic/, 'link');
   await expect(phone.getByRole('button', { name: 'Buy for ₹500' })).toBeEnabled();
   await tap(phone, /Front row/, 'radio');
+  await expect(shown(phone, 'Ticket: Front row')).toBeInViewport();
   await expect(phone.getByRole('button', { name: 'Sold out' })).toBeDisabled();
 });
 

@@ -15,6 +15,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/stack';
 import { Stepper } from '@/components/ui/stepper';
+import { Text } from '@/components/ui/text';
 
 export interface OrderPreset {
   tier?: string;
@@ -71,6 +72,9 @@ export function OrderForm({ eventId, tier, preset }: Props): ReactNode {
           onChange={setIsPromoOn}
         />
       )}
+      <Text type="smallStrong" centered numberOfLines={1}>
+        {t('event.chosenTier', { name: tier.name })}
+      </Text>
       <Row gap="sm">
         {!obstacle && (
           <Stepper label={t('event.tickets')} value={qty} max={most} onChange={setWanted} />

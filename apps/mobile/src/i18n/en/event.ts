@@ -44,6 +44,7 @@ export const event = {
   seatsLeft_one: '{{number}} seat left',
   seatsLeft_other: '{{number}} seats left',
   seatsLeft_zero: 'No seats left',
+  chosenTier: 'Ticket: {{name}}',
   buy: 'Buy for {{amount}}',
   getFree_one: 'Get free ticket',
   getFree_other: 'Get free tickets',
