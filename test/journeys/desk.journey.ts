@@ -1,7 +1,7 @@
 import { ok } from '../support/client';
 import { ring } from '../support/desk';
 import { book, ist, TODAY, TOMORROW } from '../support/world';
-import { findingsOn } from './support/access';
+import { expectAccessibleSheet } from './support/access';
 import { expect, test } from './support/fixtures';
 import { beforeNextWrite, notification, shown, tap } from './support/steps';
 
@@ -61,14 +61,16 @@ test('a phone booking and a walk-in fill the covers, and a slot is blocked', asy
 
   await tap(desk, 'Covers', 'tab');
   await tap(desk, 'Walk-in');
-  await expect.poll(() => findingsOn(desk)).toEqual([]);
+  await expectAccessibleSheet(desk);
   await tap(desk, 'Seat 2 guests');
   await expect(shown(desk, 'Seated: Walk-in · Today, 7:30 pm · 2 guests')).toBeInViewport();
   await expect(bar(desk, '7:30 pm · 2 of 10 seats')).toBeVisible();
 
   await tap(desk, '8:00 pm · 2 of 10 seats');
-  await expect.poll(() => findingsOn(desk)).toEqual([]);
+  await expectAccessibleSheet(desk);
   await tap(desk, 'Cancel booking Mr Rege');
+  await expect(desk.getByRole('dialog').getByText('Yes, cancel it')).toBeVisible();
+  await expectAccessibleSheet(desk);
   await tap(desk, 'Yes, cancel it');
   await expect(shown(desk, 'Nobody is booked at this time.')).toBeVisible();
   await tap(desk, 'Block this slot');

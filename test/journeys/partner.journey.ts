@@ -1,7 +1,7 @@
 import { ok } from '../support/client';
 import { walkIn } from '../support/desk';
 import { book, everyDay, ist, TODAY } from '../support/world';
-import { findingsOn } from './support/access';
+import { expectAccessibleSheet } from './support/access';
 import { expect, test } from './support/fixtures';
 import { beforeNextWrite, notification, shown, signInAs, tap } from './support/steps';
 
@@ -39,7 +39,7 @@ test('rejecting asks first', async ({ world, openApp }) => {
   const { diner, booking, host } = await tonight(world);
   const desk = await openApp({ as: host, path: '/partner' });
   await tap(desk, 'Reject Nisha Menon');
-  await expect.poll(() => findingsOn(desk)).toEqual([]);
+  await expectAccessibleSheet(desk);
   await tap(desk, 'Keep the booking');
   expect(await ok(diner.get(`/bookings/${booking.id}`))).toMatchObject({ status: 'pending' });
 
@@ -134,7 +134,7 @@ test('a push turns an open desk to its restaurant and day, and the switcher turn
   await expect(card(desk)).toBeVisible();
 
   await tap(desk, 'Tamarind Court. Switch restaurant');
-  await expect.poll(() => findingsOn(desk)).toEqual([]);
+  await expectAccessibleSheet(desk);
   await tap(desk.getByRole('dialog'), /^Copper Handi/);
   await expect(shown(desk, 'No bookings on this day')).toBeVisible();
   await tap(desk, 'Back');
@@ -201,7 +201,7 @@ test('the editor shows an affected booking before saving, and keeps it', async (
     /It stays booked.*Nisha Menon.*Slot removed.*Today, 8:00\spm · 4\sguests/,
   );
   expect((await saved()).slots).toEqual(restaurant.slots);
-  await expect.poll(() => findingsOn(desk)).toEqual([]);
+  await expectAccessibleSheet(desk);
   await tap(desk, 'Save and keep bookings');
   await expect(desk.getByText('The affected booking stays booked.')).toBeVisible();
   expect((await saved()).slots).toEqual(['13:00', '19:30', '20:10', '20:30', '21:45']);

@@ -1,6 +1,6 @@
 import { ok } from '../support/client';
 import { pastDiner, writeReview } from '../support/reviews';
-import { findingsOn } from './support/access';
+import { expectAccessibleSheet } from './support/access';
 import { expect, test } from './support/fixtures';
 import { notification, shown, tap } from './support/steps';
 
@@ -19,7 +19,7 @@ test('staff reply to a review, its author is told, and they edit and remove it',
   await tap(desk, 'Reply to Asha Rao');
   await tap(desk, 'Post reply');
   await expect(desk.getByRole('alert')).toHaveText('Fill this in');
-  await expect.poll(() => findingsOn(desk)).toEqual([]);
+  await expectAccessibleSheet(desk);
   await field.fill('Thank you, Asha');
   await tap(desk, 'Close');
   await tap(desk, 'Finish reply to Asha Rao');
@@ -35,7 +35,7 @@ test('staff reply to a review, its author is told, and they edit and remove it',
   await expect(field).toBeHidden();
   await expect(shown(desk, 'Do come again')).toBeVisible();
   await tap(desk, 'Remove reply to Asha Rao');
-  await expect.poll(() => findingsOn(desk)).toEqual([]);
+  await expectAccessibleSheet(desk);
   await tap(desk, 'Remove reply');
   await expect(shown(desk, 'Do come again')).toBeHidden();
 });

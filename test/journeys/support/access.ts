@@ -43,5 +43,5 @@ export async function findingsOn(page) {
 /** The tour opens no sheet, so a journey that does checks it, once it has faded in. */
 export async function expectAccessibleSheet(page) {
   await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
-  expect(await findingsOn(page)).toEqual([]);
+  await expect.poll(() => findingsOn(page)).toEqual([]);
 }

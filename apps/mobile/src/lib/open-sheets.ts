@@ -1,16 +1,20 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useId } from 'react';
 import { Linking } from 'react-native';
+import { create } from 'zustand';
 
-const closers = new Set<() => void>();
+/** The top one is last. */
+const useSheets = create<{ id: string; close(): void }[]>(() => []);
 
-export function useOpenSheet(isOpen: boolean, onClose: () => void): void {
+/** Says whether another sheet has opened over this one. */
+export function useOpenSheet(isOpen: boolean, onClose: () => void): boolean {
+  const id = useId();
   const close = useEffectEvent(onClose);
   useEffect(() => {
     if (!isOpen) return;
-    const closer = (): void => close();
-    closers.add(closer);
-    return () => void closers.delete(closer);
-  }, [isOpen]);
+    useSheets.setState((sheets) => [...sheets, { id, close: () => close() }], true);
+    return () => useSheets.setState((sheets) => sheets.filter((sheet) => sheet.id !== id), true);
+  }, [id, isOpen]);
+  return useSheets((sheets) => sheets.slice(0, -1).some((sheet) => sheet.id === id));
 }
 
 /**
@@ -18,7 +22,7 @@ export function useOpenSheet(isOpen: boolean, onClose: () => void): void {
  * iOS strands a modal that is dismissed while it shows another.
  */
 export function closeTopSheet(): void {
-  [...closers].at(-1)?.();
+  useSheets.getState().at(-1)?.close();
 }
 
 export function useLinksCloseSheets(): void {

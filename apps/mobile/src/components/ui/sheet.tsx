@@ -37,11 +37,12 @@ export function SheetTitle({ title, onClose }: Pick<Props, 'title' | 'onClose'>)
 export function Sheet({ isOpen, title, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  useOpenSheet(isOpen, onClose);
+  const isCovered = useOpenSheet(isOpen, onClose);
   return (
     <Modal
       visible={isOpen}
       aria-label={title}
+      aria-hidden={isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
