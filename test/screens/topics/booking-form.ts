@@ -4,11 +4,11 @@ import { screen } from '@testing-library/react-native';
 
 import { meera } from '../samples/accounts';
 import { serveBookings } from '../samples/bookings';
-import { kokum } from '../samples/restaurants';
+import { kokum, tapri } from '../samples/restaurants';
 import { serveSlots } from '../samples/slots';
 import { launch } from '../support/launch';
 import { NO_ANSWER, page, refusal, server } from '../support/server';
-import { control, expectShown, fill, tap } from '../support/steps';
+import { control, expectGone, expectShown, fill, tap } from '../support/steps';
 
 const NOTE = 'Note for the restaurant (optional)';
 const openForm = (query = '') => launch(`/restaurant/${kokum.id}/book${query}`, { user: meera });
@@ -29,6 +29,15 @@ describe('the booking form', () => {
       { body: { date: '2027-03-13', slot: '20:30', partySize: 3, note: 'A high chair' } },
     ]);
     expectShown('Your booking', 'Pending', 'Tomorrow, 8:30 pm', '3 guests', 'A high chair');
+  });
+
+  test('gives way to other places where the restaurant takes no bookings', async () => {
+    await launch(`/restaurant/${tapri.id}/book`, { user: meera });
+    expectShown('Not taking bookings yet');
+    expectGone('Book table');
+
+    await tap('Find another place');
+    expectShown(kokum.name);
   });
 
   test('moves from a date that has gone to the first with tables, and asks for a time', async () => {

@@ -26,6 +26,12 @@ describe("a booking's status", () => {
     expectShown('Confirmed');
   });
 
+  test('gives a later date once', async () => {
+    await open(aBooking({ date: '2027-03-14' }));
+    expectShown('Sun, 14 Mar, 8:00 pm');
+    expectGone('Sunday, 14 March 2027');
+  });
+
   test('is said by VoiceOver, once for each change', async () => {
     const booking = aBooking();
     await open(booking);

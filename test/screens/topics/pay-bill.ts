@@ -111,6 +111,12 @@ describe('paying a bill', () => {
     expectGone('Places where you can pay', 'No restaurant found');
   });
 
+  test('says so when nowhere in the city takes it, rather than ask for another name', async () => {
+    serveRestaurants([]);
+    await launch('/pay', { user: meera });
+    expectShown('No restaurant in Mumbai takes payment in the app yet.');
+  });
+
   test('is offered on a seated booking', async () => {
     const booking = aBooking({ status: 'seated' });
     serveRestaurants([{ ...kokum, paysInApp: true }]);

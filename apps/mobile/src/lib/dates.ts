@@ -16,6 +16,12 @@ export function nameOfDay(day: Day, now: Date, pattern?: string): string {
   return formatDay(day, pattern ?? (isThisYear ? undefined : 'd MMM yyyy'));
 }
 
+/** The date that "Today", "Tomorrow" or "Yesterday" stands for. Other days' names already say it. */
+export function dateBehindName(day: Day, now: Date): string | undefined {
+  const isNamed = Math.abs(daysBetween(dayOf(now), day)) <= 1;
+  return isNamed ? formatDay(day, 'EEEE, d MMMM yyyy') : undefined;
+}
+
 /** "Today, 8:30 pm" */
 export function momentLabel(instant: string, now: Date): string {
   const at = new Date(instant);

@@ -32,7 +32,7 @@ const LATEST_COUNT = 3;
 const VISIT_REQUIRED: ReviewBarrier = {
   code: 'visit_required',
   message:
-    'Reviews come only from people who have eaten here. You can write one once a booking of yours here is completed, or you have paid a bill here in the app.',
+    'Reviews come only from people who have eaten here. Write yours after a meal that you booked or paid for in the app.',
 };
 const OWN_RESTAURANT: ReviewBarrier = {
   code: 'own_restaurant',

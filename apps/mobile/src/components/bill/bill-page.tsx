@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Body, Header } from '@/components/ui/screen';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { leaveScreen } from '@/lib/navigation';
 import { sizes } from '@/theme';
 
 import { BillForm } from './bill-form';
@@ -45,6 +46,7 @@ export function BillPage({
                 icon="cash-outline"
                 title={t('restaurant.perks.paysAtTable')}
                 message={t('restaurant.perks.paysAtTableHint')}
+                action={{ label: t('common.close'), look: 'quiet', onPress: leaveScreen }}
               />
             )}
           </QueryView>

@@ -97,8 +97,8 @@ export function PayPicker(): ReactNode {
           found.length === 0 && (
             <EmptyState
               icon="receipt-outline"
-              title={t('bill.noPlaces')}
-              message={t('bill.noPlacesHint')}
+              title={t(q ? 'bill.noPlaces' : 'restaurant.perks.paysAtTable')}
+              message={q ? t('bill.noPlacesHint') : t('bill.noneInCity', { city: city.name })}
             />
           )
         }

@@ -1,5 +1,4 @@
 import { dinerCanCancel } from '@aaiye/rules/booking';
-import { formatDay } from '@aaiye/rules/format';
 import { type Booking } from '@aaiye/schemas/booking';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
@@ -20,7 +19,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { ActionBar, Body, Header } from '@/components/ui/screen';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { afterMidnightNote, sittingLabel } from '@/lib/dates';
+import { afterMidnightNote, dateBehindName, sittingLabel } from '@/lib/dates';
 import { openDirections } from '@/lib/directions';
 import { useNow } from '@/store/clock';
 
@@ -63,7 +62,7 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
             <ListRow
               icon="calendar-outline"
               title={sittingLabel(booking, now)}
-              detail={afterMidnightNote(booking) ?? formatDay(date, 'EEEE, d MMMM yyyy')}
+              detail={afterMidnightNote(booking) ?? dateBehindName(date, now)}
             />
             <Divider />
             <ListRow icon="people-outline" title={t('common.guests', { count: partySize })} />
@@ -100,7 +99,7 @@ export function BookingPage({ booking }: { booking: Booking }): ReactNode {
             restaurant={restaurant}
             onPress={() => router.push(`/restaurant/${restaurantId}`)}
           >
-            <Text type="small" color="inkSoft" numberOfLines={2}>
+            <Text type="small" color="inkSoft">
               {restaurant.address}
             </Text>
           </RestaurantRow>

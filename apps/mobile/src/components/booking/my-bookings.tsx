@@ -11,12 +11,12 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
-import { RowsSkeleton } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { visitLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 
+import { BookingRowsSkeleton } from './skeletons';
 import { StatusBadge } from './status-badge';
 import { WaitingList } from './waiting-list';
 
@@ -69,7 +69,7 @@ export function MyBookings(): ReactNode {
           <BookingRow booking={booking} />
         )
       }
-      skeleton={<RowsSkeleton />}
+      skeleton={<BookingRowsSkeleton />}
       empty={
         waits.length === 0 && (
           <EmptyState

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Beside } from '@/components/ui/beside';
 import { Card, Divider } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/stack';
+import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 
 interface Line {
@@ -63,10 +63,9 @@ export function Totals({
         )}
         {promoUsed > 0 && <TotalsLine label={t('payment.totals.promo')} amount={-promoUsed} />}
         <Divider />
-        <Row accessible gap="xs" wrap justify="space-between">
+        <Beside accessible gap="xs" aside={<Text type="heading">{formatPaise(payable)}</Text>}>
           <Text type="lead">{t(isPaid ? 'payment.totals.paid' : 'payment.totals.payable')}</Text>
-          <Text type="heading">{formatPaise(payable)}</Text>
-        </Row>
+        </Beside>
       </Column>
       {children}
     </Card>

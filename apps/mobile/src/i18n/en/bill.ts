@@ -7,6 +7,7 @@ export const bill = {
   noPlaces: 'No restaurant found',
   noPlacesHint:
     'Only those that take payment in the app are listed. Try another name, or pay at the table.',
+  noneInCity: 'No restaurant in {{city}} takes payment in the app yet.',
   guestHint: 'Sign in to pay your bill, get its discount and earn cashback.',
   amount: 'Bill amount',
   amountHint: 'The total on your bill, before any offer.',

@@ -60,6 +60,7 @@ export const booking = {
   title: 'Your booking',
   yourNote: 'Your note',
   findAnotherTime: 'Find another time',
+  findAnotherPlace: 'Find another place',
   again: 'Book again',
   change: {
     action: 'Change',
@@ -82,7 +83,7 @@ export const booking = {
     upcoming: 'Upcoming',
     past: 'Past',
     none: { upcoming: 'No tables booked', past: 'No past bookings' },
-    noneHint: 'Pick a restaurant and tap a time. It takes a moment.',
+    noneHint: 'Pick a restaurant and tap a time.',
     find: 'Find a table',
     guestHint: 'Sign in to see and manage your bookings.',
   },

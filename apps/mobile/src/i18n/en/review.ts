@@ -23,7 +23,7 @@ export const review = {
     question: 'How was your visit?',
     chooseStars: 'Tap a star',
     text: 'Your review',
-    placeholder: 'What did you order? How were the food, the service and the room?',
+    placeholder: 'How were the food, the service and the room?',
     tooShort: 'At least {{count}} characters',
     shownAs: 'Everyone can see your review, with your name.',
     post: 'Post review',

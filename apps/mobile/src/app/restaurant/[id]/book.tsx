@@ -9,6 +9,7 @@ import { BookingFormAhead } from '@/api/ahead';
 import { useRestaurant } from '@/api/restaurants';
 import { BookingForm } from '@/components/booking/booking-form';
 import { BookingFormSkeleton } from '@/components/booking/skeletons';
+import { WalkInsOnly } from '@/components/booking/walk-ins-only';
 import { QueryScreen } from '@/components/ui/query-screen';
 
 const presetParams = z
@@ -27,7 +28,13 @@ export default function BookRoute(): ReactNode {
       skeleton={<BookingFormSkeleton />}
       ahead={<BookingFormAhead id={params.id} date={preset.date} />}
     >
-      {(restaurant) => <BookingForm restaurant={restaurant} preset={preset} />}
+      {(restaurant) =>
+        restaurant.takesBookings ? (
+          <BookingForm restaurant={restaurant} preset={preset} />
+        ) : (
+          <WalkInsOnly name={restaurant.name} />
+        )
+      }
     </QueryScreen>
   );
 }
