@@ -78,3 +78,14 @@ test('a phone booking and a walk-in fill the covers, and a slot is blocked', asy
   await tap(desk, 'Block this slot');
   await expect(bar(desk, '8:00 pm · 0 of 10 seats · Blocked')).toBeVisible();
 });
+
+test('a phone booking at a restaurant with no hours leads to setting them', async ({
+  world,
+  openApp,
+}) => {
+  const host = await world.staffOf(await world.addRestaurant({ hours: [], slots: [] }));
+  const desk = await openApp({ as: host, path: '/partner/phone-booking' });
+  await expect(shown(desk, 'To take bookings, add opening hours.')).toBeVisible();
+  await tap(desk, 'Set hours and slots');
+  await expect(desk.getByRole('button', { name: 'Add hours' })).toBeVisible();
+});

@@ -15,6 +15,6 @@ export function requireStaffOf(caller: Caller, restaurantId: string): void {
 
 export function requireDoorStaffOf(caller: Caller, eventId: string): void {
   if (caller.role !== 'admin' && !caller.eventIds.includes(eventId)) {
-    throw forbidden("Only this event's door staff can do that");
+    throw forbidden("Only this event's door staff can check its tickets");
   }
 }

@@ -24,9 +24,13 @@ export function GuestList({ bookings }: { bookings: PartnerBooking[] }): ReactNo
                 formatTime(booking.slot),
                 t('common.guests', { count: booking.partySize }),
                 booking.source === 'phone' && !booking.guest.phone && t('desk.closure.noNumber'),
-                booking.note,
               )}
             </Text>
+            {Boolean(booking.note) && (
+              <Text type="small" color="inkSoft">
+                {booking.note}
+              </Text>
+            )}
           </Column>
           <CallButton guest={booking.guest} />
         </Row>

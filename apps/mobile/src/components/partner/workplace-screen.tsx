@@ -20,7 +20,7 @@ function NoAccess({ worksElsewhere }: { worksElsewhere?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Header />
+      <Header title={t('partner.title')} />
       <Body>
         <EmptyState
           icon="storefront-outline"
@@ -41,6 +41,7 @@ function NoAccess({ worksElsewhere }: { worksElsewhere?: boolean }): ReactNode {
 }
 
 function Workplace({ restaurantId, children }: Props): ReactNode {
+  const { t } = useTranslation();
   const query = useWorkplaces();
   // The list that was saved on the phone may be older than the person's job.
   const mayBeNewThere = query.isFetching && !query.isFetchedAfterMount;
@@ -52,14 +53,14 @@ function Workplace({ restaurantId, children }: Props): ReactNode {
     );
   }
   return (
-    <QueryScreen query={query}>
+    <QueryScreen query={query} title={t('partner.title')}>
       {(workplaces) => {
         const restaurant = workplaces.find(({ id }) => !restaurantId || id === restaurantId);
         if (restaurant) return children(restaurant, workplaces);
         if (!mayBeNewThere) return <NoAccess worksElsewhere={workplaces.length > 0} />;
         return (
           <>
-            <Header />
+            <Header title={t('partner.title')} />
             <Body>
               <RowsSkeleton />
             </Body>

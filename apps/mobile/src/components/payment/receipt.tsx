@@ -44,19 +44,19 @@ export function Receipt({ payment, payee }: { payment: Payment; payee: string })
             />
           )}
         </Column>
+        <Divider />
+        <Column align="center" gap="xxs">
+          <Text type="eyebrow" color="inkSoft">
+            {t('payment.code')}
+          </Text>
+          <Text type="title" selectable centered>
+            {payment.receiptCode && formatShortCode(payment.receiptCode)}
+          </Text>
+          <Text type="small" color="inkSoft" centered>
+            {t(payment.tickets ? 'ticket.receiptHint' : 'payment.codeHint')}
+          </Text>
+        </Column>
       </LimitedText>
-      <Divider />
-      <Column align="center" gap="xxs">
-        <Text type="eyebrow" color="inkSoft">
-          {t('payment.code')}
-        </Text>
-        <Text type="title" selectable centered>
-          {payment.receiptCode && formatShortCode(payment.receiptCode)}
-        </Text>
-        <Text type="small" color="inkSoft" centered>
-          {t(payment.tickets ? 'ticket.receiptHint' : 'payment.codeHint')}
-        </Text>
-      </Column>
     </Card>
   );
 }

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { momentLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 
-import { Perforation } from './perforation';
+import { PERFORATED, Perforation } from './perforation';
 import { TicketBadge } from './ticket-badge';
 import { TicketRow } from './ticket-row';
 
@@ -35,7 +35,7 @@ export function MyTickets(): ReactNode {
         />
       }
       renderItem={(ticket) => (
-        <Card onPress={() => router.push(`/ticket/${ticket.id}`)}>
+        <Card style={PERFORATED} onPress={() => router.push(`/ticket/${ticket.id}`)}>
           <TicketRow event={ticket.event}>
             <Text type="small" color="inkSoft">
               {momentLabel(ticket.event.startsAt, now)}

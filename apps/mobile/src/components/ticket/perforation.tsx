@@ -3,9 +3,12 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { Column, Row } from '@/components/ui/stack';
-import { radii, space, themedStyles, useColors } from '@/theme';
+import { space, themedStyles, useColors } from '@/theme';
 
 const NOTCH = space.xl;
+
+/** The style of a Card whose border the notches may cut. */
+export const PERFORATED = { overflow: 'visible' } as const;
 
 /** The tear line across a padded Card, with a notch at each edge. */
 export function Perforation(): ReactNode {
@@ -25,19 +28,22 @@ export function Perforation(): ReactNode {
           />
         </Svg>
       </Column>
-      <View style={styles.notch} />
+      <View style={[styles.notch, styles.mirrored]} />
     </Row>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  line: { marginHorizontal: -space.lg - NOTCH / 2, marginVertical: -space.sm },
+  line: { marginHorizontal: -space.lg - 1, marginVertical: -space.sm },
   notch: {
-    width: NOTCH,
+    width: NOTCH / 2,
     height: NOTCH,
-    borderRadius: radii.pill,
+    borderTopRightRadius: NOTCH / 2,
+    borderBottomRightRadius: NOTCH / 2,
     borderWidth: 1,
+    borderLeftWidth: 0,
     borderColor: colors.line,
     backgroundColor: colors.page,
   },
+  mirrored: { transform: [{ scaleX: -1 }] },
 }));

@@ -15,7 +15,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { LimitedText } from '@/components/ui/text-growth';
 
-import { Perforation } from './perforation';
+import { PERFORATED, Perforation } from './perforation';
 import { TicketBadge } from './ticket-badge';
 import { TicketCode } from './ticket-code';
 import { TicketRow } from './ticket-row';
@@ -29,7 +29,7 @@ export function TicketPage({ ticket }: { ticket: Ticket }): ReactNode {
       <Header title={t('ticket.title')} />
       <Body>
         {event.cancelledAt && <ClosedNotice why="cancelled" />}
-        <Card>
+        <Card style={PERFORATED}>
           {/* The code must be in sight at the door, without scrolling. */}
           <LimitedText>
             <TicketRow event={event}>

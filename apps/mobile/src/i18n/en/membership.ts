@@ -14,8 +14,8 @@ export const membership = {
   saved: '{{amount}} saved so far',
   savedHint: 'By your membership, on bills paid in the app',
   missed: 'You would have saved {{amount}} more',
-  missedHint_one: 'As a member, on a bill that you paid at a partner',
-  missedHint_other: 'As a member, on {{count}} bills that you paid at partners',
+  missedHint_one: 'As a member, on your bill at a partner restaurant',
+  missedHint_other: 'As a member, on {{count}} bills at partner restaurants',
   status: {
     active: { title: 'Active', hint: 'Renews automatically after {{date}}' },
     cancelledPendingEnd: {

@@ -40,10 +40,10 @@ export const offer = {
       unavailable: 'Not available for now',
     },
     staff: {
-      inApp: 'Bill in full. The app takes it off when they pay',
+      inApp: 'Bill the full amount. The app gives the discount',
       anyPayment: 'Take it off the bill, unless they pay in the app',
       atTable: 'Give it at the table',
-      unavailable: 'Bill in full. It needs payment in the app, which is off',
+      unavailable: 'Bill the full amount. The offer needs payment in the app, which is off',
     },
   },
 };

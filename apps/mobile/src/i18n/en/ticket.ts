@@ -6,7 +6,7 @@ export const ticket = {
   upcoming: 'Upcoming',
   past: 'Past',
   none: { upcoming: 'No upcoming tickets', past: 'No past tickets' },
-  noneHint: 'Tickets you buy are kept here, and open with no signal.',
+  noneHint: 'Tickets you buy are kept here, and work offline.',
   find: 'Find an event',
   line: '{{qty}} × {{tier}}',
   status: { valid: 'Valid', used: 'Used', refunded: 'Refunded' },

@@ -35,7 +35,9 @@ export function SlotBar({ slot, day, onPress }: Props): ReactNode {
     <>
       {(!isShut || covers > 0) && (
         <View style={styles.track}>
-          <View style={[styles.fill, share === 1 && styles.full, { width: `${share * 100}%` }]} />
+          {covers > 0 && (
+            <View style={[styles.fill, share === 1 && styles.full, { width: `${share * 100}%` }]} />
+          )}
         </View>
       )}
       {Boolean(remark) && (
@@ -86,8 +88,8 @@ export function SlotBar({ slot, day, onPress }: Props): ReactNode {
 const useStyles = themedStyles((colors) => ({
   row: { justifyContent: 'center', minHeight: sizes.target, paddingVertical: space.xs },
   stacked: { gap: space.xxs, paddingVertical: space.sm },
-  track: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.well },
-  fill: { height: space.md, borderRadius: radii.pill, backgroundColor: colors.good },
+  track: { height: space.md, borderRadius: radii.pill, backgroundColor: colors.well },
+  fill: { flex: 1, minWidth: space.md, borderRadius: radii.pill, backgroundColor: colors.good },
   full: { backgroundColor: colors.action },
   count: { textAlign: 'right' },
 }));

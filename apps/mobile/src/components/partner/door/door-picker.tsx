@@ -24,7 +24,7 @@ export function DoorPicker(): ReactNode {
   if (first && !second && !query.isFetching) return <Redirect href={`/partner/door/${first.id}`} />;
 
   return (
-    <QueryScreen query={query}>
+    <QueryScreen query={query} title={t('door.title')}>
       {(events) => (
         <>
           <Header title={t('door.title')} />

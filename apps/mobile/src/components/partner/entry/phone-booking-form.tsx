@@ -20,7 +20,7 @@ import { DateRail } from '@/components/booking/date-rail';
 import { PartySize } from '@/components/booking/party-size';
 import { SlotPicker } from '@/components/booking/slot-picker';
 import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ActionBar, Body, Header } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { FieldError, FormTextField } from '@/components/ui/text-field';
@@ -28,6 +28,9 @@ import { UnsavedGuard } from '@/components/ui/unsaved-guard';
 import { sittingLabel } from '@/lib/dates';
 import { dotted } from '@/lib/text';
 import { useNow } from '@/store/clock';
+
+import { openSchedule } from '../open-schedule';
+import { whyUnbookable } from '../why-unbookable';
 
 const typedRequest = phoneBookingRequest.extend({
   guestPhone: z
@@ -90,6 +93,7 @@ export function PhoneBookingForm({ restaurant, preset }: Props): ReactNode {
     router.dismissTo({ pathname: '/partner', params });
   }, [restaurantId, booked]);
 
+  const obstacle = whyUnbookable(restaurant);
   const guests = t('common.guests', { count: partySize });
   const { errors } = formState;
   const wrongField = errors.guestName
@@ -108,15 +112,25 @@ export function PhoneBookingForm({ restaurant, preset }: Props): ReactNode {
           value={date}
           onChange={(day) => choose({ date: day })}
         />
-        <SlotPicker
-          query={slots}
-          isDateClosed={isClosed(date)}
-          slots={slots.data ?? []}
-          partySize={partySize}
-          canChoose={canChoose}
-          value={chosen?.slot}
-          onChange={(time) => choose({ slot: time })}
-        />
+        {obstacle ? (
+          <Notice icon="time" title={obstacle}>
+            <Button
+              compact
+              label={t('partner.day.setUp')}
+              onPress={() => openSchedule(restaurantId)}
+            />
+          </Notice>
+        ) : (
+          <SlotPicker
+            query={slots}
+            isDateClosed={isClosed(date)}
+            slots={slots.data ?? []}
+            partySize={partySize}
+            canChoose={canChoose}
+            value={chosen?.slot}
+            onChange={(time) => choose({ slot: time })}
+          />
+        )}
         <FormTextField
           control={control}
           name="guestName"

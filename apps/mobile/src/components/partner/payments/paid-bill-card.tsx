@@ -11,6 +11,9 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { dotted } from '@/lib/text';
 
+/** An amount that drops below its label stays in the column of amounts. */
+const AT_END = { marginLeft: 'auto' } as const;
+
 /** Leads with the code, which a waiter holds against the one on the guest's phone. */
 export function PaidBillCard({ payment }: { payment: PartnerPayment }): ReactNode {
   const { t } = useTranslation();
@@ -37,20 +40,24 @@ export function PaidBillCard({ payment }: { payment: PartnerPayment }): ReactNod
           {lines
             .filter(([, amount]) => amount !== 0)
             .map(([name, amount]) => (
-              <Row key={name} gap="xs" wrap justify="space-between">
+              <Row key={name} gap="xs" wrap>
                 <Text type="small" color="inkSoft">
                   {t(`partner.payments.${name}`)}
                 </Text>
-                <Text type="smallStrong">{formatPaise(amount)}</Text>
+                <Text type="smallStrong" style={AT_END}>
+                  {formatPaise(amount)}
+                </Text>
               </Row>
             ))}
         </Column>
         <Divider />
-        <Row gap="xs" wrap justify="space-between">
+        <Row gap="sm" wrap>
           <Text type="strong">
             {t(isRefunded ? 'partner.payments.nothingOwed' : 'partner.payments.owed')}
           </Text>
-          <Text type="heading">{formatPaise(isRefunded ? 0 : payment.owed)}</Text>
+          <Text type="heading" style={AT_END}>
+            {formatPaise(isRefunded ? 0 : payment.owed)}
+          </Text>
         </Row>
       </Column>
     </Card>

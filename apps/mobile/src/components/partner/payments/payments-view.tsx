@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePartnerPayments } from '@/api/payment-history';
 import { DateRail } from '@/components/booking/date-rail';
+import { Divider } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { RowsSkeleton } from '@/components/ui/skeleton';
@@ -35,7 +36,7 @@ export function PaymentsView({ restaurantId, date: chosenDate, onDateChange }: P
   return (
     <>
       <LimitedText>
-        <Column gap="md" pad="lg" style={{ paddingTop: space.md }}>
+        <Column gap="md" pad="lg" style={{ paddingTop: space.md, paddingBottom: space.sm }}>
           <DateRail
             dates={Array.from({ length: DAYS_SHOWN }, (_, back) => addDays(today, -back))}
             value={date}
@@ -56,9 +57,12 @@ export function PaymentsView({ restaurantId, date: chosenDate, onDateChange }: P
           )}
         </Column>
       </LimitedText>
+      <Divider />
       <PagedList
         key={`${restaurantId} ${date}`}
         query={query}
+        // Keeps the first card clear of the line.
+        header={<Column />}
         renderItem={(payment) => <PaidBillCard payment={payment} />}
         skeleton={<RowsSkeleton />}
         empty={
