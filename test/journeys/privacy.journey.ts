@@ -38,7 +38,7 @@ test('a member downloads their data, stops the renewal and deletes the account',
   expect(await readFile(await file.path(), 'utf8')).toContain('"note": "By the window"');
 
   await tap(phone, /Delete my data/);
-  for (const loss of ['₹120 in promo credit', '1 coming booking', '2 event tickets'])
+  for (const loss of ['₹120 in promo credit', '1 upcoming booking', '2 event tickets'])
     await expect(shown(phone, loss)).toBeVisible();
   await tap(phone, 'Cancel renewal');
   await tap(phone, 'Stop renewing');

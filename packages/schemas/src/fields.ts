@@ -32,11 +32,11 @@ export function wholeNumber(min: number, max: number): z.ZodInt {
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 /** Text that a person typed, trimmed. Every free-text input is built on this. */
-export function text(min: number, max: number): z.ZodString {
+export function text(min: number, max: number, whenEmpty = 'Fill this in'): z.ZodString {
   return z
     .string('Enter some text')
     .trim()
-    .min(min, min === 1 ? 'Fill this in' : `Use at least ${min} characters`)
+    .min(min, min === 1 ? whenEmpty : `Use at least ${min} characters`)
     .max(max, `Use at most ${max} characters`)
     .refine((value) => !UNSTORABLE.test(value), 'Remove the unreadable characters');
 }

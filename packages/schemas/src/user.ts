@@ -22,7 +22,7 @@ export const user = z
 export type User = z.infer<typeof user>;
 
 export const profileFields = z.object({
-  name: text(1, 60),
+  name: text(1, 60, 'Enter your name'),
   cityId: id,
   email: email
     .nullable()

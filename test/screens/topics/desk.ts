@@ -29,7 +29,7 @@ describe("the host's desk", () => {
     await tap('Phone booking');
     await tap(/^8:00 pm/, 'radio');
     await tap('Book and confirm');
-    expectShown('Fill this in');
+    expectShown("Enter the guest's name");
     await fill("Guest's name", ' Mr Rege ');
     await tap('Book and confirm');
     expect(server.callsTo(deskApi.bookByPhone)).toMatchObject([

@@ -6,7 +6,7 @@ import { meera } from '../samples/accounts';
 import { anEvent, aTier, serveEvents } from '../samples/events';
 import { launch } from '../support/launch';
 import { server } from '../support/server';
-import { expectShown } from '../support/steps';
+import { expectShown, tap } from '../support/steps';
 
 async function open(event) {
   server.on(eventApi.get, event);
@@ -39,10 +39,18 @@ describe('Events', () => {
 
   test.each([
     ['cancelledAt', 'This event was cancelled'],
-    ['startsAt', 'This event has started'],
+    ['startsAt', 'Ticket sales have closed'],
   ])('nothing is on sale once %s has passed', async (field, notice) => {
     await open(anEvent({ [field]: '2020-01-01T00:00:00.000Z' }));
-    expectShown(notice);
+    expectShown(notice, 'See all events');
     expect(screen.queryByText('General')).toBeNull();
+  });
+
+  test('a sold-out event leads on to the others', async () => {
+    serveEvents([anEvent({ tiers: [aTier('General', 499_00, 3)] })]);
+    await open(anEvent({ tiers: [aTier('General', 199_00, 0)] }));
+    expectShown('Sold out');
+    await tap('See all events');
+    expectShown('from ₹499');
   });
 });

@@ -28,6 +28,7 @@ describe('Home', () => {
     server.on(homeApi.get, answer);
     await launch();
     expectShown('Something went wrong. Try again');
+    expect(screen.getByText(/Try\u00A0again$/, { normalizer: (text) => text })).toBeVisible();
 
     serveRestaurants();
     await tap('Try again');

@@ -10,7 +10,7 @@ import { kokum } from '../samples/restaurants';
 import { TODAY } from '../samples/time';
 import { launch } from '../support/launch';
 import { NO_ANSWER, page, server } from '../support/server';
-import { control, expectShown, tap } from '../support/steps';
+import { control, expectGone, expectShown, tap } from '../support/steps';
 
 const openForm = (query = '') =>
   launch(`/restaurant/${kokum.id}/book?slot=20:00${query}`, { user: meera });
@@ -82,5 +82,6 @@ describe('offers', () => {
     server.on(festivalApi.deals, page([]));
     await launch(`/festival/${id}`);
     expectShown('Spring Feast', stage, message);
+    expectGone('Biggest discount first');
   });
 });

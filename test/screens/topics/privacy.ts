@@ -30,7 +30,7 @@ describe('privacy', () => {
     server.on(privacyApi.losses, { ...NONE, bookings: 2 });
     server.on(privacyApi.delete, NO_ANSWER);
     const phone = await launch('/privacy/delete', { user: meera });
-    expectShown('2 coming bookings');
+    expectShown('2 upcoming bookings');
     expectGone(/promo credit/, /event ticket/, 'Cancel your renewal first');
     await tap('Delete my data');
     await tap('Delete for good');

@@ -93,7 +93,7 @@ describe('signing in', () => {
 
     await signIn();
     await tap('Continue');
-    expectShown('Fill this in');
+    expectShown('Enter your name');
     await fill('Your name', 'Kabir Shah');
     await tap('Continue');
     expect(server.callsTo(meApi.update)).toMatchObject([{ body: { name: 'Kabir Shah' } }]);

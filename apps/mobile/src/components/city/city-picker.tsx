@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import { RowsSkeleton } from '@/components/ui/skeleton';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { useCityStore } from '@/store/city';
@@ -91,7 +91,7 @@ export function CityPicker({ onChosen }: { onChosen?: () => void }): ReactNode {
   };
 
   return (
-    <QueryView query={query} skeleton={<RowsSkeleton rows={6} height={sizes.control} />}>
+    <QueryView query={query} skeleton={<ListSkeleton rows={6} lead={sizes.control} />}>
       {(cities) =>
         cities.length > 0 ? (
           <CityList cities={cities} onChoose={choose} />

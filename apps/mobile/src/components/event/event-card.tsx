@@ -7,7 +7,7 @@ import { Beside } from '@/components/ui/beside';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { LimitedText } from '@/components/ui/text-growth';
+import { LimitedText, useIsCramped } from '@/components/ui/text-growth';
 import { momentLabel } from '@/lib/dates';
 import { useNow } from '@/store/clock';
 
@@ -17,6 +17,7 @@ import { placeLabel, saleLabel, whyClosed } from './event-words';
 
 export function EventCard({ event }: { event: Event }): ReactNode {
   const now = useNow();
+  const isCramped = useIsCramped();
   return (
     <Card flush onPress={() => router.push(`/event/${event.id}`)}>
       <EventPhoto event={event} size="card" />
@@ -24,7 +25,7 @@ export function EventCard({ event }: { event: Event }): ReactNode {
         <Text type="smallStrong" color="action">
           {momentLabel(event.startsAt, now)}
         </Text>
-        <Text type="heading" numberOfLines={2}>
+        <Text type="heading" numberOfLines={isCramped ? 4 : 2}>
           {event.title}
         </Text>
         <Beside
@@ -34,7 +35,7 @@ export function EventCard({ event }: { event: Event }): ReactNode {
             </Text>
           }
         >
-          <Text type="small" color="inkSoft" numberOfLines={1}>
+          <Text type="small" color="inkSoft" numberOfLines={isCramped ? 2 : 1}>
             {placeLabel(event)}
           </Text>
         </Beside>

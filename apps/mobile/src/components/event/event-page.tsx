@@ -1,10 +1,12 @@
 import { type Event } from '@aaiye/schemas/event';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnfinishedPayments } from '@/components/payment/unfinished-payments';
 import { OwnTickets } from '@/components/ticket/own-tickets';
 import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
 import { CoverPage } from '@/components/ui/cover-page';
 import { ActionBar } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -44,7 +46,7 @@ export function EventPage({ event, preset }: { event: Event; preset: OrderPreset
           </Text>
           {isOver && <ClosedNotice why={closed} />}
           <UnfinishedPayments eventId={id} />
-          <EventFacts event={event} onlineHint={t('event.onlineHint')} />
+          <EventFacts event={event} onlineHint={isOver ? undefined : t('event.onlineHint')} />
           <OwnTickets eventId={id} />
         </Column>
         {tier && (
@@ -58,11 +60,16 @@ export function EventPage({ event, preset }: { event: Event; preset: OrderPreset
           </Section>
         )}
       </CoverPage>
-      {tier && (
-        <ActionBar>
-          <OrderForm eventId={id} tier={tier} preset={preset} />
-        </ActionBar>
-      )}
+      <ActionBar>
+        {tier && <OrderForm eventId={id} tier={tier} preset={preset} />}
+        {closed && (
+          <Button
+            look="tinted"
+            label={t('event.seeAll')}
+            onPress={() => router.dismissTo('/events')}
+          />
+        )}
+      </ActionBar>
     </>
   );
 }

@@ -30,6 +30,7 @@ export function FestivalPage({ festival }: { festival: Festival }): ReactNode {
   const { id: cityId, name: city } = useCity();
   const deals = useFestivalDeals(festival.id, cityId);
   const stage = stageOf(festival, dayOf(useNow()));
+  const hasNoDeals = deals.data?.pages[0]?.items.length === 0;
 
   const banner = <FestivalHero festival={festival} stage={stage} />;
   const noDeals = (
@@ -63,7 +64,9 @@ export function FestivalPage({ festival }: { festival: Festival }): ReactNode {
                   message={t('festival.comingHint')}
                 />
               )}
-              <Section title={t('festival.deals', { city })} subtitle={t('festival.dealsHint')} />
+              {!hasNoDeals && (
+                <Section title={t('festival.deals', { city })} subtitle={t('festival.dealsHint')} />
+              )}
             </Column>
           }
           renderItem={(deal) => <DealCard deal={deal} />}

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type HomeResult } from '@/api/home';
+import { NoRestaurants } from '@/components/city/no-restaurants';
 import { EventShelf } from '@/components/event/event-shelf';
 import { UnfinishedPayments } from '@/components/payment/unfinished-payments';
 import { RestaurantCard } from '@/components/restaurant/restaurant-card';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { Column } from '@/components/ui/stack';
 import { startSearch } from '@/store/search';
@@ -77,16 +76,7 @@ export function HomeFeed({ query }: { query: HomeResult }): ReactNode {
       skeleton={<HomeSkeleton />}
       empty={
         <>
-          <EmptyState
-            icon="restaurant-outline"
-            title={t('home.empty')}
-            message={t('home.emptyHint')}
-            action={{
-              label: t('home.otherCity'),
-              look: 'tinted',
-              onPress: () => router.push('/city'),
-            }}
-          />
+          <NoRestaurants />
           {events}
         </>
       }

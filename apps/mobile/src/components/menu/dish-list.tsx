@@ -9,14 +9,22 @@ import { Card, Divider } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useTextScale } from '@/components/ui/text-growth';
+import { typeScale } from '@/theme';
 
 import { VegSymbol } from './veg-symbol';
 
 function MenuLine({ dish: { name, description, price, mark } }: { dish: Dish }): ReactNode {
   const { t } = useTranslation();
+  const firstLine = typeScale.strong.lineHeight * useTextScale();
   return (
     <Row accessible gap="md" align="flex-start">
-      <View accessible role="img" aria-label={t(`menu.marks.${mark}`)}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(`menu.marks.${mark}`)}
+        style={{ minHeight: firstLine, justifyContent: 'center' }}
+      >
         <VegSymbol mark={mark} />
       </View>
       <Column grow gap="xxs">

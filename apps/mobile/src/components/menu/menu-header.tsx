@@ -6,7 +6,7 @@ import { NightHeader } from '@/components/ui/night-header';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 
-export function MenuHeader({ name, children }: { name: string; children?: ReactNode }): ReactNode {
+export function MenuHeader({ name, children }: { name?: string; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <NightHeader>
@@ -16,9 +16,11 @@ export function MenuHeader({ name, children }: { name: string; children?: ReactN
           <Text type="heading" role="heading" color="onNight">
             {t('menu.title')}
           </Text>
-          <Text type="small" color="onNightSoft" numberOfLines={1}>
-            {name}
-          </Text>
+          {name && (
+            <Text type="small" color="onNightSoft" numberOfLines={1}>
+              {name}
+            </Text>
+          )}
         </Column>
       </Row>
       {children}

@@ -1,8 +1,8 @@
 import { type SearchQuery } from '@aaiye/schemas/search';
-import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoRestaurants } from '@/components/city/no-restaurants';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useCity } from '@/store/city';
 import { searchFor, setFilters, setTable } from '@/store/search';
@@ -30,14 +30,7 @@ export function NoResults({ query }: { query: SearchQuery }): ReactNode {
         action={action}
       />
     );
-  if (!isFiltered && !query.q)
-    return (
-      <EmptyState
-        icon="restaurant-outline"
-        title={t('home.empty')}
-        action={{ label: t('home.otherCity'), onPress: () => router.push('/city') }}
-      />
-    );
+  if (!isFiltered && !query.q) return <NoRestaurants />;
 
   return (
     <EmptyState

@@ -8,6 +8,7 @@ import { type ColorName, radii, sizes, space, useColors } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useIsCramped } from './text-growth';
 import { Touchable } from './touchable';
 
 const LOOKS = {
@@ -55,6 +56,7 @@ export function Button(props: ButtonProps): ReactNode {
     ? { ...props, ...offline }
     : props;
   const colors = useColors();
+  const isCramped = useIsCramped();
   const look: Look = LOOKS[props.look ?? 'primary'];
   const { ground, ink }: Look = disabled ? { ground: look.ground && 'well', ink: 'inkSoft' } : look;
 
@@ -73,7 +75,7 @@ export function Button(props: ButtonProps): ReactNode {
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-      {icon && !busy && <Icon name={icon} color={ink} />}
+      {icon && !busy && !isCramped && <Icon name={icon} color={ink} />}
       <Text type={compact ? 'strong' : 'rounded'} color={ink} centered>
         {label}
       </Text>

@@ -4,11 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from './button';
 import { EmptyState } from './empty-state';
 import { Notice } from './notice';
-import { Column } from './stack';
-import { useTextScale } from './text-growth';
-
-/** Breaks "Something went wrong. Try again" between its sentences. */
-const ERROR_WIDTH = 264;
 
 interface Props {
   /** Null when the phone is offline. */
@@ -20,7 +15,6 @@ interface Props {
 /** Why there is nothing to show, and what to do about it. */
 export function LoadFailure({ error, onRetry, isPart }: Props): ReactNode {
   const { t } = useTranslation('translation', { keyPrefix: 'common' });
-  const maxWidth = ERROR_WIDTH * useTextScale();
   const words = {
     icon: 'cloud-offline-outline',
     tone: 'neutral',
@@ -30,10 +24,5 @@ export function LoadFailure({ error, onRetry, isPart }: Props): ReactNode {
   const retry: ButtonProps = { label: t('retry'), look: 'tinted', onPress: onRetry };
 
   if (isPart) return <Notice {...words}>{error && <Button compact {...retry} />}</Notice>;
-  if (!error) return <EmptyState {...words} />;
-  return (
-    <Column style={{ width: '100%', maxWidth, alignSelf: 'center' }}>
-      <EmptyState {...words} action={retry} />
-    </Column>
-  );
+  return <EmptyState {...words} action={error ? retry : undefined} />;
 }

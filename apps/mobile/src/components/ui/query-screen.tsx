@@ -9,6 +9,8 @@ interface Props<Data> {
   query: UseQueryResult<Data>;
   /** Names the screen until the record has loaded. */
   title?: string;
+  /** In place of the plain header, for a screen whose own looks different. */
+  header?: ReactNode;
   skeleton?: ReactNode;
   ahead?: ReactNode;
   /** The whole screen, header included. */
@@ -19,6 +21,7 @@ interface Props<Data> {
 export function QueryScreen<Data>({
   query,
   title,
+  header,
   skeleton,
   ahead,
   children,
@@ -27,7 +30,7 @@ export function QueryScreen<Data>({
     return <Screen>{children(query.data)}</Screen>;
   return (
     <Screen>
-      <Header title={title} />
+      {header ?? <Header title={title} />}
       <Body>
         <QueryView query={query} skeleton={skeleton ?? <RowsSkeleton />} ahead={ahead}>
           {children}

@@ -2,7 +2,7 @@ import { fonts } from '@aaiye/design-tokens/type';
 import { type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { withUnitsAttached } from '@/lib/text';
+import { withPhrasesWhole } from '@/lib/text';
 import { type ColorName, type TypeName, typeScale, useColors } from '@/theme';
 
 import { TextGrowth } from './text-growth';
@@ -10,7 +10,7 @@ import { TextGrowth } from './text-growth';
 // As in the phone's own apps, type that is already large grows less.
 const MOST_GROWTH: Partial<Record<TypeName, number>> = {
   hero: 1.15,
-  title: 1.45,
+  title: 1.4,
   heading: 1.65,
   rounded: 1.65,
   lead: 1.8,
@@ -64,7 +64,7 @@ export function Text({
       ]}
       {...rest}
     >
-      {typeof children === 'string' ? withClearPoint(withUnitsAttached(children), type) : children}
+      {typeof children === 'string' ? withClearPoint(withPhrasesWhole(children), type) : children}
     </NativeText>
   );
 }

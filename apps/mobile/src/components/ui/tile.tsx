@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, space } from '@/theme';
 
 import { Text } from './text';
-import { useTextScale } from './text-growth';
+import { useIsCramped, useTextScale } from './text-growth';
 import { Touchable } from './touchable';
 
 /** Any wider, and the next tile would no longer peep in on a narrow phone. */
@@ -23,10 +23,11 @@ interface Props {
 /** A small card in a Rail. */
 export function Tile({ title, detail, footer, onPress, children }: Props): ReactNode {
   const width = sizes.tile * Math.min(useTextScale(), MOST_GROWTH);
+  const titleLines = useIsCramped() ? 2 : 1;
   return (
     <Touchable role="link" onPress={onPress} style={[styles.tile, { width }]}>
       <View style={styles.picture}>{children}</View>
-      <Text type="strong" numberOfLines={1}>
+      <Text type="strong" numberOfLines={titleLines}>
         {title}
       </Text>
       <Text type="small" color="inkSoft" numberOfLines={1}>

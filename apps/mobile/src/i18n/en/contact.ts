@@ -3,7 +3,7 @@ export const email = {
   rowHint: 'Get receipts and tickets in your inbox',
   title: 'Your e-mail',
   addTitle: 'Add your e-mail',
-  hint: "For receipts and tickets, and for signing in when a text won't come.",
+  hint: "For receipts and tickets, and for signing in when a text doesn't arrive.",
   label: 'E-mail address',
   newLabel: 'New e-mail address',
   fieldHint: "We'll send a code to check that it's yours.",

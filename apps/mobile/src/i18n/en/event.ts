@@ -35,7 +35,7 @@ export const event = {
   from: 'from {{price}}',
   closed: { cancelled: 'Cancelled', started: 'Sales closed', soldOut: 'Sold out' },
   cancelled: { title: 'This event was cancelled', hint: 'Every ticket is refunded in full.' },
-  started: { title: 'This event has started', hint: 'Tickets are no longer on sale.' },
+  started: { title: 'Ticket sales have closed', hint: 'They ended when the event began.' },
   online: 'Online event',
   onlineHint: 'The joining link comes with your ticket',
   noVenue: 'Venue to be announced',

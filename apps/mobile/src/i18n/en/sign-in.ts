@@ -1,7 +1,7 @@
 export const signIn = {
   invitation: 'Do come in',
   phoneTitle: 'Sign in with your mobile',
-  phoneHint: "We'll text you a code. New here? This makes your account.",
+  phoneHint: "We'll text you a code. New here? This creates your account.",
   phoneLabel: 'Mobile number',
   sendCode: 'Send code',
   codeTitle: 'Enter your code',
