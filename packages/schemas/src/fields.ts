@@ -1,3 +1,4 @@
+import { formatCount } from '@aaiye/rules/format';
 import { parseMobile } from '@aaiye/rules/phone';
 import { z } from 'zod';
 
@@ -25,7 +26,10 @@ export const latitude = degrees('latitude', 90);
 export const longitude = degrees('longitude', 180);
 
 export function wholeNumber(min: number, max: number): z.ZodInt {
-  return z.int(`Use a whole number from ${min} to ${max}`).min(min).max(max);
+  return z
+    .int(`Use a whole number from ${min} to ${formatCount(max)}`)
+    .min(min)
+    .max(max);
 }
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
