@@ -22,12 +22,10 @@ const dayCovers = z.object({
 });
 export type DayCovers = z.infer<typeof dayCovers>;
 
-export const phoneBookingRequest = bookingRequest
-  .omit({ offerId: true })
-  .extend({
-    guestName: text(1, MAX_GUEST_NAME_LENGTH, "Enter the guest's name"),
-    guestPhone: phone.nullish(),
-  });
+export const phoneBookingRequest = bookingRequest.omit({ offerId: true }).extend({
+  guestName: text(1, MAX_GUEST_NAME_LENGTH, "Enter the guest's name"),
+  guestPhone: phone.nullish(),
+});
 export type PhoneBookingRequest = z.infer<typeof phoneBookingRequest>;
 
 const walkInRequest = bookingRequest
